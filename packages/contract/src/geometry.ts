@@ -1,0 +1,12 @@
+/** Four x, y pairs, clockwise from the top left. */
+export type Corners = [number, number, number, number, number, number, number, number];
+
+export interface Rectangle {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** Clockwise degrees. */
+export type Rotation = 0 | 90 | 180 | 270;
