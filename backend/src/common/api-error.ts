@@ -1,0 +1,23 @@
+import {
+  ERROR_STATUS_CODES,
+  type ErrorCode,
+  type ErrorDetails,
+  type ErrorResponse,
+} from "@dogear/contract";
+
+/** A failure with a stable code. `message` is for developers; the app words each code itself. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: ErrorDetails = {},
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+
+  toResponse(): ErrorResponse {
+    const { code, message, details } = this;
+    return { statusCode: ERROR_STATUS_CODES[code], code, message, ...details };
+  }
+}

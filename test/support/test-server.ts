@@ -1,0 +1,21 @@
+import { DEVICE_ID_HEADER } from "@dogear/contract";
+import {
+  startTemporaryServer,
+  type TemporaryServer,
+} from "@dogear/dev-server/start-temporary-server";
+import { randomUUID } from "node:crypto";
+import supertest from "supertest";
+
+/** Runs a server for the enclosing Jest scope. The result is populated before its first test. */
+export function setUpTestServer(...options: Parameters<typeof startTemporaryServer>) {
+  const server = {} as TemporaryServer;
+  beforeAll(async () => {
+    Object.assign(server, await startTemporaryServer(...options));
+  });
+  afterAll(() => server.stop());
+  return server;
+}
+
+export function createGuestClient(server: { url: string }, deviceId: string = randomUUID()) {
+  return supertest.agent(server.url).set(DEVICE_ID_HEADER, deviceId);
+}
