@@ -1,1 +1,5 @@
+export * from "./normalize";
+export * from "./options";
+export { convertQueryToPlainText, convertToPlainText } from "./plain-text";
 export * from "./segments";
+export { getShingleHashes } from "./shingles";
