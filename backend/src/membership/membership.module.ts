@@ -1,4 +1,5 @@
 import { Module } from "@nestjs/common";
+import { MembershipService } from "./membership.service";
 
-@Module({})
+@Module({ providers: [MembershipService], exports: [MembershipService] })
 export class MembershipModule {}
