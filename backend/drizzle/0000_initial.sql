@@ -7,3 +7,64 @@ CREATE TABLE "users" (
 	"trial_granted_at" timestamp with time zone,
 	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
 );
+--> statement-breakpoint
+CREATE TABLE "phone_codes" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"phone_hash" text NOT NULL,
+	"device_hash" text NOT NULL,
+	"address_hash" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"is_used" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "used_nonces" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "membership_events" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"event" jsonb NOT NULL,
+	CONSTRAINT "membership_events_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"state" text NOT NULL,
+	"plan" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	"source" text,
+	"original_tx_id" text,
+	"will_renew" boolean NOT NULL,
+	"has_restorable_time" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"source" text NOT NULL,
+	"price_fen" integer NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "membership_events" ADD CONSTRAINT "membership_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "phone_codes_phone_hash_index" ON "phone_codes" USING btree ("phone_hash");--> statement-breakpoint
+CREATE INDEX "phone_codes_device_hash_index" ON "phone_codes" USING btree ("device_hash");--> statement-breakpoint
+CREATE INDEX "phone_codes_address_hash_index" ON "phone_codes" USING btree ("address_hash");--> statement-breakpoint
+CREATE INDEX "phone_codes_created_at_index" ON "phone_codes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_pending_user_index" ON "orders" USING btree ("user_id") WHERE status = 'pending';

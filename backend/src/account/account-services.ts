@@ -1,8 +1,22 @@
 import type { Provider } from "@nestjs/common";
+import {
+  createIdentityIssuers,
+  IDENTITY_ISSUERS,
+  type IdentityIssuers,
+} from "../auth/oauth/identity-issuers";
+import { SMS_SERVICE, type SmsService } from "../auth/phone/sms-service";
 
 /** The sign-in and billing services that an entry point can supply. */
-export type AccountServices = object;
+export interface AccountServices {
+  /** Without it, phone sign-in is not offered. */
+  smsService?: SmsService;
+  /** Defaults to Apple's and Google's own issuers. */
+  identityIssuers?: IdentityIssuers;
+}
 
-export function listAccountServiceProviders(_services: AccountServices): Provider[] {
-  return [];
+export function listAccountServiceProviders(services: AccountServices): Provider[] {
+  return [
+    { provide: SMS_SERVICE, useValue: services.smsService ?? null },
+    { provide: IDENTITY_ISSUERS, useValue: services.identityIssuers ?? createIdentityIssuers() },
+  ];
 }

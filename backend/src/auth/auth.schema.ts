@@ -1,0 +1,50 @@
+import {
+  bigserial,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "../account/users.schema";
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** One row for each code sent in the last 24 hours. The SMS limits count these rows. */
+export const phoneCodes = pgTable(
+  "phone_codes",
+  {
+    id: bigserial({ mode: "number" }).primaryKey(),
+    phoneHash: text().notNull(),
+    deviceHash: text().notNull(),
+    addressHash: text().notNull(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull().default(0),
+    isUsed: boolean().notNull().default(false),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    index().on(table.phoneHash),
+    index().on(table.deviceHash),
+    index().on(table.addressHash),
+    index().on(table.createdAt),
+  ],
+);
+
+/** The nonces of accepted identity tokens, kept until those tokens expire. */
+export const usedNonces = pgTable("used_nonces", {
+  nonceHash: text().primaryKey(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
