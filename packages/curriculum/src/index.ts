@@ -1,1 +1,3 @@
-export {};
+export { listBankRecords } from "./bank/bank-records";
+export { type CurriculumKnowledgePoint, listKnowledgePoints } from "./bank/knowledge-points";
+export { getCurriculumVersion } from "./data/data-files";
