@@ -1,0 +1,44 @@
+import type { PixelImage } from "../image";
+import type { RecognizedCharacter } from "../recognized-page";
+import type { LineReader } from "./engine";
+import { countQuarterTurns } from "./locate-lines";
+import { flipRegion, getAspectRatio, type Region, sliceRegion } from "./region";
+import { getSum } from "./statistics";
+
+const SAMPLE_COUNT = 3;
+const SAMPLE_ASPECT_RATIO = 6;
+/** Digits such as 6, 8 and 9 read well both ways up, so an upright photo needs clear evidence. */
+const UPRIGHT_PREFERENCE = 1.2;
+
+/** Returns the middle parts, at most `maxAspectRatio` long, of the `count` longest regions. */
+export function selectSampleRegions(
+  regions: Region[],
+  count: number,
+  maxAspectRatio: number,
+): Region[] {
+  return [...regions]
+    .sort((first, second) => second.width - first.width)
+    .slice(0, count)
+    .map((region) => {
+      const share = Math.min(1, maxAspectRatio / getAspectRatio(region));
+      return sliceRegion(region, (1 - share) / 2, (1 + share) / 2);
+    });
+}
+
+/** Approximates the number of characters that were read with confidence. */
+function scoreReadings(readings: RecognizedCharacter[][]): number {
+  return getSum(readings.flat().map(({ confidence }) => confidence ** 4));
+}
+
+/** Reads a few samples both ways up, and compares the confidence. */
+export async function isUpsideDown(
+  image: PixelImage,
+  regions: Region[],
+  readLines: LineReader,
+): Promise<boolean> {
+  const samples = selectSampleRegions(regions, SAMPLE_COUNT, SAMPLE_ASPECT_RATIO);
+  const readings = await readLines(image, [...samples, ...samples.map(flipRegion)]);
+  const score = scoreReadings(readings.slice(0, samples.length));
+  const flippedScore = scoreReadings(readings.slice(samples.length));
+  return flippedScore > score * (countQuarterTurns(regions) === 0 ? UPRIGHT_PREFERENCE : 1);
+}

@@ -1,0 +1,26 @@
+import type { LineReader } from "../engine";
+import { getAspectRatio } from "../region";
+import { sampleRegion } from "../sample-region";
+import { clamp } from "../statistics";
+import { decodeCtc } from "./ctc-decoding";
+import type { ModelRunner } from "./onnx-model";
+
+const INPUT_HEIGHT = 48;
+/** Input columns for each output frame. */
+const FRAME_WIDTH = 8;
+const MIN_FRAME_COUNT = 4;
+const MAX_FRAME_COUNT = 400;
+
+/** Reads one line a run: on a CPU, a batch is slower than its lines one by one, and needs padding. */
+export function createPaddleLineReader(runModel: ModelRunner, dictionary: string[]): LineReader {
+  return async (image, regions) => {
+    const lines = [];
+    for (const region of regions) {
+      const frameCount = Math.round((getAspectRatio(region) * INPUT_HEIGHT) / FRAME_WIDTH);
+      const width = clamp(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT) * FRAME_WIDTH;
+      const output = await runModel(sampleRegion(image, region, width, INPUT_HEIGHT));
+      lines.push(decodeCtc(output, dictionary));
+    }
+    return lines;
+  };
+}
