@@ -1,5 +1,6 @@
 import { Module } from "@nestjs/common";
+import { RecognitionModule } from "../recognition/recognition.module";
 import { HealthController } from "./health.controller";
 
-@Module({ controllers: [HealthController] })
+@Module({ imports: [RecognitionModule], controllers: [HealthController] })
 export class HealthModule {}
