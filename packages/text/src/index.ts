@@ -1,3 +1,4 @@
+export * from "./fold-characters";
 export * from "./normalize";
 export * from "./options";
 export { convertQueryToPlainText, convertToPlainText } from "./plain-text";

@@ -1,4 +1,4 @@
-export const SHINGLE_WEIGHT = 8;
+const INDEX_SHINGLE_WEIGHT = 8;
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
@@ -11,20 +11,26 @@ export function getCharacterWeight(characterCode: number): number {
 }
 
 /**
- * Returns the distinct signed 32-bit FNV-1a hashes of the shingles of `normalizedText`, one shingle
- * from each position. A text lighter than one shingle hashes whole, which finds it exactly.
+ * Returns the signed 32-bit FNV-1a hash of the shingle at each position of `text`. A text lighter
+ * than one shingle hashes whole, so that it can be found exactly.
  */
-export function getShingleHashes(normalizedText: string): number[] {
-  const hashes = new Set<number>();
-  for (let start = 0; start < normalizedText.length; start++) {
+export function hashShingles(text: string, shingleWeight = INDEX_SHINGLE_WEIGHT): Int32Array {
+  const hashes = new Int32Array(text.length);
+  for (let start = 0; start < text.length; start++) {
     let hash = FNV_OFFSET_BASIS;
     let weight = 0;
-    for (let index = start; index < normalizedText.length && weight < SHINGLE_WEIGHT; index++) {
-      const characterCode = normalizedText.charCodeAt(index);
+    for (let index = start; index < text.length && weight < shingleWeight; index++) {
+      const characterCode = text.charCodeAt(index);
       hash = Math.imul(hash ^ characterCode, FNV_PRIME);
       weight += getCharacterWeight(characterCode);
     }
-    if (weight >= SHINGLE_WEIGHT || start === 0) hashes.add(hash);
+    if (weight < shingleWeight && start > 0) return hashes.subarray(0, start);
+    hashes[start] = hash;
   }
-  return [...hashes];
+  return hashes;
+}
+
+/** Returns the distinct hashes that index `normalizedText`. */
+export function getShingleHashes(normalizedText: string): number[] {
+  return [...new Set(hashShingles(normalizedText))];
 }
