@@ -17,6 +17,8 @@ export interface BankRecord {
   /** Knowledge point names. */
   knowledgePoints: string[];
   imageUrls?: string[];
+  /** Shared by questions of one wording. By default, stems that differ only in numbers share one. */
+  familyId?: string;
 }
 
 export interface QuestionSource {
@@ -24,7 +26,7 @@ export interface QuestionSource {
   license: string | null;
 }
 
-export interface Question extends Omit<BankRecord, "knowledgePoints" | "imageUrls"> {
+export interface Question extends Omit<BankRecord, "knowledgePoints" | "imageUrls" | "familyId"> {
   steps: string[];
   /** Paths of the figures, relative to the API's base URL. */
   imageUrls: string[];

@@ -1,0 +1,55 @@
+import { getShingleHashes } from "@dogear/text";
+import { crc32 } from "node:zlib";
+
+const MIN_INDEXED_SHINGLE_COUNT = 28;
+/** A long stem keeps this share of its shingles, because a photo shows only a part of it. */
+const MIN_INDEXED_SHINGLE_SHARE = 1 / 10;
+const MAX_INDEXED_NUMBER_HASH_COUNT = 10;
+const MAX_QUERY_SHINGLE_COUNT = 500;
+const MAX_QUERY_NUMBER_HASH_COUNT = 100;
+
+const NUMBER_AND_NEXT_CHARACTER = /([\d.]+)(.?)/g;
+
+/** Bottom-k sampling: a stem and a query that share hashes also tend to sample the same ones. */
+function selectSmallest(hashes: number[], count: number): Int32Array {
+  return Int32Array.from(hashes).sort().subarray(0, count);
+}
+
+/**
+ * Hashes each two consecutive numbers, once with the character after the first and once with the
+ * character after the second. These hashes separate questions that share all of their wording.
+ */
+function getNumberPairHashes(normalizedText: string): number[] {
+  const matches = [...normalizedText.matchAll(NUMBER_AND_NEXT_CHARACTER)];
+  return matches.slice(1).flatMap(([secondWithUnit, second], index) => {
+    const [firstWithUnit, first] = matches[index];
+    return [crc32(`${firstWithUnit} ${second}`) | 0, crc32(`${first} ${secondWithUnit}`) | 0];
+  });
+}
+
+function sampleHashes(
+  normalizedText: string,
+  shingleCount: number,
+  numberHashCount: number,
+): number[] {
+  return [
+    ...new Set([
+      ...selectSmallest(getShingleHashes(normalizedText), shingleCount),
+      ...selectSmallest(getNumberPairHashes(normalizedText), numberHashCount),
+    ]),
+  ];
+}
+
+/** Returns the distinct hashes under which a question is indexed. */
+export function getStemHashes(normalizedStem: string): number[] {
+  const shingleCount = Math.max(
+    MIN_INDEXED_SHINGLE_COUNT,
+    Math.ceil(normalizedStem.length * MIN_INDEXED_SHINGLE_SHARE),
+  );
+  return sampleHashes(normalizedStem, shingleCount, MAX_INDEXED_NUMBER_HASH_COUNT);
+}
+
+/** Returns the distinct hashes to look up for a query. */
+export function getQueryHashes(normalizedQuery: string): number[] {
+  return sampleHashes(normalizedQuery, MAX_QUERY_SHINGLE_COUNT, MAX_QUERY_NUMBER_HASH_COUNT);
+}
