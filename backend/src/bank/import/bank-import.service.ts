@@ -1,0 +1,110 @@
+import { listKnowledgePoints } from "@dogear/curriculum";
+import { Injectable } from "@nestjs/common";
+import { Readable } from "node:stream";
+import { setImmediate } from "node:timers/promises";
+import { DatabaseService } from "../../database/database.service";
+import { KnowledgePointClassifier } from "../classification/knowledge-point-classifier";
+import { FiguresService } from "../figures.service";
+import { BatchWriter } from "./batch-writer";
+import {
+  convertToRejectedRecord,
+  type ImportCounts,
+  type ImportEntries,
+  type ImportOptions,
+  isRejectedRecord,
+  type RejectedRecord,
+  type SourceRecord,
+} from "./import-types";
+import { type PreparedQuestion, prepareQuestion } from "./prepare-question";
+import { readFigure } from "./read-figure";
+import { saveKnowledgePoints } from "./save-knowledge-points";
+import { validateRecord } from "./validate-record";
+
+const BATCH_SIZE = 5_000;
+/** Preparation is synchronous. It yields this often, so that the previous batch can be written. */
+const RECORDS_PER_EVENT_LOOP_TURN = 25;
+/** Smaller imports leave the vacuum to PostgreSQL's own schedule. */
+const MIN_VACUUM_ROW_COUNT = 1_000;
+
+interface Batch {
+  questions: PreparedQuestion[];
+  rejections: RejectedRecord[];
+}
+
+@Injectable()
+export class BankImportService {
+  private classifier?: KnowledgePointClassifier;
+
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly figures: FiguresService,
+  ) {}
+
+  /**
+   * Imports `entries` in batches, each searchable once it commits. Repeating an import, complete or
+   * interrupted, writes only what is missing or changed.
+   */
+  async importRecords(entries: ImportEntries, options: ImportOptions): Promise<ImportCounts> {
+    await saveKnowledgePoints(this.database.db, listKnowledgePoints());
+    const counts = { added: 0, updated: 0, unchanged: 0, merged: 0, unexplained: 0, invalid: 0 };
+    await BatchWriter.run(this.database.pool, async (writer) => {
+      // The stream prepares one batch ahead while PostgreSQL writes the current one.
+      const batches: AsyncIterable<Batch> = Readable.from(this.prepareBatches(entries, options), {
+        highWaterMark: 1,
+      });
+      for await (const { questions, rejections } of batches) {
+        for (const result of [...rejections, ...(await writer.writeBatch(questions))]) {
+          counts[typeof result === "string" ? result : result.rejection]++;
+          if (typeof result !== "string") options.onRejected?.(result);
+        }
+        options.onProgress?.(counts);
+      }
+      if (counts.added + counts.updated >= MIN_VACUUM_ROW_COUNT) await writer.vacuumTables();
+    });
+    return counts;
+  }
+
+  private async *prepareBatches(
+    entries: ImportEntries,
+    options: ImportOptions,
+  ): AsyncGenerator<Batch> {
+    let batch: Batch = { questions: [], rejections: [] };
+    let recordCount = 0;
+    for await (const entry of entries) {
+      const result = isRejectedRecord(entry) ? entry : await this.prepareRecord(entry, options);
+      if (isRejectedRecord(result)) batch.rejections.push(result);
+      else batch.questions.push(result);
+
+      recordCount++;
+      if (recordCount % RECORDS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+      if (recordCount % BATCH_SIZE === 0) {
+        yield batch;
+        batch = { questions: [], rejections: [] };
+      }
+    }
+    yield batch;
+  }
+
+  private async prepareRecord(
+    sourceRecord: SourceRecord,
+    { source, figureDirectory }: ImportOptions,
+  ): Promise<PreparedQuestion | RejectedRecord> {
+    const location = sourceRecord.location ?? sourceRecord.id;
+    this.classifier ??= new KnowledgePointClassifier(listKnowledgePoints());
+    try {
+      const record = validateRecord(sourceRecord);
+      if (figureDirectory)
+        record.imageUrls = await this.importFigures(figureDirectory, record.imageUrls);
+      return { ...prepareQuestion(record, source, this.classifier), location };
+    } catch (error) {
+      return convertToRejectedRecord(error, location);
+    }
+  }
+
+  private async importFigures(directory: string, relativePaths: string[]): Promise<string[]> {
+    const figures = await Promise.all(
+      relativePaths.map((relativePath) => readFigure(directory, relativePath)),
+    );
+    return Promise.all(figures.map((figure) => this.figures.saveFigure(figure)));
+  }
+}
