@@ -1,0 +1,73 @@
+import { escapeDollarSigns } from "@dogear/text";
+import { formatFormula } from "./formulas";
+import {
+  applyReplacements,
+  BLANK,
+  getColumnWidth,
+  replaceFormulas,
+  type Replacement,
+  transformProse,
+} from "./prose";
+import { normalizePunctuation } from "./punctuation";
+import { joinParts } from "./steps";
+
+/** A line at least this wide reached the margin of the exam paper. */
+const MIN_WRAPPED_LINE_WIDTH = 52;
+const PARAGRAPH_START =
+  /^(?:[A-H] ?[.．、]|[(（] ?(?:\d+|[IVⅠ-Ⅳ]+) ?[)）]|\d+ ?[.．](?!\d)|【|故选|故答案|材料[一二三四]|[—﹣-]{2})/;
+const SENTENCE_END = /[。．.？?！!；;：:][”"）)]?$/;
+
+/** Text recognition took the brackets around marks and answer slots for math. */
+const BRACKET_REPLACEMENTS: Replacement[] = [
+  [/\$[(（] ?(\d+)\$ ?分/g, "（$1分"],
+  [/分 ?\$[)）]\$/g, "分）"],
+  [/分 ?\$[)）] ?/g, "分）$$"],
+];
+
+const ANSWER_SLOT = /[(（]?(?:\s*\\q?quad)+\s*[)）]\s*$|[(（]\s*[)）]\s*$/;
+
+const LINE_REPLACEMENTS: Replacement[] = [
+  [/[(（]\s*[)）]/g, "（）"],
+  [/\u3000 +\u3000/g, BLANK],
+  [/第 ?\d+ ?页 ?[|（(/] ?共 ?\d+ ?页 ?[）)]?/g, ""],
+];
+
+const LABEL_REPLACEMENTS: Replacement[] = [
+  [/^([A-H]|\d+) ?[.．](?!\d) */gm, "$1. "],
+  [/^([A-H]) ?[.．](?=\d)/gm, "$1. "],
+];
+
+function convertFormula(tex: string): string {
+  return formatFormula(tex.replace(ANSWER_SLOT, "")) + (ANSWER_SLOT.test(tex) ? "（）" : "");
+}
+
+function isWrappedLine(line: string, previousLine: string): boolean {
+  if (/^[，。．、；：？！”）]/.test(line)) return true;
+  if (PARAGRAPH_START.test(line) || SENTENCE_END.test(previousLine)) return false;
+  if (/^[①-⑳]/.test(line)) return /[，故]$/.test(previousLine);
+  return getColumnWidth(previousLine) >= MIN_WRAPPED_LINE_WIDTH;
+}
+
+function unwrapLines(prose: string): string {
+  const lines = prose.split("\n").flatMap((line) => line.trim() || []);
+  return joinParts(lines, (_joined, line, previous) => isWrappedLine(line, previous)).join("\n");
+}
+
+export interface GaokaoMarkupOptions {
+  /** False for subjects without formulas, whose dollar signs are money. */
+  hasMath: boolean;
+  /** Runs on the prose before its lines are unwrapped and its spaces are collapsed. */
+  restoreLayout?: (prose: string) => string;
+}
+
+/** Converts a field of GAOKAO-Bench or GAOKAO-MM, which were extracted from PDFs, to markup. */
+export function convertGaokaoMarkup(text: string, options: GaokaoMarkupOptions): string {
+  const markup = options.hasMath
+    ? replaceFormulas(applyReplacements(text, BRACKET_REPLACEMENTS), convertFormula)
+    : escapeDollarSigns(text);
+  return transformProse(markup, (prose) => {
+    const cleanedProse = applyReplacements(prose, LINE_REPLACEMENTS);
+    const paragraphs = unwrapLines(options.restoreLayout?.(cleanedProse) ?? cleanedProse);
+    return applyReplacements(normalizePunctuation(paragraphs), LABEL_REPLACEMENTS);
+  });
+}

@@ -1,0 +1,104 @@
+import { decodeHTMLStrict } from "entities";
+import { formatFormula } from "./formulas";
+import { applyReplacements, BLANK, type Replacement, transformProse } from "./prose";
+import { normalizePunctuation } from "./punctuation";
+
+/** TAL-SCQ5K was converted from HTML to LaTeX with its formulas escaped as if they were prose. */
+const UNESCAPE_REPLACEMENTS: Replacement[] = [
+  [/\\textless(?:\{\}| )?/g, "<"],
+  [/\\textgreater(?:\{\}| )?/g, ">"],
+  [/\\textbar(?:\{\}| )?/g, "|"],
+  [/\\textquotesingle(?:\{\}| )?/g, "'"],
+  [/\\textbackslash\\(?=[%#&_])/g, "\\"],
+  [/\\textbackslash(?:\{\}| )?/g, "\\"],
+  [/\\\/|\\hspace\{0pt\}|\\hfill|\\break/g, ""],
+  [/<\/p>|< ?br ?\/?>/g, "  "],
+  [/<\/?(?:p|span|div|strong|em|u)(?: [a-z-]+="[^"]*")*>/g, ""],
+];
+
+const TEX_REPLACEMENTS: Replacement[] = [
+  [/^\$/, "\\$$"],
+  [/\\textasciitilde(?:\{\})?/g, "~"],
+  [/\^\{\}(?!\s*(?:[}_^=+]|$))/g, "^"],
+  [/\\\^(?=\{)|\\textsuperscript/g, "^"],
+  [/(?<!\\_)\\_(?!\\_|\s*$)/g, "_"],
+  [/\\left +\{/g, "\\left\\{"],
+  [/\\right +\}/g, "\\right\\}"],
+  [/\\begin\{matrix\}\s*\\end\{matrix\}/g, ""],
+  [/--/g, "-"],
+];
+
+/** Inside an environment, the conversion left a run of spaces or one backslash for each `\\`. */
+const ENVIRONMENT_REPLACEMENTS: Replacement[] = [
+  [/\\&/g, "&"],
+  [/(?<!\\begin\{\w+\}(?:\{\S*\})?|\\\\|&| ) {3,}(?! |\\end|\\\\)/g, " \\\\ "],
+  [/(?<!\\)\\(?=[a-z](?![a-z])|\d)/g, " \\\\ "],
+];
+
+const PROSE_REPLACEMENTS: Replacement[] = [
+  [/\\uline\{[~ ?]*\}/g, BLANK],
+  [/\\(?:textbf|emph|uline)\{([^{}]*)\}/g, "$1"],
+  [/\\(?:textbf|emph|uline)\{([^{}]*)\}/g, "$1"],
+  [/\\textsuperscript\{ ?(st|nd|rd|th|)[~ ]*\}/g, "$1"],
+  [/\\textsuperscript\{([^{}]*)\}/g, "$$^{$1}$$"],
+  [/\\textsubscript\{([^{}]*)\}/g, "$$_{$1}$$"],
+  [/([(（])[~ ]+(?=[)）])/g, "$1"],
+  [/\\\\| {2,}/g, "\n"],
+  [/~|\\,/g, " "],
+  [/\\textasciitilde(?:\{\})?/g, "~"],
+  [/\\[lc]dots(?:\{\})?/g, "…"],
+  [/\\([#%&_])/g, "$1"],
+  [/``/g, "“"],
+  [/''/g, "”"],
+  [/`/g, "‘"],
+  [/---/g, "—"],
+  [/--/g, "–"],
+];
+
+const FORMULA = String.raw`\$\$((?:\$(?=\d))?(?:\\[^]|[^$\\])*)\$\$|\$((?:\\[^]|[^$\\])+)\$`;
+const FORMULA_RUN = new RegExp(String.raw`(?<!\\)(?:${FORMULA})+`, "g");
+const SINGLE_FORMULA = new RegExp(FORMULA, "g");
+const TAKES_ARGUMENT = /(?:[_^}]|\\(?:text\w*|math\w+|d?frac|sqrt|over\w+|rm|operatorname)) +$/;
+
+/** The conversion replaced the backslash of `\{` and `\}` with a space, which hides a set's braces. */
+function restoreSetBraces(tex: string): string {
+  const characters = tex.split("");
+  const openIndexes: number[] = [];
+  for (const { 0: brace, index } of tex.matchAll(/(?<!\\)[{}]/g)) {
+    if (brace === "{") {
+      openIndexes.push(index);
+      continue;
+    }
+    const openIndex = openIndexes.pop() ?? 0;
+    const beforeOpen = tex.slice(0, openIndex);
+    const isSpaced = beforeOpen.endsWith(" ") && /(?<!\\[a-zA-Z]+) $/.test(tex.slice(0, index));
+    if (!isSpaced || TAKES_ARGUMENT.test(beforeOpen)) continue;
+    characters[openIndex] = "\\{";
+    characters[index] = "\\}";
+  }
+  return characters.join("");
+}
+
+function repairTex(tex: string): string {
+  return restoreSetBraces(applyReplacements(tex, TEX_REPLACEMENTS)).replace(
+    /\\begin[^]*\\end/,
+    (environment) => applyReplacements(environment, ENVIRONMENT_REPLACEMENTS),
+  );
+}
+
+/** Adjacent formulas become one, since a mixed number or a bracket can span them. */
+function convertFormulaRun(run: string): string {
+  const formulas = Array.from(run.matchAll(SINGLE_FORMULA), (match) => match[1] ?? match[2]);
+  return formatFormula(formulas.map(repairTex).join(" "));
+}
+
+/** Converts a field of TAL-SCQ5K to the bank's markup. */
+export function convertTalMarkup(text: string, isChinese: boolean): string {
+  const markup = decodeHTMLStrict(applyReplacements(text, UNESCAPE_REPLACEMENTS)).replace(
+    FORMULA_RUN,
+    convertFormulaRun,
+  );
+  return transformProse(markup, (prose) =>
+    normalizePunctuation(applyReplacements(prose, PROSE_REPLACEMENTS), isChinese),
+  );
+}

@@ -1,0 +1,44 @@
+import path from "node:path";
+import { z } from "zod";
+import { type ImportEntry, RecordError } from "../import/import-types";
+import { collectFieldValues, convertFields, type FieldDefaults } from "./convert-fields";
+import { readCsv } from "./read-csv";
+import { readJsonLines } from "./read-json-lines";
+import { readXlsx } from "./read-xlsx";
+import { type Field, findField } from "./synonyms";
+
+const lineSchema = z.record(z.string(), z.unknown(), "is not a JSON object");
+
+function formatJsonValue(value: unknown, field: Field): string {
+  if (Array.isArray(value)) return value.map((item) => formatJsonValue(item, field)).join("\n");
+  if (value && typeof value === "object") throw new RecordError(`${field} is an object, not text`);
+  return String(value ?? "");
+}
+
+function readJsonRecords(filePath: string, defaults: FieldDefaults): AsyncIterable<ImportEntry> {
+  return readJsonLines(filePath, lineSchema, (line) => {
+    const entries = Object.entries(line).flatMap(([key, value]) => {
+      const field = findField(key);
+      return field ? [[field, formatJsonValue(value, field)] as const] : [];
+    });
+    return convertFields(collectFieldValues(entries), defaults);
+  });
+}
+
+/** Reads a teacher's or publisher's own file. */
+export function readBankFile(
+  filePath: string,
+  defaults: FieldDefaults = {},
+): AsyncIterable<ImportEntry> {
+  switch (path.extname(filePath).toLowerCase()) {
+    case ".jsonl":
+      return readJsonRecords(filePath, defaults);
+    case ".csv":
+    case ".tsv":
+      return readCsv(filePath, defaults);
+    case ".xlsx":
+      return readXlsx(filePath, defaults);
+    default:
+      throw new Error(`${filePath} is not a .jsonl, .csv or .xlsx file.`);
+  }
+}

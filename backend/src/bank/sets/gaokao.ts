@@ -1,0 +1,98 @@
+import { type BankRecord, type Subject, SUBJECTS } from "@dogear/contract";
+import { readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+import { z } from "zod";
+import { checkAnswerKey } from "../cleaning/answer-key";
+import { convertGaokaoMarkup } from "../cleaning/gaokao-markup";
+import { restoreStemLayout } from "../cleaning/gaokao-stem";
+import { removeHeadings } from "../cleaning/headings";
+import { arrangeSteps } from "../cleaning/steps";
+import { createEntry, type ImportEntry, RecordError } from "../import/import-types";
+
+const SUBJECTS_WITH_MATH: Subject[] = ["math", "physics", "chemistry", "biology"];
+/** A longer "answer" to a calculation is its whole solution. */
+const MAX_CALCULATED_ANSWER_LENGTH = 400;
+const SEE_EXPLANATION = "见解析";
+
+const exampleSchema = z.object({
+  index: z.number(),
+  question: z.string(),
+  answer: z.union([z.string(), z.array(z.string())]),
+  analysis: z.string(),
+  picture: z.array(z.string()).default([]),
+});
+const fileSchema = z.object({ example: z.array(exampleSchema) });
+
+function getSubject(fileName: string): Subject {
+  const name = fileName.toLowerCase().replace("political", "politics");
+  const subject = SUBJECTS.find((candidate) => name.includes(candidate));
+  if (!subject) throw new RecordError("the file name has no subject");
+  return subject;
+}
+
+/** Returns the question type in a name such as `2010-2022_English_Reading_Comp`, if it has one. */
+function listTopics(fileName: string, subject: Subject): string[] {
+  if (subject !== "chinese" && subject !== "english") return [];
+  const topic = fileName
+    .replace(/^[\d-]+_[A-Za-z]+_(?:Language_)?|MCQs|Open-ended_Questions/g, "")
+    .replaceAll("_", " ")
+    .trim();
+  return topic ? [topic] : [];
+}
+
+/** Gives each part of a passage, which has one letter a part, a line with its option's text. */
+function formatChoices(letters: string[], stem: string): string {
+  if (letters.length === 1) return letters[0].trim();
+  const optionLists = stem.match(/^A\. .*(?:\n[B-G]\. .*)+/gm) ?? [];
+  const lines = letters.map((letter, index) => {
+    const isShared = optionLists.length === 1 && optionLists[0].includes("\nG. ");
+    const isAligned = optionLists.length === letters.length;
+    const options = isShared || isAligned ? optionLists[isShared ? 0 : index].split("\n") : [];
+    return `(${index + 1}) ${options.find((option) => option.startsWith(`${letter}.`)) ?? letter}`;
+  });
+  return lines.join("\n");
+}
+
+function convertExample(
+  example: z.infer<typeof exampleSchema>,
+  fileName: string,
+): Omit<BankRecord, "id"> {
+  const subject = getSubject(fileName);
+  const hasMath = SUBJECTS_WITH_MATH.includes(subject);
+  const convertSolution = (text: string) => removeHeadings(convertGaokaoMarkup(text, { hasMath }));
+  const stem = convertGaokaoMarkup(example.question, { hasMath, restoreLayout: restoreStemLayout });
+  const answer = Array.isArray(example.answer)
+    ? formatChoices(example.answer, stem)
+    : convertSolution(example.answer);
+  const analysis = convertSolution(example.analysis);
+  const isAnswerSolution =
+    answer === analysis ||
+    (subject === "math" && answer.length > Math.max(MAX_CALCULATED_ANSWER_LENGTH, analysis.length));
+  const explanation = arrangeSteps(isAnswerSolution ? answer : analysis);
+  checkAnswerKey(stem, answer, explanation);
+  return {
+    subject,
+    gradeBand: "S1-S3",
+    // The English papers, too, are explained in Chinese.
+    language: "zh",
+    stem,
+    answer: isAnswerSolution ? SEE_EXPLANATION : answer,
+    explanation,
+    knowledgePoints: listTopics(fileName, subject),
+    imageUrls: example.picture.map((picturePath) => picturePath.replace(/^\.\.\//, "")),
+  };
+}
+
+/** Reads GAOKAO-Bench or GAOKAO-MM, which share a format. */
+export async function* readGaokao(setName: string, directory: string): AsyncGenerator<ImportEntry> {
+  const dataDirectory = path.join(directory, "Data");
+  const filePaths = await readdir(dataDirectory, { recursive: true });
+  for (const filePath of filePaths.filter((name) => name.endsWith(".json")).sort()) {
+    const fileName = path.basename(filePath, ".json");
+    const content = await readFile(path.join(dataDirectory, filePath), "utf8");
+    for (const example of fileSchema.parse(JSON.parse(content)).example) {
+      const id = `${setName}:${fileName}-${example.index}`;
+      yield createEntry(id, () => ({ id, ...convertExample(example, fileName) }));
+    }
+  }
+}

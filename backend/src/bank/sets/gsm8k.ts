@@ -1,0 +1,47 @@
+import type { BankRecord } from "@dogear/contract";
+import { escapeDollarSigns } from "@dogear/text";
+import path from "node:path";
+import { z } from "zod";
+import { applyReplacements, type Replacement } from "../cleaning/prose";
+import { readJsonLines } from "../files/read-json-lines";
+import type { ImportEntry } from "../import/import-types";
+
+const SPLITS = ["train", "test"];
+
+const EXPLANATION_REPLACEMENTS: Replacement[] = [
+  [/<<[^<>]*>>/g, ""],
+  [/\*|(?<=\d ?)x(?= ?\$?\.?\d)|(?<=[a-z)%] )x(?= \$?\.?\d)/g, "×"],
+  [/(?<=\S) \/ (?=\$?\.?\d)/g, " ÷ "],
+  [/(?<=[\d)%])-(?=[$(]?\.?\d[\d.,$()%×+/ -]*=)/g, " - "],
+  [/(?<![<>=])[=+×](?![<>=])/g, " $& "],
+];
+
+const recordSchema = z.object({ question: z.string(), answer: z.string() });
+
+/** GSM8K has no TeX: every dollar sign is money. */
+function convertText(text: string): string {
+  return escapeDollarSigns(text.replace(/[^\S\n]+/g, " "));
+}
+
+function convertRecord(source: z.infer<typeof recordSchema>, id: string): BankRecord {
+  const [solution, result = ""] = source.answer.split("####");
+  return {
+    id: `gsm8k:${id}`,
+    subject: "math",
+    gradeBand: "P3-P6",
+    language: "en",
+    stem: convertText(source.question),
+    answer: result.trim(),
+    explanation: convertText(applyReplacements(solution, EXPLANATION_REPLACEMENTS)).trim(),
+    knowledgePoints: [],
+  };
+}
+
+export async function* readGsm8k(directory: string): AsyncGenerator<ImportEntry> {
+  for (const split of SPLITS) {
+    const filePath = path.join(directory, `grade_school_math/data/${split}.jsonl`);
+    yield* readJsonLines(filePath, recordSchema, (source, lineIndex) =>
+      convertRecord(source, `${split}-${lineIndex}`),
+    );
+  }
+}
