@@ -30,6 +30,65 @@ CREATE TABLE "used_nonces" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bank_figures" (
+	"id" text PRIMARY KEY NOT NULL,
+	"mime_type" text NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bank_knowledge_points" (
+	"id" text PRIMARY KEY NOT NULL,
+	"subject" text NOT NULL,
+	"name" text NOT NULL,
+	"summary" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bank_question_aliases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"question_id" text NOT NULL,
+	"source_name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bank_question_points" (
+	"point_id" text NOT NULL,
+	"question_key" integer NOT NULL,
+	"similarity_key" bigint NOT NULL,
+	CONSTRAINT "bank_question_points_pk" PRIMARY KEY("point_id","question_key")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_questions" (
+	"key" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "bank_questions_key_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"id" text NOT NULL,
+	"subject" text NOT NULL,
+	"grade_band" text NOT NULL,
+	"language" text NOT NULL,
+	"stem" text NOT NULL,
+	"normalized_stem" text NOT NULL,
+	"answer" text NOT NULL,
+	"explanation" text NOT NULL,
+	"image_urls" text[] NOT NULL,
+	"knowledge_point_ids" text[] NOT NULL,
+	"source_name" text NOT NULL,
+	"source_license" text,
+	"similarity_key" bigint NOT NULL,
+	"fingerprint" bigint NOT NULL,
+	"content_hash" bigint NOT NULL,
+	CONSTRAINT "bank_questions_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_shingles" (
+	"hash" integer NOT NULL,
+	"question_key" integer NOT NULL,
+	"segment" smallint NOT NULL,
+	"hash_count" smallint NOT NULL,
+	CONSTRAINT "bank_shingles_pk" PRIMARY KEY("segment","hash","question_key","hash_count")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_source_versions" (
+	"source_name" text PRIMARY KEY NOT NULL,
+	"version" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "membership_events" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -67,4 +126,7 @@ CREATE INDEX "phone_codes_device_hash_index" ON "phone_codes" USING btree ("devi
 CREATE INDEX "phone_codes_address_hash_index" ON "phone_codes" USING btree ("address_hash");--> statement-breakpoint
 CREATE INDEX "phone_codes_created_at_index" ON "phone_codes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bank_question_points_similarity_index" ON "bank_question_points" USING btree ("point_id","similarity_key","question_key");--> statement-breakpoint
+CREATE INDEX "bank_questions_fingerprint_index" ON "bank_questions" USING btree ("fingerprint");--> statement-breakpoint
+CREATE INDEX "bank_questions_similarity_index" ON "bank_questions" USING btree ("language","subject","similarity_key","key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_pending_user_index" ON "orders" USING btree ("user_id") WHERE status = 'pending';
