@@ -1,0 +1,67 @@
+import type { Corners } from "@dogear/contract";
+import type { PixelImage } from "../image";
+import { findCandidateLines } from "./candidate-lines";
+import { computeContentMap, measureRegionContent, type ContentMap } from "./content-map";
+import { getFullFrameCorners, toCorners, type Size } from "./corners";
+import { trimFacingPage } from "./facing-page";
+import { computeFeaturePlanes, type FeaturePlanes } from "./feature-planes";
+import { findOutlines, type Outline } from "./outline-search";
+import { estimateSkew } from "./page-size";
+import { createTextGuard } from "./text-guard";
+
+export interface PageEdges {
+  /** In the image's pixels. A corner that is out of frame lies outside the image. */
+  corners: Corners;
+  /** When false, `corners` is the whole image and the user should be asked. */
+  isConfident: boolean;
+}
+
+export interface PageEdgeOptions {
+  /** "Two pages" mode: keeps a facing page that runs out of the frame. */
+  isSpread?: boolean;
+}
+
+interface ScoredOutline extends Outline {
+  corners: Corners;
+  score: number;
+}
+
+const MIN_SHORT_EDGE = 32;
+/** The skew, a corner about 17° from square, that halves an outline's score. */
+const HALF_SCORE_SKEW = 0.3;
+const MIN_SCORE = 0.33;
+/** Edges this clear are enough even for a page that is mostly pictures. */
+const CLEAR_EDGE_SCORE = 0.53;
+
+function scoreOutline(outline: Outline, contentMap: ContentMap, size: Size): ScoredOutline {
+  const vertices = outline.sides.map((side) => side.startCorner.point);
+  const corners = toCorners(vertices);
+  const { paperRatio, contentRatio } = measureRegionContent(contentMap, vertices);
+  const rectangularity = 1 / (1 + (estimateSkew(corners, size) / HALF_SCORE_SKEW) ** 2);
+  const score = outline.edgeScore * paperRatio * Math.sqrt(contentRatio) * rectangularity;
+  return { ...outline, corners, score };
+}
+
+function findPageCorners(planes: FeaturePlanes): Corners | undefined {
+  if (Math.min(planes.width, planes.height) < MIN_SHORT_EDGE) return undefined;
+  const contentMap = computeContentMap(planes);
+  const keepsAllText = createTextGuard(planes);
+  // The work grows with the image, so that a live frame stays within its time budget.
+  const maxOutlineCount = Math.max(planes.width, planes.height);
+  return findOutlines(findCandidateLines(planes), planes, maxOutlineCount)
+    .map((outline) => scoreOutline(outline, contentMap, planes))
+    .filter(({ score, edgeScore }) => score >= MIN_SCORE || edgeScore >= CLEAR_EDGE_SCORE)
+    .sort((first, second) => second.score - first.score)
+    .find(({ sides }) => keepsAllText(sides))?.corners;
+}
+
+/** Finds the page in an upright photo, shrunk to `STILL_LONG_EDGE` or `LIVE_LONG_EDGE`. */
+export function detectPageEdges(image: PixelImage, options: PageEdgeOptions = {}): PageEdges {
+  const planes = computeFeaturePlanes(image);
+  const corners = findPageCorners(planes);
+  if (!corners) return { corners: getFullFrameCorners(image), isConfident: false };
+  return {
+    corners: options.isSpread ? corners : trimFacingPage(planes.lightness, corners),
+    isConfident: true,
+  };
+}
