@@ -1,3 +1,4 @@
+import { normalizeContrast } from "../contrast";
 import type { LineReader } from "../engine";
 import { getAspectRatio } from "../region";
 import { sampleRegion } from "../sample-region";
@@ -8,6 +9,9 @@ import type { ModelRunner } from "./onnx-model";
 const INPUT_HEIGHT = 48;
 /** Input columns for each output frame. */
 const FRAME_WIDTH = 8;
+/** Slightly narrowed text reads as accurately, keeps more of its spaces, and costs less. */
+const HORIZONTAL_SCALE = 0.85;
+const MAX_CONTRAST_GAIN = 3;
 const MIN_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 400;
 
@@ -16,9 +20,13 @@ export function createPaddleLineReader(runModel: ModelRunner, dictionary: string
   return async (image, regions) => {
     const lines = [];
     for (const region of regions) {
-      const frameCount = Math.round((getAspectRatio(region) * INPUT_HEIGHT) / FRAME_WIDTH);
+      const frameCount = Math.round(
+        (getAspectRatio(region) * INPUT_HEIGHT * HORIZONTAL_SCALE) / FRAME_WIDTH,
+      );
       const width = clamp(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT) * FRAME_WIDTH;
-      const output = await runModel(sampleRegion(image, region, width, INPUT_HEIGHT));
+      const input = sampleRegion(image, region, width, INPUT_HEIGHT);
+      normalizeContrast(input.data, MAX_CONTRAST_GAIN);
+      const output = await runModel(input);
       lines.push(decodeCtc(output, dictionary));
     }
     return lines;
