@@ -1,9 +1,9 @@
-import type { PixelImage, RecognizedCharacter } from "@dogear/vision";
-import type { LineDetector, LineReader, OcrEngine, Region } from "@dogear/vision/ocr";
+import type { PixelImage } from "@dogear/vision";
+import type { LineDetector, LineReader, OcrEngine } from "@dogear/vision/ocr";
 import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
 import { RecognitionSettings } from "./recognition.settings";
-import type { DetectorTask } from "./workers/detector.worker";
-import type { ReaderTask } from "./workers/reader.worker";
+import type * as DetectorWorker from "./workers/detector.worker";
+import type * as ReaderWorker from "./workers/reader.worker";
 import { WorkerPool } from "./workers/worker-pool";
 
 /** Returns `image` in shared memory, so that a task passes its pixels without copying them. */
@@ -19,12 +19,12 @@ export function shareImage(image: PixelImage): PixelImage {
  */
 @Injectable()
 export class PooledEngine implements OcrEngine, OnApplicationShutdown {
-  private readonly detectorPool: WorkerPool<DetectorTask, Region[]>;
-  private readonly readerPool: WorkerPool<ReaderTask, RecognizedCharacter[]>;
+  private readonly detectorPool: WorkerPool<typeof DetectorWorker>;
+  private readonly readerPool: WorkerPool<typeof ReaderWorker>;
 
   constructor(settings: RecognitionSettings) {
     const threadCount = settings.RECOGNITION_THREADS;
-    const options = { workerData: settings, stricterFIFO: true };
+    const options = { workerData: settings };
     this.detectorPool = new WorkerPool("detector", { ...options, minThreads: 1, maxThreads: 1 });
     this.readerPool = new WorkerPool("reader", {
       ...options,
@@ -34,10 +34,13 @@ export class PooledEngine implements OcrEngine, OnApplicationShutdown {
   }
 
   readonly detectLines: LineDetector = (image, area, scale) =>
-    this.detectorPool.run({ image, area, scale });
+    this.detectorPool.run("detectLines", { image, area, scale });
 
   readonly readLines: LineReader = (image, regions) =>
-    Promise.all(regions.map((region) => this.readerPool.run({ image, region })));
+    Promise.all(regions.map((region) => this.readerPool.run("readLine", { image, region })));
+
+  readonly findMathLayout: OcrEngine["findMathLayout"] = (image, regions) =>
+    this.detectorPool.run("detectMath", { image, regions });
 
   async onApplicationShutdown(): Promise<void> {
     await Promise.all([this.detectorPool.close(), this.readerPool.close()]);

@@ -1,7 +1,9 @@
 import type { PixelImage } from "@dogear/vision";
 import {
   createPaddleLineDetector,
+  findMathLayout,
   type LineDetector,
+  type MathLayout,
   MODEL_FILE_NAMES,
   type Region,
 } from "@dogear/vision/ocr";
@@ -11,19 +13,26 @@ import { readManifest } from "../models/models-directory";
 import type { RecognitionSettings } from "../recognition.settings";
 import { loadModel } from "./load-model";
 
-export interface DetectorTask {
+interface DetectionTask {
   image: PixelImage;
   area: Region;
   scale: number;
 }
 
 const { MODELS_DIR, RECOGNITION_THREADS }: RecognitionSettings = Piscina.workerData;
-let detectLines: LineDetector | undefined;
+let detector: LineDetector | undefined;
 
-export async function runTask({ image, area, scale }: DetectorTask): Promise<Region[]> {
-  detectLines ??= createPaddleLineDetector(
+export async function detectLines({ image, area, scale }: DetectionTask): Promise<Region[]> {
+  detector ??= createPaddleLineDetector(
     await loadModel(path.join(MODELS_DIR, MODEL_FILE_NAMES.detection), RECOGNITION_THREADS),
     await readManifest(MODELS_DIR),
   );
-  return detectLines(image, area, scale);
+  return detector(image, area, scale);
+}
+
+export async function detectMath(task: {
+  image: PixelImage;
+  regions: Region[];
+}): Promise<MathLayout> {
+  return findMathLayout(task.image, task.regions);
 }

@@ -11,7 +11,7 @@ import { readDictionary } from "../models/models-directory";
 import type { RecognitionSettings } from "../recognition.settings";
 import { loadModel } from "./load-model";
 
-export interface ReaderTask {
+interface ReadingTask {
   image: PixelImage;
   region: Region;
 }
@@ -19,7 +19,7 @@ export interface ReaderTask {
 const { MODELS_DIR }: RecognitionSettings = Piscina.workerData;
 let readLines: LineReader | undefined;
 
-export async function runTask({ image, region }: ReaderTask): Promise<RecognizedCharacter[]> {
+export async function readLine({ image, region }: ReadingTask): Promise<RecognizedCharacter[]> {
   readLines ??= createPaddleLineReader(
     await loadModel(path.join(MODELS_DIR, MODEL_FILE_NAMES.recognition), 1),
     await readDictionary(MODELS_DIR),

@@ -3,30 +3,35 @@ import path from "node:path";
 import Piscina from "piscina";
 
 type PoolOptions = ConstructorParameters<typeof Piscina>[0];
+/** The functions that a worker module exports. */
+type WorkerExports<Worker> = { [Name in keyof Worker]: (task: never) => Promise<unknown> };
 
-/** Runs `runTask` of `<workerName>.worker` on threads that start with the first task. */
-export class WorkerPool<Task, Result> {
+/** Calls the exports of `<workerName>.worker` on threads that start with the first task. */
+export class WorkerPool<Worker extends WorkerExports<Worker>> {
   private readonly logger = new Logger(WorkerPool.name);
-  private pool?: Piscina<Task, Result>;
+  private pool?: Piscina;
 
   constructor(
     private readonly workerName: string,
     private readonly options: PoolOptions,
   ) {}
 
-  run(task: Task): Promise<Result> {
+  run<Name extends keyof Worker & string>(
+    name: Name,
+    task: Parameters<Worker[Name]>[0],
+  ): Promise<Awaited<ReturnType<Worker[Name]>>> {
+    // The extension is .ts when the server runs from source, and .js when it is compiled.
+    const filename = path.join(__dirname, `${this.workerName}.worker${path.extname(__filename)}`);
     this.pool ??= this.createPool();
-    return this.pool.run(task);
+    return this.pool.run(task, { filename, name });
   }
 
   async close(): Promise<void> {
     await this.pool?.close();
   }
 
-  private createPool(): Piscina<Task, Result> {
-    // The extension is .ts when the server runs from source, and .js when it is compiled.
-    const filename = path.join(__dirname, `${this.workerName}.worker${path.extname(__filename)}`);
-    const pool = new Piscina<Task, Result>({ ...this.options, filename, name: "runTask" });
+  private createPool(): Piscina {
+    const pool = new Piscina({ ...this.options, stricterFIFO: true });
     // Piscina replaces a crashed worker. Without a listener, the event would end the process.
     pool.on("error", (error) => this.logger.error(error));
     return pool;

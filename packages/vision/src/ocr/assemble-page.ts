@@ -1,21 +1,15 @@
 import type { Corners, Rotation } from "@dogear/contract";
 import type { PixelImage } from "../image";
-import type { RecognizedCharacter, RecognizedLine, RecognizedPage } from "../recognized-page";
+import type { RecognizedLine, RecognizedPage } from "../recognized-page";
 import { sortInReadingOrder } from "./layout/reading-order";
 import { countQuarterTurns, getImageRegion } from "./locate-lines";
 import { type Region, rotatePoint } from "./region";
-import { isSpace, removeExtraSpaces } from "./spacing";
-import { getMean } from "./statistics";
+import { getMeanConfidence, getText, type TextLine } from "./text-line";
 
 /** The rotation that undoes each count of clockwise quarter turns. */
 const CORRECTING_ROTATIONS: Rotation[] = [0, 270, 180, 90];
 /** A less confident line is a texture, a figure or print that shows through the paper. */
 const MIN_LINE_CONFIDENCE = 0.5;
-
-export function getMeanConfidence(characters: RecognizedCharacter[]): number {
-  const visibleCharacters = characters.filter((character) => !isSpace(character));
-  return getMean(visibleCharacters.map(({ confidence }) => confidence));
-}
 
 function getUprightCorners(line: Region, page: Region): Corners {
   const center = rotatePoint(
@@ -32,19 +26,15 @@ function getUprightCorners(line: Region, page: Region): Corners {
   return [...getCorner(-1, -1), ...getCorner(1, -1), ...getCorner(1, 1), ...getCorner(-1, 1)];
 }
 
-/** Builds the upright page from `regions` and the characters that were read in each. */
-export function assemblePage(
-  image: PixelImage,
-  regions: Region[],
-  readings: RecognizedCharacter[][],
-): RecognizedPage {
-  const readableLines = regions
-    .map((region, index) => ({ region, characters: removeExtraSpaces(readings[index]) }))
-    .filter(({ characters }) => getMeanConfidence(characters) >= MIN_LINE_CONFIDENCE);
+/** Turns the readable `textLines` of `image` upright, and sorts them in reading order. */
+export function assemblePage(image: PixelImage, textLines: TextLine[]): RecognizedPage {
+  const readableLines = textLines.filter(
+    ({ characters }) => getMeanConfidence(characters) >= MIN_LINE_CONFIDENCE,
+  );
   const quarterTurnCount = countQuarterTurns(readableLines.map(({ region }) => region));
   const page = getImageRegion(image, quarterTurnCount);
   const lines = readableLines.map(({ region, characters }): RecognizedLine => ({
-    text: characters.map(({ text }) => text).join(""),
+    text: getText(characters),
     confidence: getMeanConfidence(characters),
     corners: getUprightCorners(region, page),
     characters,

@@ -1,5 +1,7 @@
 export type { LineDetector, LineReader, OcrEngine } from "./engine";
 export { formatPageText } from "./layout/page-text";
+export { findMathLayout, type MathLayout } from "../math-layout/math-layout";
+export { sortInReadingOrder } from "./layout/reading-order";
 export * from "./model-files";
 export { createPaddleLineDetector } from "./paddle/line-detector";
 export { createPaddleLineReader } from "./paddle/line-reader";

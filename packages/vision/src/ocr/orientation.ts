@@ -4,7 +4,10 @@ import type { LineReader } from "./engine";
 import { countQuarterTurns } from "./locate-lines";
 import { flipRegion, getAspectRatio, type Region, sliceRegion } from "./region";
 import { getSum } from "./statistics";
+import { getMeanConfidence, listCharacters, type TextLine } from "./text-line";
 
+/** Upside-down text does not read with this mean confidence. */
+const MIN_UPRIGHT_CONFIDENCE = 0.9;
 const SAMPLE_COUNT = 3;
 const SAMPLE_ASPECT_RATIO = 6;
 /** Digits such as 6, 8 and 9 read well both ways up, so an upright photo needs clear evidence. */
@@ -31,7 +34,7 @@ function scoreReadings(readings: RecognizedCharacter[][]): number {
 }
 
 /** Reads a few samples both ways up, and compares the confidence. */
-export async function isUpsideDown(
+async function isUpsideDown(
   image: PixelImage,
   regions: Region[],
   readLines: LineReader,
@@ -41,4 +44,18 @@ export async function isUpsideDown(
   const score = scoreReadings(readings.slice(0, samples.length));
   const flippedScore = scoreReadings(readings.slice(samples.length));
   return flippedScore > score * (countQuarterTurns(regions) === 0 ? UPRIGHT_PREFERENCE : 1);
+}
+
+/** Calls `readPage` with `regions` the right way up. `readSamples` tells which way that is. */
+export async function readUpright(
+  image: PixelImage,
+  regions: Region[],
+  readSamples: LineReader,
+  readPage: (regions: Region[]) => Promise<TextLine[]>,
+): Promise<TextLine[]> {
+  // Horizontal text is nearly always upright, so reading it first usually saves the samples.
+  const lines = countQuarterTurns(regions) === 0 ? await readPage(regions) : null;
+  if (lines && getMeanConfidence(listCharacters(lines)) >= MIN_UPRIGHT_CONFIDENCE) return lines;
+  if (await isUpsideDown(image, regions, readSamples)) return readPage(regions.map(flipRegion));
+  return lines ?? readPage(regions);
 }

@@ -1,26 +1,38 @@
 import type { PixelImage } from "../image";
 import type { RecognizedPage } from "../recognized-page";
-import { assemblePage, getMeanConfidence } from "./assemble-page";
+import { assemblePage } from "./assemble-page";
 import type { OcrEngine } from "./engine";
-import { countQuarterTurns, locateLines } from "./locate-lines";
-import { isUpsideDown } from "./orientation";
-import { flipRegion } from "./region";
+import { locateLines } from "./locate-lines";
+import { restoreMath } from "../math-layout/restore-math";
+import { readUpright } from "./orientation";
+import type { Region } from "./region";
+import { readTextLines, type TextLine } from "./text-line";
 
-/** Upside-down text does not read with this mean confidence. */
-const MIN_UPRIGHT_CONFIDENCE = 0.9;
-
-/** Reads the text of `image`, whichever way up it is. */
-export async function recognizePage(
+async function readTextAndMath(
   image: PixelImage,
-  { detectLines, readLines }: OcrEngine,
-): Promise<RecognizedPage> {
-  const regions = await locateLines(image, detectLines);
-  // Horizontal text is nearly always upright, so reading it first usually saves the check.
-  const readings = countQuarterTurns(regions) === 0 ? await readLines(image, regions) : null;
-  const isConfident = readings && getMeanConfidence(readings.flat()) >= MIN_UPRIGHT_CONFIDENCE;
-  if (!isConfident && (await isUpsideDown(image, regions, readLines))) {
-    const flippedRegions = regions.map(flipRegion);
-    return assemblePage(image, flippedRegions, await readLines(image, flippedRegions));
-  }
-  return assemblePage(image, regions, readings ?? (await readLines(image, regions)));
+  regions: Region[],
+  engine: OcrEngine,
+): Promise<TextLine[]> {
+  const [lines, mathLayout] = await Promise.all([
+    readTextLines(image, regions, engine.readLines),
+    engine.findMathLayout(image, regions),
+  ]);
+  return restoreMath(image, lines, mathLayout, engine.readLines);
+}
+
+/** Reads `regions` with PP-OCR, whichever way up they are. */
+export function readWithPaddle(
+  image: PixelImage,
+  regions: Region[],
+  engine: OcrEngine,
+): Promise<TextLine[]> {
+  return readUpright(image, regions, engine.readLines, (uprightRegions) =>
+    readTextAndMath(image, uprightRegions, engine),
+  );
+}
+
+/** Reads the Chinese, English and math of `image`, whichever way up it is. */
+export async function recognizePage(image: PixelImage, engine: OcrEngine): Promise<RecognizedPage> {
+  const regions = await locateLines(image, engine.detectLines);
+  return assemblePage(image, await readWithPaddle(image, regions, engine));
 }

@@ -48,3 +48,22 @@ export function sliceRegion(region: Region, start: number, end: number): Region 
 export function getAspectRatio({ width, height }: Pick<Region, "width" | "height">): number {
   return width / height;
 }
+
+/** The inverse of `getRegionPoint`: maps image pixels to fractions of the region's size. */
+export function getRegionFractions(region: Region, point: Point): Point {
+  const offset = { x: point.x - region.center.x, y: point.y - region.center.y };
+  const { x, y } = rotatePoint(offset, -region.angle);
+  const straightY = y - region.bend * ((2 * x) / region.width) ** 2;
+  return { x: x / region.width + 0.5, y: straightY / region.height + 0.5 };
+}
+
+export function containsPoint(region: Region, point: Point): boolean {
+  const { x, y } = getRegionFractions(region, point);
+  return x >= 0 && x <= 1 && y >= 0 && y <= 1;
+}
+
+/** Adds a margin on every side. Both margins are in multiples of the region's height. */
+export function padRegion(region: Region, xMargin: number, yMargin: number): Region {
+  const { width, height } = region;
+  return { ...region, width: width + 2 * xMargin * height, height: height * (1 + 2 * yMargin) };
+}
