@@ -1,0 +1,1 @@
+export { solveProblem } from "./solve-problem";

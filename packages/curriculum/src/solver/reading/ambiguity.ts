@@ -1,0 +1,42 @@
+import { type Expression, isBlank } from "../math/expression";
+import { hasVariable, listFactors, listNodes, removeGroup } from "../math/traversal";
+import { assertSupported } from "../unsupported-problem";
+
+/** e and i are constants, f and g name functions, and l and o are misread digits. */
+const NON_VARIABLE_LETTER = /[eilo]|[fg] ?\(/;
+const VARIABLE_PRODUCT = /^(?:[abcdmnpqxyz]{2,4}|rs|st|uv|k[xy])$/;
+const UNITS = new Set(["cm", "dm", "mm", "nm", "pm", "yd"]);
+
+/** Rejects words and units, which the grammar would read as products of variables. */
+export function assertLettersAreVariables(math: string): void {
+  assertSupported(!NON_VARIABLE_LETTER.test(math), "A letter is not a variable.");
+  for (const [letters] of math.replaceAll(" ", "").matchAll(/[a-z]{2,}/g)) {
+    const hasRepeatedLetter = new Set(letters).size < letters.length;
+    const isProduct = VARIABLE_PRODUCT.test(letters) && !UNITS.has(letters) && !hasRepeatedLetter;
+    assertSupported(isProduct, `"${letters}" is a word or a unit.`);
+  }
+}
+
+/** `6÷2(1+2)` has two readings. Textbooks agree only on monomials, as in `6x²÷2x`. */
+export function assertClearDivisor(dividend: Expression, divisor: Expression): void {
+  const unsigned = divisor.kind === "negate" || divisor.kind === "plus" ? divisor.operand : divisor;
+  if (unsigned.kind !== "juxtapose") return;
+  const hasBrackets = listFactors(unsigned).some(
+    (factor) => (factor.kind === "power" ? factor.left : factor).kind === "group",
+  );
+  const isMonomialDivision = hasVariable(dividend) && hasVariable(unsigned) && !hasBrackets;
+  assertSupported(isMonomialDivision, "Implied multiplication follows a division sign.");
+}
+
+export function assertClearJuxtaposition(left: Expression, right: Expression): void {
+  const isBlankDigit = [left, right].some(
+    (operand) => operand.kind !== "group" && listNodes(operand).some(isBlank),
+  );
+  assertSupported(!isBlankDigit, "A blank could stand for a digit or an operator.");
+  const content = removeGroup(right);
+  // `(2)` after an expression may be the question's marks, and `0.1(6)` a recurring decimal.
+  assertSupported(content.kind !== "number", "A bracketed number may not be a factor.");
+  const mayBeMixedNumber =
+    left.kind === "number" && content.kind === "fraction" && !hasVariable(content);
+  assertSupported(!mayBeMixedNumber, "A bracketed fraction may be part of a mixed number.");
+}
