@@ -1,5 +1,5 @@
 import { escapeDollarSigns } from "@dogear/text";
-import { formatFormula } from "./formulas";
+import { delimitBareTex, formatFormula } from "./formulas";
 import {
   applyReplacements,
   BLANK,
@@ -10,15 +10,17 @@ import {
 } from "./prose";
 import { normalizePunctuation } from "./punctuation";
 import { joinParts } from "./steps";
+import { CELL_SEPARATOR, flattenTables } from "./tables";
 
 /** A line at least this wide reached the margin of the exam paper. */
 const MIN_WRAPPED_LINE_WIDTH = 52;
 const PARAGRAPH_START =
   /^(?:[A-H] ?[.．、]|[(（] ?(?:\d+|[IVⅠ-Ⅳ]+) ?[)）]|\d+ ?[.．](?!\d)|【|故选|故答案|材料[一二三四]|[—﹣-]{2})/;
-const SENTENCE_END = /[。．.？?！!；;：:][”"）)]?$/;
+const SENTENCE_END = /[。．.？?！!；;][”"）)]?$/;
 
-/** Text recognition took the brackets around marks and answer slots for math. */
-const BRACKET_REPLACEMENTS: Replacement[] = [
+const DELIMITER_REPLACEMENTS: Replacement[] = [
+  [/\$\$([^$]+)\$\$/g, "$$$1$$"],
+  // Text recognition took the brackets around a question's marks for math.
   [/\$[(（] ?(\d+)\$ ?分/g, "（$1分"],
   [/分 ?\$[)）]\$/g, "分）"],
   [/分 ?\$[)）] ?/g, "分）$$"],
@@ -26,8 +28,14 @@ const BRACKET_REPLACEMENTS: Replacement[] = [
 
 const ANSWER_SLOT = /[(（]?(?:\s*\\q?quad)+\s*[)）]\s*$|[(（]\s*[)）]\s*$/;
 
+/** "A. A" to "D. D" after a table whose rows are already the options. */
+const REDUNDANT_OPTIONS = /(?:\n([A-D])\. \$?\1\$?){4}$(?<=\nD\. .*\n[^]*)/;
+
 const LINE_REPLACEMENTS: Replacement[] = [
   [/[(（]\s*[)）]/g, "（）"],
+  [/\\(?:sub)*section\*?\{([^{}]*)\}/g, "$1"],
+  [/(】)\}|\{(\p{Co})\}/gu, "$1$2"],
+  [/\\([%_])/g, "$1"],
   [/\u3000 +\u3000/g, BLANK],
   [/第 ?\d+ ?页 ?[|（(/] ?共 ?\d+ ?页 ?[）)]?/g, ""],
 ];
@@ -35,6 +43,7 @@ const LINE_REPLACEMENTS: Replacement[] = [
 const LABEL_REPLACEMENTS: Replacement[] = [
   [/^([A-H]|\d+) ?[.．](?!\d) */gm, "$1. "],
   [/^([A-H]) ?[.．](?=\d)/gm, "$1. "],
+  [/^[(（] ?(\d|[IV]+|[Ⅰ-Ⅳ]) ?[)）] ?/gm, "（$1）"],
 ];
 
 function convertFormula(tex: string): string {
@@ -42,6 +51,7 @@ function convertFormula(tex: string): string {
 }
 
 function isWrappedLine(line: string, previousLine: string): boolean {
+  if (line.includes(CELL_SEPARATOR) || previousLine.includes(CELL_SEPARATOR)) return false;
   if (/^[，。．、；：？！”）]/.test(line)) return true;
   if (PARAGRAPH_START.test(line) || SENTENCE_END.test(previousLine)) return false;
   if (/^[①-⑳]/.test(line)) return /[，故]$/.test(previousLine);
@@ -49,7 +59,11 @@ function isWrappedLine(line: string, previousLine: string): boolean {
 }
 
 function unwrapLines(prose: string): string {
-  const lines = prose.split("\n").flatMap((line) => line.trim() || []);
+  // One space between Chinese characters is an artifact. More of them separate items.
+  const lines = prose
+    .replace(/(\p{sc=Han}) {2,}(?=[\p{sc=Han}\d])/gu, "$1\u3000")
+    .split("\n")
+    .flatMap((line) => line.trim() || []);
   return joinParts(lines, (_joined, line, previous) => isWrappedLine(line, previous)).join("\n");
 }
 
@@ -63,11 +77,12 @@ export interface GaokaoMarkupOptions {
 /** Converts a field of GAOKAO-Bench or GAOKAO-MM, which were extracted from PDFs, to markup. */
 export function convertGaokaoMarkup(text: string, options: GaokaoMarkupOptions): string {
   const markup = options.hasMath
-    ? replaceFormulas(applyReplacements(text, BRACKET_REPLACEMENTS), convertFormula)
+    ? replaceFormulas(applyReplacements(text, DELIMITER_REPLACEMENTS), convertFormula)
     : escapeDollarSigns(text);
-  return transformProse(markup, (prose) => {
-    const cleanedProse = applyReplacements(prose, LINE_REPLACEMENTS);
+  const cleanedMarkup = transformProse(markup, (prose) => {
+    const cleanedProse = applyReplacements(flattenTables(prose), LINE_REPLACEMENTS);
     const paragraphs = unwrapLines(options.restoreLayout?.(cleanedProse) ?? cleanedProse);
     return applyReplacements(normalizePunctuation(paragraphs), LABEL_REPLACEMENTS);
   });
+  return delimitBareTex(cleanedMarkup).replace(REDUNDANT_OPTIONS, "");
 }

@@ -1,17 +1,22 @@
 import { applyReplacements, BLANK, type Replacement } from "./prose";
 
-const OPTION_LABEL = /(?<![A-Za-z\d])([A-G]) ?[.．]/g;
+const OPTION_LABEL = /(?<![A-Za-z])([A-G]) ?[.．]/g;
 
-const STEM_REPLACEMENTS: Replacement[] = [
+const NUMBERING_REPLACEMENTS: Replacement[] = [
+  [/^\s*[1-9]\d? ?[.．、]/, ""],
   // A section heading with its marks, such as "（一）论述类文本阅读（本题共3小题，9分）".
   [/^[^\n]{0,20}?[(（][^()（）]*\d ?分 ?[)）]/, ""],
-  [/^\s*\d{1,2} ?(?:[．、]|\.(?!\d{1,3}(?!\d)))/, ""],
-  [/[(（〔] ?(?:本小?题满分)? ?\d+ ?分 ?[)）〕]/g, ""],
-  [/^\s*[A-E] *\n/, ""],
-  [/(?<=\S) {5,}(?=[^\s①-⑳])(?![A-G] ?[.．])/g, ` ${BLANK} `],
-  [/____ (\d{1,2}) ____|(?<=[^\s.．]) {2,}(\d\d) {2,}/g, " __$1$2__ "],
-  [/(?<![A-G] ?[.．] *) {2,}(?=[①-⑳])/g, "\n"],
-  [/(?<=[\p{sc=Han}。？）①-⑳]) +(?=\d+．(?!\d)|（\d）)/gu, "\n"],
+  [/^\s*（[一二三]）\p{sc=Han}{2,8}阅读?(?:（[^（）]*）|，|\s)/u, ""],
+  [/^\s*(?:\d{1,2} ?[.．](?!\d)|（[一二三]）|[A-E] *\n)/, ""],
+  [/[(（〔]\s*(?:本小?题满分)? ?\d+\s*分\s*[)）〕]/g, ""],
+  [/^\s*[【[][^】\]\n]*\p{sc=Han}[^】\]\n]*[】\]]/u, ""],
+];
+
+const SPACING_REPLACEMENTS: Replacement[] = [
+  [/ {5,}(?<=\S +)(?<!^[A-G]\. .*|材料. +)(?=[^\s①-⑳])/gm, ` ${BLANK} `],
+  [/_{3,} ?(\d{1,2}) ?_{3,}| {2,}(?<=[^\s.．] +)(\d\d) {2,}/g, " __$1$2__ "],
+  [/ {2,}(?=[①-⑳])(?<!^[A-G]\. .*)/gm, "\n"],
+  [/ +(?=\d+．(?!\d)|（\d）)(?<=[\p{sc=Han}。？）①-⑳] +)/gu, "\n"],
 ];
 
 /** Starts a line at each label that belongs to a run of at least A, B and C. */
@@ -30,5 +35,6 @@ function breakBeforeOptions(prose: string): string {
 
 /** Removes a stem's number and marks, and restores its blanks and the lines of its options. */
 export function restoreStemLayout(prose: string): string {
-  return breakBeforeOptions(applyReplacements(prose, STEM_REPLACEMENTS));
+  const lines = breakBeforeOptions(applyReplacements(prose, NUMBERING_REPLACEMENTS));
+  return applyReplacements(lines, SPACING_REPLACEMENTS);
 }

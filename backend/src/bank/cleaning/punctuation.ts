@@ -2,21 +2,25 @@ import { applyReplacements, BLANK, hasChinese, type Replacement } from "./prose"
 
 const COMMON_REPLACEMENTS: Replacement[] = [
   [/[\u200b\ufeff]/g, ""],
-  [/[^\S\n]+/g, " "],
+  [/[^\S\n\u3000]{2,}|[^\S\n\u3000 ]/g, " "],
+  [/(\b[a-zA-Z][a-z]+)(\p{Co})/gu, "$1 $2"],
+  [/(\p{Co})(?!st|[nr]d|th\b)([a-z]{2})/gu, "$1 $2"],
   [/[_＿]{3,}(?: _+)*/g, BLANK],
-  [/^ | $/gm, ""],
+  [/\s*\n\s*/g, "\n"],
 ];
 
 const CHINESE_REPLACEMENTS: Replacement[] = [
-  [/[(（] ?[)）]/g, "（　）"],
-  [/(?<=[\p{sc=Han}\p{Co}]) ?,|,(?= ?(?:\p{sc=Han}|$))/gmu, "，"],
-  [/(?<=[\p{sc=Han}\p{Co}]) ?;|;(?= ?(?:\p{sc=Han}|$))/gmu, "；"],
-  [/(?<=\p{sc=Han}) ?:/gu, "："],
-  [/(?<=\p{sc=Han}) ?\?/gu, "？"],
-  [/(?<=\p{sc=Han}) ?[.．](?!\.)/gu, "。"],
-  [/(?<=\p{sc=Han}.{0,12}[^.\n]|\p{Co})\.$|．$|(?<=[\p{Co}）”])．/gmu, "。"],
-  [/(?<=[，。；：、？！（）《》【】]) | (?=[，。；：、？！（）《》【】”])|(?<=“) /g, ""],
-  [/(?<=\p{sc=Han}) (?![A-Za-z]{3})|(?<![A-Za-z]{3}|\w[.)]) (?=\p{sc=Han})/gu, ""],
+  [/[(（]\s*[)）]/g, "（\u3000）"],
+  [/ (?=[,;:?]|\.(?!\d)|’s)/g, ""],
+  [/,(?:(?<=[\p{sc=Han}\p{Co}].)|(?= ?(?:\p{sc=Han}|$)))/gmu, "，"],
+  [/;(?:(?<=[\p{sc=Han}\p{Co}].)|(?= ?(?:\p{sc=Han}|$)))/gmu, "；"],
+  [/:(?<=\p{sc=Han}.)/gu, "："],
+  [/\?(?<=\p{sc=Han}.)/gu, "？"],
+  [/[.．](?<=[\p{sc=Han}\p{Co}）].)(?!\.)|．$/gmu, "。"],
+  [/\.$(?<=\p{sc=Han}.{0,12}[^.\n].)|．(?<=\p{sc=Han}[^\n。]*[\d%”].)(?=\p{sc=Han})/gmu, "。"],
+  [/ (?:(?<=[，。；：、？！（）《》【】“～].)|(?=[，。；：、？！（）《》【】”]))/g, ""],
+  [/ (?:(?<=\p{sc=Han}.)(?!\w[a-z]{2}|\|)|(?=\p{sc=Han})(?<![a-z]{2}.|\w[.)].|\|.))/gu, ""],
+  [/([？。])。/g, "$1"],
 ];
 
 const ENGLISH_REPLACEMENTS: Replacement[] = [
@@ -28,8 +32,8 @@ const ENGLISH_REPLACEMENTS: Replacement[] = [
   [/ ?（/g, " ("],
   [/）/g, ")"],
   [/ ?＄/g, " \\$$"],
-  [/(?<=[\w\p{Co})]) (?=[,.?](?: |$))/gmu, ""],
-  [/(?<=\?) ?\.|(?<=[^.]\.) \.(?= ?$)/gm, ""],
+  [/\s(?=[,.?](?: |$))/gm, ""],
+  [/(\?|[^.]\.)\.(?!\.)/g, "$1"],
   [/^ | $/gm, ""],
 ];
 
@@ -38,7 +42,5 @@ export function normalizePunctuation(prose: string, isChinese = hasChinese(prose
   return applyReplacements(prose, [
     ...COMMON_REPLACEMENTS,
     ...(isChinese ? CHINESE_REPLACEMENTS : ENGLISH_REPLACEMENTS),
-  ])
-    .replace(/\n+/g, "\n")
-    .trim();
+  ]).trim();
 }

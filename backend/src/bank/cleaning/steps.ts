@@ -8,7 +8,7 @@ const ESTIMATED_FORMULA_WIDTH = 10;
 const SENTENCE_BOUNDARY =
   /(?<=[。；？！])(?![”’"）)。])|(?<=[^A-Z][.?!])(?<!\b(?:Mrs?|Ms|Dr|St|No|vs|i\.e|e\.g)\.|^\d+\.) (?=[A-Z])/;
 const LIST_MARKER = /^(?:[①-⑳]|[(（]\w{1,3}[)）]|[A-H][.．、]|\d+[.．、](?!\d))/;
-const BARE_LIST_MARKER = new RegExp(`${LIST_MARKER.source}$`);
+const DANGLING_MARKER = new RegExp(`${LIST_MARKER.source}$|[∴∵]$`);
 
 function getStepWidth(prose: string): number {
   return getColumnWidth(prose.replace(/\p{Co}/gu, " ".repeat(ESTIMATED_FORMULA_WIDTH)));
@@ -55,10 +55,10 @@ export function splitLongSteps(explanation: string): string {
 export function arrangeSteps(explanation: string): string {
   const joinedLines = transformProse(explanation, (prose, restoreFormulas) =>
     joinParts(prose.split("\n").filter(Boolean), (joined, line) => {
-      if (/^\$?\s*[=＝]/.test(restoreFormulas(line)) || BARE_LIST_MARKER.test(joined)) return true;
+      if (/^\$?\s*[=＝]/.test(restoreFormulas(line)) || DANGLING_MARKER.test(joined)) return true;
       const isContinuation = /[,，:：]$/.test(joined) && !LIST_MARKER.test(line);
       return isContinuation && getStepWidth(joined + line) <= MAX_STEP_WIDTH / 2;
     }).join("\n"),
   );
-  return splitLongSteps(joinedLines);
+  return splitLongSteps(joinedLines).replace(/(?<!\\)\$ \$(?==)/g, " ");
 }

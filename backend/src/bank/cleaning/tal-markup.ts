@@ -1,5 +1,5 @@
 import { decodeHTMLStrict } from "entities";
-import { formatFormula } from "./formulas";
+import { delimitBareTex, formatFormula } from "./formulas";
 import { applyReplacements, BLANK, type Replacement, transformProse } from "./prose";
 import { normalizePunctuation } from "./punctuation";
 
@@ -12,12 +12,15 @@ const UNESCAPE_REPLACEMENTS: Replacement[] = [
   [/\\textbackslash\\(?=[%#&_])/g, "\\"],
   [/\\textbackslash(?:\{\}| )?/g, "\\"],
   [/\\\/|\\hspace\{0pt\}|\\hfill|\\break/g, ""],
+  // The tilde of a range such as 1~12 became a space.
+  [/(\$\$\d+)\$ \$(?=\d+\$\$)/g, "$1\\sim "],
   [/<\/p>|< ?br ?\/?>/g, "  "],
   [/<\/?(?:p|span|div|strong|em|u)(?: [a-z-]+="[^"]*")*>/g, ""],
 ];
 
 const TEX_REPLACEMENTS: Replacement[] = [
-  [/^\$/, "\\$$"],
+  [/^\$(?=\d)/, "\\$$"],
+  [/^\$/, ""],
   [/\\textasciitilde(?:\{\})?/g, "~"],
   [/\^\{\}(?!\s*(?:[}_^=+]|$))/g, "^"],
   [/\\\^(?=\{)|\\textsuperscript/g, "^"],
@@ -26,6 +29,8 @@ const TEX_REPLACEMENTS: Replacement[] = [
   [/\\right +\}/g, "\\right\\}"],
   [/\\begin\{matrix\}\s*\\end\{matrix\}/g, ""],
   [/--/g, "-"],
+  [/ ! !|\\(?=~)|(?<=\\left|\\right)~+/g, ""],
+  [/\\o\\times/g, "\\otimes"],
 ];
 
 /** Inside an environment, the conversion left a run of spaces or one backslash for each `\\`. */
@@ -51,32 +56,42 @@ const PROSE_REPLACEMENTS: Replacement[] = [
   [/``/g, "“"],
   [/''/g, "”"],
   [/`/g, "‘"],
+  [/\^\{\}/g, "^"],
+  [/-+ ?>/g, "→"],
   [/---/g, "—"],
   [/--/g, "–"],
 ];
 
-const FORMULA = String.raw`\$\$((?:\$(?=\d))?(?:\\[^]|[^$\\])*)\$\$|\$((?:\\[^]|[^$\\])+)\$`;
+const FORMULA = String.raw`\$\$((?:\$(?=\d|\\\w))?(?:\\[^]|[^$\\])*)\$\$|\$((?:\\[^]|[^$\\])+)\$`;
 const FORMULA_RUN = new RegExp(String.raw`(?<!\\)(?:${FORMULA})+`, "g");
 const SINGLE_FORMULA = new RegExp(FORMULA, "g");
 const TAKES_ARGUMENT = /(?:[_^}]|\\(?:text\w*|math\w+|d?frac|sqrt|over\w+|rm|operatorname)) +$/;
 
+function isSetBracePair(tex: string, openIndex: number, closeIndex: number): boolean {
+  const beforeOpen = tex.slice(0, openIndex);
+  const isSpaced = beforeOpen.endsWith(" ") && / $(?<!\\[a-zA-Z]+ )/.test(tex.slice(0, closeIndex));
+  return isSpaced && !TAKES_ARGUMENT.test(beforeOpen);
+}
+
 /** The conversion replaced the backslash of `\{` and `\}` with a space, which hides a set's braces. */
 function restoreSetBraces(tex: string): string {
-  const characters = tex.split("");
+  if (!/ [{}]/.test(tex)) return tex;
+  const literalIndexes: number[] = [];
   const openIndexes: number[] = [];
   for (const { 0: brace, index } of tex.matchAll(/(?<!\\)[{}]/g)) {
     if (brace === "{") {
       openIndexes.push(index);
       continue;
     }
-    const openIndex = openIndexes.pop() ?? 0;
-    const beforeOpen = tex.slice(0, openIndex);
-    const isSpaced = beforeOpen.endsWith(" ") && /(?<!\\[a-zA-Z]+) $/.test(tex.slice(0, index));
-    if (!isSpaced || TAKES_ARGUMENT.test(beforeOpen)) continue;
-    characters[openIndex] = "\\{";
-    characters[index] = "\\}";
+    const openIndex = openIndexes.pop();
+    if (openIndex !== undefined && !isSetBracePair(tex, openIndex, index)) continue;
+    literalIndexes.push(index, openIndex ?? index);
   }
-  return characters.join("");
+  // A set that continues in the next formula leaves its brace unpaired.
+  literalIndexes.push(...openIndexes);
+  return tex.replace(/[{}]/g, (brace, index: number) =>
+    literalIndexes.includes(index) ? `\\${brace}` : brace,
+  );
 }
 
 function repairTex(tex: string): string {
@@ -94,11 +109,17 @@ function convertFormulaRun(run: string): string {
 
 /** Converts a field of TAL-SCQ5K to the bank's markup. */
 export function convertTalMarkup(text: string, isChinese: boolean): string {
+  // Most options are one number, which needs none of the repairs.
+  const bareNumber = /^\$*(\d+)\$* ?$/.exec(text)?.[1];
+  if (bareNumber) return bareNumber;
+
   const markup = decodeHTMLStrict(applyReplacements(text, UNESCAPE_REPLACEMENTS)).replace(
     FORMULA_RUN,
     convertFormulaRun,
   );
-  return transformProse(markup, (prose) =>
-    normalizePunctuation(applyReplacements(prose, PROSE_REPLACEMENTS), isChinese),
+  return delimitBareTex(
+    transformProse(markup, (prose) =>
+      normalizePunctuation(applyReplacements(prose, PROSE_REPLACEMENTS), isChinese),
+    ),
   );
 }

@@ -53,7 +53,7 @@ function expandChoiceAnswer(answer: string, options: StemOption[]): string {
 function isRealExplanation(explanation: string, answer: string): boolean {
   if (explanation.length > MAX_PLACEHOLDER_LENGTH) return true;
   const content = normalizeForSearch(explanation).replace(FILLER_WORDS, "");
-  const isBareResult = /^[a-h]?$|^[-/]*$/.test(content) || /^[\s$\d.,．。]*$/.test(explanation);
+  const isBareResult = /^[a-h]?$|^[-/]*$/.test(content) || /^[$\d.．。]*$/.test(explanation);
   return !isBareResult && (content !== normalizeForSearch(answer) || content.includes("="));
 }
 

@@ -2,10 +2,12 @@ import { type BankRecord, type Subject, SUBJECTS } from "@dogear/contract";
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { z } from "zod";
-import { checkAnswerKey } from "../cleaning/answer-key";
+import { restoreAnswerSlot } from "../cleaning/answer-slot";
+import { checkContent } from "../cleaning/check-content";
 import { convertGaokaoMarkup } from "../cleaning/gaokao-markup";
 import { restoreStemLayout } from "../cleaning/gaokao-stem";
 import { removeHeadings } from "../cleaning/headings";
+import { addOptionTexts, formatPassageAnswer } from "../cleaning/passage-answer";
 import { arrangeSteps } from "../cleaning/steps";
 import { createEntry, type ImportEntry, RecordError } from "../import/import-types";
 
@@ -40,19 +42,6 @@ function listTopics(fileName: string, subject: Subject): string[] {
   return topic ? [topic] : [];
 }
 
-/** Gives each part of a passage, which has one letter a part, a line with its option's text. */
-function formatChoices(letters: string[], stem: string): string {
-  if (letters.length === 1) return letters[0].trim();
-  const optionLists = stem.match(/^A\. .*(?:\n[B-G]\. .*)+/gm) ?? [];
-  const lines = letters.map((letter, index) => {
-    const isShared = optionLists.length === 1 && optionLists[0].includes("\nG. ");
-    const isAligned = optionLists.length === letters.length;
-    const options = isShared || isAligned ? optionLists[isShared ? 0 : index].split("\n") : [];
-    return `(${index + 1}) ${options.find((option) => option.startsWith(`${letter}.`)) ?? letter}`;
-  });
-  return lines.join("\n");
-}
-
 function convertExample(
   example: z.infer<typeof exampleSchema>,
   fileName: string,
@@ -60,16 +49,18 @@ function convertExample(
   const subject = getSubject(fileName);
   const hasMath = SUBJECTS_WITH_MATH.includes(subject);
   const convertSolution = (text: string) => removeHeadings(convertGaokaoMarkup(text, { hasMath }));
-  const stem = convertGaokaoMarkup(example.question, { hasMath, restoreLayout: restoreStemLayout });
+  const stem = restoreAnswerSlot(
+    convertGaokaoMarkup(example.question, { hasMath, restoreLayout: restoreStemLayout }),
+  );
   const answer = Array.isArray(example.answer)
-    ? formatChoices(example.answer, stem)
-    : convertSolution(example.answer);
+    ? formatPassageAnswer(example.answer, stem)
+    : addOptionTexts(convertSolution(example.answer), stem);
   const analysis = convertSolution(example.analysis);
   const isAnswerSolution =
     answer === analysis ||
     (subject === "math" && answer.length > Math.max(MAX_CALCULATED_ANSWER_LENGTH, analysis.length));
   const explanation = arrangeSteps(isAnswerSolution ? answer : analysis);
-  checkAnswerKey(stem, answer, explanation);
+  checkContent({ stem, answer, explanation });
   return {
     subject,
     gradeBand: "S1-S3",

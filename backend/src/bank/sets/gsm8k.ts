@@ -20,7 +20,7 @@ const recordSchema = z.object({ question: z.string(), answer: z.string() });
 
 /** GSM8K has no TeX: every dollar sign is money. */
 function convertText(text: string): string {
-  return escapeDollarSigns(text.replace(/[^\S\n]+/g, " "));
+  return escapeDollarSigns(text.replace(/[^\S\n]+/g, " ").replace(/(?<=^|[\s$(])\.(?=\d)/g, "0."));
 }
 
 function convertRecord(source: z.infer<typeof recordSchema>, id: string): BankRecord {

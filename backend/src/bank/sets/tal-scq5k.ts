@@ -1,9 +1,10 @@
 import type { BankRecord, InterfaceLanguage } from "@dogear/contract";
 import path from "node:path";
 import { z } from "zod";
-import { checkAnswerKey } from "../cleaning/answer-key";
+import { restoreAnswerSlot } from "../cleaning/answer-slot";
+import { checkContent } from "../cleaning/check-content";
 import { removeHeadings } from "../cleaning/headings";
-import { applyReplacements, BLANK, type Replacement, transformProse } from "../cleaning/prose";
+import { applyReplacements, type Replacement, transformProse } from "../cleaning/prose";
 import { arrangeSteps } from "../cleaning/steps";
 import { convertTalMarkup } from "../cleaning/tal-markup";
 import { readJsonLines } from "../files/read-json-lines";
@@ -24,16 +25,17 @@ const ROUTE_PREFIX_LENGTH = 2;
 
 const STEM_REPLACEMENTS: Replacement[] = [
   // Labels that name the contest, lesson, marks or difficulty.
-  [/^(?:【[^】]*】|[(（](?:\d+分|[★☆⭐]+)[)）])\s*/, ""],
+  [/^(?:【[^】]*】|[(（](?:[★☆⭐]+|[^()（）]{0,9}\p{sc=Han}[^()（）]{0,9})[)）])\s*/u, ""],
   [/^[(（][^()（）]*(?:19|20)\d\d[^()（）]*(?:[A-Za-z]{3}|[赛题杯])[^()（）]*[)）]\s*/, ""],
   [
     /[(（][^()（）]*(?:Question ?s? ?#|[Aa]dapted from|AMC|Kangaroo|\d年[^()（）]*[赛杯])[^()（）]*[)）]/g,
     "",
   ],
-  // The answer slot was dropped, which leaves a sentence that ends in "is" or "等于".
-  [/(?<=[是为于有则=])。(?=\s*$)/, "（　）。"],
-  [/(?<=\b(?:is|are|be|was|by|equals?|to|of|least|most)|=)\.(?=\s*$)/, ` ${BLANK}.`],
+  [/^(?:\d{1,3}[.．] ?|（\d）(?![^]*（\d）))(?=\p{sc=Han})|（\d+分）$/gu, ""],
 ];
+
+/** A note to the class, or a few words that name a method without applying it. */
+const EMPTY_ANALYSIS = /^(?:[^=$]{0,8}|.{0,8}(?:答题[卡纸]|回放).{0,8})$/;
 
 const recordSchema = z.object({
   queId: z.string(),
@@ -62,13 +64,13 @@ function convertRecord(
   const options = source.answer_option_list
     .flat()
     .map(({ aoVal, content }) =>
-      formatOption({ label: aoVal, text: convertField(content).replaceAll("\n", " ") }),
+      formatOption({ label: aoVal, text: convertField(content).replace(/\n|。$/g, " ") }),
     );
-  const stem = [body, ...options].join("\n");
+  const stem = [restoreAnswerSlot(body), ...options].join("\n");
   // Further analyses solve the question again by other methods.
   const analysis = source.answer_analysis?.find((text) => text.trim()) ?? "";
   const explanation = arrangeSteps(removeHeadings(convertField(analysis)));
-  checkAnswerKey(stem, source.answer_value, explanation);
+  checkContent({ stem, answer: source.answer_value, explanation });
   return {
     id: `tal-scq5k:${source.queId}`,
     subject: "math",
@@ -76,7 +78,7 @@ function convertRecord(
     language,
     stem,
     answer: source.answer_value,
-    explanation,
+    explanation: EMPTY_ANALYSIS.test(explanation) ? "" : explanation,
     knowledgePoints: listTopics(source.knowledge_point_routes),
   };
 }
