@@ -1,9 +1,18 @@
-export const RECORD_TYPES = [
-  "search",
-  "mistake",
-  "favorite",
-  "document",
-  "page",
-  "translation",
-] as const;
-export type RecordType = (typeof RECORD_TYPES)[number];
+export * from "./document-record";
+export * from "./export-record";
+export * from "./favorite-record";
+export * from "./fields";
+export * from "./mistake-record";
+export * from "./page-order";
+export * from "./page-record";
+export * from "./protocol";
+export * from "./reading-position-record";
+export * from "./recognition-record";
+export * from "./record-data";
+export * from "./record-definition";
+export * from "./record-types";
+export * from "./review-record";
+export * from "./search-record";
+export * from "./text-version-record";
+export * from "./translation-record";
+export * from "./version-vector";
