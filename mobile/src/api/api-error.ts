@@ -1,0 +1,58 @@
+import {
+  ERROR_STATUS_CODES,
+  type ErrorCode,
+  type ErrorDetails,
+  type ErrorResponse,
+} from "@dogear/contract";
+import { AxiosError, type AxiosResponse } from "axios";
+
+/** The codes of a request that got no response. */
+export type NetworkErrorCode = "NETWORK_UNAVAILABLE" | "NETWORK_TIMEOUT" | "REQUEST_CANCELED";
+export type ApiErrorCode = ErrorCode | NetworkErrorCode;
+
+/** The error of every failed request. `message` is for developers; screens word `code`. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Returns the code of an ApiError, and INTERNAL_ERROR for any other error. */
+export function getErrorCode(error: unknown): ApiErrorCode {
+  return error instanceof ApiError ? error.code : "INTERNAL_ERROR";
+}
+
+export function isServerErrorCode(code: unknown): code is ErrorCode {
+  return typeof code === "string" && code in ERROR_STATUS_CODES;
+}
+
+/** Tests whether the same request can succeed later with no action by the user. */
+export function isTransientErrorCode(code: ApiErrorCode): boolean {
+  return !isServerErrorCode(code) || code === "RATE_LIMITED" || ERROR_STATUS_CODES[code] >= 500;
+}
+
+function readErrorBody({ data, headers }: AxiosResponse): Partial<ErrorResponse> {
+  if (!String(headers["content-type"]).includes("json")) return {};
+  // A download asks for bytes, so axios leaves its error body undecoded.
+  const isBinary = data instanceof ArrayBuffer || ArrayBuffer.isView(data);
+  return isBinary ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : { ...data };
+}
+
+export function convertAxiosError(error: AxiosError): ApiError {
+  if (error.code === AxiosError.ERR_CANCELED)
+    return new ApiError("REQUEST_CANCELED", error.message);
+  if (error.code === AxiosError.ETIMEDOUT) return new ApiError("NETWORK_TIMEOUT", error.message);
+  if (!error.response) return new ApiError("NETWORK_UNAVAILABLE", error.message);
+
+  const { statusCode, code, message = error.message, ...details } = readErrorBody(error.response);
+  // A response without one of our codes comes from a proxy in front of the API.
+  return new ApiError(isServerErrorCode(code) ? code : "SERVICE_UNAVAILABLE", message, details);
+}

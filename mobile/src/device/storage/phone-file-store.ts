@@ -1,0 +1,33 @@
+import { Directory, File, Paths } from "expo-file-system";
+import type { FileStore } from "./storage-services";
+
+function getFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function deleteEntry(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const phoneFileStore: FileStore = {
+  async writeFile(path, bytes) {
+    const file = getFile(path);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+  },
+
+  readUri: (uri) => new File(uri).bytes(),
+
+  getFileUri: async (path) => getFile(path).uri,
+
+  async appendFormFile(form, field, path, contentType) {
+    // React Native's XMLHttpRequest reads a part of this shape from disk in native code.
+    // The DOM's FormData type does not list it.
+    const { uri, name } = getFile(path);
+    form.append(field, { uri, name, type: contentType } as unknown as Blob);
+  },
+
+  deleteFile: async (path) => deleteEntry(getFile(path)),
+
+  deleteDirectory: async (path) => deleteEntry(new Directory(Paths.document, path)),
+};
