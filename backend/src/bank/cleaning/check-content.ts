@@ -1,5 +1,5 @@
 import type { BankRecord } from "@dogear/contract";
-import { splitOptions } from "@dogear/text";
+import { splitOptions, splitSegments } from "@dogear/text";
 import { RecordError } from "../import/import-types";
 
 const CONCLUDING_CHOICE =

@@ -60,7 +60,7 @@ function convertExample(
     answer === analysis ||
     (subject === "math" && answer.length > Math.max(MAX_CALCULATED_ANSWER_LENGTH, analysis.length));
   const explanation = arrangeSteps(isAnswerSolution ? answer : analysis);
-  checkContent({ stem, answer, explanation });
+  checkContent({ stem, answer, explanation }, example.picture.length > 0);
   return {
     subject,
     gradeBand: "S1-S3",
