@@ -24,14 +24,19 @@ export interface PageEdgeOptions {
 interface ScoredOutline extends Outline {
   corners: Corners;
   score: number;
+  contentRatio: number;
+  isPlausible: boolean;
 }
 
 const MIN_SHORT_EDGE = 32;
 /** The skew, a corner about 17° from square, that halves an outline's score. */
 const HALF_SCORE_SKEW = 0.3;
 const MIN_SCORE = 0.33;
-/** Edges this clear are enough even for a page that is mostly pictures. */
+/** Clear edges around nearly all content are enough, even for a page that is mostly pictures. */
 const CLEAR_EDGE_SCORE = 0.53;
+const CLEAR_CONTENT_RATIO = 0.85;
+/** When the best outline cuts off text, its replacement must hold about as much content. */
+const MIN_FALLBACK_CONTENT = 0.95;
 
 function scoreOutline(outline: Outline, contentMap: ContentMap, size: Size): ScoredOutline {
   const vertices = outline.sides.map((side) => side.startCorner.point);
@@ -39,7 +44,8 @@ function scoreOutline(outline: Outline, contentMap: ContentMap, size: Size): Sco
   const { paperRatio, contentRatio } = measureRegionContent(contentMap, vertices);
   const rectangularity = 1 / (1 + (estimateSkew(corners, size) / HALF_SCORE_SKEW) ** 2);
   const score = outline.edgeScore * paperRatio * Math.sqrt(contentRatio) * rectangularity;
-  return { ...outline, corners, score };
+  const isClear = outline.edgeScore >= CLEAR_EDGE_SCORE && contentRatio >= CLEAR_CONTENT_RATIO;
+  return { ...outline, corners, score, contentRatio, isPlausible: isClear || score >= MIN_SCORE };
 }
 
 function findPageCorners(planes: FeaturePlanes): Corners | undefined {
@@ -48,11 +54,14 @@ function findPageCorners(planes: FeaturePlanes): Corners | undefined {
   const keepsAllText = createTextGuard(planes);
   // The work grows with the image, so that a live frame stays within its time budget.
   const maxOutlineCount = Math.max(planes.width, planes.height);
-  return findOutlines(findCandidateLines(planes), planes, maxOutlineCount)
+  const outlines = findOutlines(findCandidateLines(planes), planes, maxOutlineCount)
     .map((outline) => scoreOutline(outline, contentMap, planes))
-    .filter(({ score, edgeScore }) => score >= MIN_SCORE || edgeScore >= CLEAR_EDGE_SCORE)
-    .sort((first, second) => second.score - first.score)
-    .find(({ sides }) => keepsAllText(sides))?.corners;
+    .filter(({ isPlausible }) => isPlausible)
+    .sort((first, second) => second.score - first.score);
+  return outlines.find(
+    ({ sides, contentRatio }) =>
+      contentRatio >= MIN_FALLBACK_CONTENT * outlines[0].contentRatio && keepsAllText(sides),
+  )?.corners;
 }
 
 /** Finds the page in an upright photo, shrunk to `STILL_LONG_EDGE` or `LIVE_LONG_EDGE`. */

@@ -2,7 +2,7 @@ import type { PixelImage } from "../image";
 
 /** The long edges, in pixels, to which callers shrink a photo and a live-overlay frame. */
 export const STILL_LONG_EDGE = 320;
-export const LIVE_LONG_EDGE = 160;
+export const LIVE_LONG_EDGE = 128;
 
 /** Rejects an image that was not shrunk, which would block a phone for many seconds. */
 export function assertDetectionImage({ width, height, channels, data }: PixelImage): void {

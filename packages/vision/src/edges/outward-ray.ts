@@ -2,15 +2,17 @@ import type { FeaturePlanes } from "./feature-planes";
 import { getPointAt, type Line } from "./line";
 import { getPixelIndex } from "./plane";
 
+/** The side of the line whose color a ray takes for paper. */
+export type RayOrigin = "inside" | "outside";
+
 export interface RayResult {
-  /** The color at the ray's origin is found again beyond the line. */
+  /** The color at the ray's origin is found again, or the frame is reached before a background. */
   doesPaperContinue: boolean;
   /** Dark strokes that are followed by that color. */
   strokeCount: number;
 }
 
-/** Lengths as fractions of the image's long edge. */
-const RAY_LENGTH_RATIO = 0.25;
+/** The widest stroke, as a fraction of the image's long edge. */
 const MAX_STROKE_RATIO = 0.04;
 /** Pixels this near to a line are blurred by the edge on it. */
 const LINE_HALF_WIDTH = 3;
@@ -20,6 +22,23 @@ const LIGHTNESS_TOLERANCE = 100;
 const CHROMA_TOLERANCE = 50;
 const MAX_SHADING_PER_PIXEL = 25;
 
+function matchesPaper(
+  { lightness, surface, chroma }: FeaturePlanes,
+  index: number,
+  originIndex: number,
+  origin: RayOrigin,
+): boolean {
+  const lightnessGain = lightness.values[index] - surface.values[originIndex];
+  const isLighter = lightnessGain > LIGHTNESS_TOLERANCE;
+  const hasSameHue = Math.abs(chroma.values[index] - chroma.values[originIndex]) < CHROMA_TOLERANCE;
+  if (origin === "outside") return hasSameHue && !isLighter;
+
+  // An origin inside the line may be in a picture or a tinted box, and then the paper is whiter.
+  const isWhiter =
+    lightnessGain >= 0 && Math.abs(chroma.values[index]) < Math.abs(chroma.values[originIndex]);
+  return hasSameHue || isLighter || isWhiter;
+}
+
 /**
  * Takes the color on the `origin` side of `line` for paper, and follows it away from the page
  * until another color has lasted for longer than a stroke.
@@ -28,11 +47,11 @@ export function castOutwardRay(
   planes: FeaturePlanes,
   line: Line,
   position: number,
-  origin: "inside" | "outside",
+  origin: RayOrigin,
 ): RayResult {
-  const { width, height, lightness, surface, chroma } = planes;
+  const { width, height, lightness, surface } = planes;
   const { normalX, normalY } = line;
-  const longEdge = Math.max(width, height);
+  const maxStrokeWidth = MAX_STROKE_RATIO * Math.max(width, height);
   const base = getPointAt(line, position);
   const shift = origin === "inside" ? LINE_HALF_WIDTH : -LINE_HALF_WIDTH;
   const originIndex = getPixelIndex(planes, base.x + shift * normalX, base.y + shift * normalY);
@@ -41,21 +60,16 @@ export function castOutwardRay(
   let paperPixelCount = 0;
   let strokeCount = 0;
   let isInStroke = false;
-  for (let distance = LINE_HALF_WIDTH; distance < RAY_LENGTH_RATIO * longEdge; distance++) {
+  for (let distance = LINE_HALF_WIDTH; distance <= lastPaperDistance + maxStrokeWidth; distance++) {
     const x = base.x - distance * normalX;
     const y = base.y - distance * normalY;
-    if (x < 0 || y < 0 || x >= width || y >= height) break;
-    if (distance - lastPaperDistance > MAX_STROKE_RATIO * longEdge) break;
+    if (x < 0 || y < 0 || x >= width || y >= height)
+      return { doesPaperContinue: true, strokeCount };
 
     const index = (y | 0) * width + (x | 0);
-    const isLighter = lightness.values[index] > surface.values[originIndex] + LIGHTNESS_TOLERANCE;
-    const hasSameHue =
-      Math.abs(chroma.values[index] - chroma.values[originIndex]) < CHROMA_TOLERANCE;
-    // An origin inside the line may be in a picture, and then any lighter color is the paper.
-    const isPaper = isLighter ? origin === "inside" : hasSameHue;
     if (lightness.values[index] < paperLevel - LIGHTNESS_TOLERANCE) {
       isInStroke = true;
-    } else if (isPaper) {
+    } else if (matchesPaper(planes, index, originIndex, origin)) {
       if (isInStroke) strokeCount++;
       isInStroke = false;
       paperPixelCount++;

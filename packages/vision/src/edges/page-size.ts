@@ -13,7 +13,7 @@ const TYPICAL_FOCAL_LENGTH = 0.6;
 const MIN_FOCAL_LENGTH = 0.3;
 const MAX_FOCAL_LENGTH = 2;
 /** The product of the axes' `z` at which the measured and typical focal lengths weigh the same. */
-const PRIOR_DEPTH_PRODUCT = 0.005;
+const PRIOR_DEPTH_PRODUCT = 0.01;
 
 /**
  * Solves "the page's axes are perpendicular" for the focal length. The equation is singular when

@@ -1,7 +1,7 @@
 import { NEAR_DISTANCE, sampleStrip, SEGMENT_LENGTH, type StripMeans } from "./edge-evidence";
 import type { FeaturePlanes } from "./feature-planes";
 import type { Side } from "./outline-search";
-import { castOutwardRay } from "./outward-ray";
+import { castOutwardRay, type RayOrigin } from "./outward-ray";
 
 /**
  * What lies beyond a side: the image's `frame`, a `background` of another color, or the paper's
@@ -31,6 +31,7 @@ const MIN_INK_CONTRAST = 40;
 /** A neighboring side ends at the corner below the first overshoot, and runs on above the second. */
 const ENDING_OVERSHOOT = 0.25;
 const CONTINUING_OVERSHOOT = 0.5;
+const CLEAR_SIDE_SCORE = 0.5;
 const MIN_STEP_RATIO = 0.8;
 const MIN_CROSSING_RATIO = 0.1;
 const MIN_TEXT_RATIO = 0.2;
@@ -65,7 +66,7 @@ function measureSideProfile(planes: FeaturePlanes, side: Side): SideProfile {
   };
 }
 
-function castRays(planes: FeaturePlanes, side: Side, origin: "inside" | "outside"): RaySummary {
+function castRays(planes: FeaturePlanes, side: Side, origin: RayOrigin): RaySummary {
   const rays = getSamplePositions(side).map((position) =>
     castOutwardRay(planes, side.candidate.line, position, origin),
   );
@@ -88,15 +89,16 @@ function classifyExterior(planes: FeaturePlanes, side: Side): Exterior {
   const overshoots = getNeighborOvershoots(side);
   const visibleCornerCount = overshoots.filter((overshoot) => overshoot < ENDING_OVERSHOOT).length;
   const { stepRatio, crossingRatio } = measureSideProfile(planes, side);
+  const isStep = stepRatio > MIN_STEP_RATIO;
 
-  const mayBeShadowEdge =
-    crossingRatio > MIN_CROSSING_RATIO || Math.min(...overshoots) > CONTINUING_OVERSHOOT;
-  if (mayBeShadowEdge && castRays(planes, side, "outside").textRatio > MIN_WEAK_TEXT_RATIO)
+  // The edge of a shadow or of a tinted box has text beyond it on paper of another color.
+  const mayCrossPage =
+    !isStep || crossingRatio > MIN_CROSSING_RATIO || Math.min(...overshoots) > CONTINUING_OVERSHOOT;
+  if (mayCrossPage && castRays(planes, side, "outside").textRatio > MIN_WEAK_TEXT_RATIO)
     return "page";
 
-  // Any text beyond a step between two visible corners is on another sheet.
-  const isStep = stepRatio > MIN_STEP_RATIO;
-  if (isStep && visibleCornerCount === 2) return "background";
+  // Any text beyond a clear step between two visible corners is on another sheet.
+  if (isStep && side.score >= CLEAR_SIDE_SCORE && visibleCornerCount === 2) return "background";
 
   const { paperRatio, markRatio, textRatio } = castRays(planes, side, "inside");
   if (textRatio > MIN_TEXT_RATIO) return "page";
@@ -115,8 +117,11 @@ export function createTextGuard(planes: FeaturePlanes): (sides: Side[]) => boole
   };
   return (sides) => {
     if (sides.some((side) => getExterior(side) === "page")) return false;
+    const clearSides = sides.filter(
+      (side) => side.score >= CLEAR_SIDE_SCORE && getExterior(side) === "background",
+    );
+    if (clearSides.length >= 2) return true;
     const exteriors = sides.map(getExterior);
-    if (exteriors.filter((exterior) => exterior === "background").length >= 2) return true;
     // A white sheet on a white desk differs from a printed box only in having nothing around it.
     return !exteriors.includes("marks") && !exteriors.includes("frame");
   };
