@@ -1,0 +1,95 @@
+import type { TextRange } from "@dogear/contract";
+import { getCharacterWeight } from "../shingles";
+import type { PrintedRun } from "../tex/printed-runs";
+import { foldRuns } from "./folded-text";
+import { maskFormatting } from "./mask-formatting";
+
+const OPERAND_END = /(?:\d|(?<![A-Za-z])[a-z])$/;
+const OPERAND_START = /^(?:[\d-]|(?!a [a-z\d])[a-z](?![a-z]))/;
+
+/** A `separator` stands between two operands, so that `1, 2` is not `12` and `x, y` is not `xy`. */
+export type TokenKind = "digit" | "separator" | "sign" | "letter" | "ideograph";
+
+/** One character that can affect the answer. `start` and `end` locate it in the source. */
+export interface Token extends TextRange {
+  character: string;
+  kind: TokenKind;
+  weight: number;
+  /** The position in `TokenizedText.foldedText`. */
+  offset: number;
+}
+
+export interface TokenizedText {
+  foldedText: string;
+  tokens: Token[];
+  /** One code unit for each token, without case and with `×` as `x`. Alignment compares these. */
+  keys: string;
+}
+
+function getKind(character: string): TokenKind {
+  if (character >= "0" && character <= "9") return "digit";
+  if (character === " ") return "separator";
+  if (character >= "\u3040") return "ideograph";
+  return /\p{L}/u.test(character) ? "letter" : "sign";
+}
+
+function getKey({ character }: Token): string {
+  return character === "×" ? "x" : character.toLowerCase()[0];
+}
+
+/** True when the masked text from `start` to `end` keeps two operands apart. */
+function isSeparator(foldedText: string, start: number, end: number): boolean {
+  if (/\d/.test(foldedText[start - 1]) && /\d/.test(foldedText[end])) return true;
+  return (
+    /[,;]/.test(foldedText.slice(start, end)) &&
+    OPERAND_END.test(foldedText.slice(Math.max(0, start - 2), start)) &&
+    OPERAND_START.test(foldedText.slice(end, end + 3))
+  );
+}
+
+export function tokenizeRuns(runs: PrintedRun[]): TokenizedText {
+  const { text: foldedText, sources } = foldRuns(runs);
+  const maskedText = maskFormatting(foldedText).replace(/\s/g, " ");
+  const tokens: Token[] = [];
+  const addToken = (offset: number) => {
+    const character = maskedText[offset];
+    const kind = getKind(character);
+    const weight = kind === "separator" ? 0 : getCharacterWeight(character.charCodeAt(0));
+    const { start, end } = sources[offset];
+    tokens.push({ character, kind, weight, offset, start, end });
+  };
+
+  for (let offset = 0; offset < maskedText.length; offset++) {
+    if (maskedText[offset] === " ") continue;
+    const previous = tokens.at(-1);
+    const gapStart = previous ? previous.offset + 1 : offset;
+    if (gapStart < offset && isSeparator(foldedText, gapStart, offset)) addToken(gapStart);
+    addToken(offset);
+  }
+  return { foldedText, tokens, keys: tokens.map(getKey).join("") };
+}
+
+export function sumWeights(tokens: readonly { weight: number }[]): number {
+  return tokens.reduce((sum, token) => sum + token.weight, 0);
+}
+
+export function joinTokens(tokens: Token[]): string {
+  return tokens.map((token) => token.character).join("");
+}
+
+export function findWordStart(text: string, offset: number): number {
+  let start = offset;
+  while (/[a-z]/i.test(text.charAt(start - 1))) start--;
+  return start;
+}
+
+export function findWordEnd(text: string, offset: number): number {
+  let end = offset;
+  while (/[a-z]/i.test(text.charAt(end))) end++;
+  return end;
+}
+
+/** Returns the run of Latin letters that contains `token`. */
+export function getWord({ foldedText }: TokenizedText, { offset }: Token): string {
+  return foldedText.slice(findWordStart(foldedText, offset), findWordEnd(foldedText, offset));
+}
