@@ -1,0 +1,46 @@
+import type { Comparison } from "./comparison";
+import type { Edit } from "./edits";
+import { getWord, joinTokens, type Token, type TokenizedText } from "./tokens";
+
+const ORDINARY_WORD =
+  /^(?:[A-Za-z][a-z]{2,}|[Ii][fnst]?|[Aa][nst]|[Oo][fn]|[HW]e|[DST]o|[BM]y|M[rs])$/;
+const SAME_SHAPE_IN_BOTH_CASES = /[cijkopsuvwxyz]/i;
+const THOUSANDS_SEPARATOR = /^[, ]\d{3}(?!\d)/;
+
+/** A dollar sign may be left out, and so may the separator in `1,000`. */
+function isOptionalToken({ foldedText }: TokenizedText, { character, kind, offset }: Token) {
+  if (kind !== "separator") return character === "$";
+  return THOUSANDS_SEPARATOR.test(foldedText.slice(offset, offset + 5));
+}
+
+/** Case matters in a symbol (`Aa`, `CO`, `R` beside `r`), and `x` is `×` only between numbers. */
+function isEquivalentVariant(edit: Edit, { stem, query }: Comparison): boolean {
+  const [stemToken, queryToken] = [edit.stemTokens[0], edit.queryTokens[0]];
+  if (stemToken.character === "×" || queryToken.character === "×") {
+    const isBetweenNumbers =
+      /[\d)%]$/.test(joinTokens(edit.tokensBefore)) && /^\d/.test(joinTokens(edit.tokensAfter));
+    return query.isPhoto || isBetweenNumbers;
+  }
+  const isArticle = /^A [a-z\d]{2}/.test(
+    stem.foldedText.slice(stemToken.offset, stemToken.offset + 4),
+  );
+  if (isArticle || ORDINARY_WORD.test(getWord(stem, stemToken))) return true;
+  return query.isPhoto && SAME_SHAPE_IN_BOTH_CASES.test(stemToken.character);
+}
+
+/** True when the two sides of `edit` are two ways to write the same thing. */
+export function isEquivalentNotation(edit: Edit, comparison: Comparison): boolean {
+  if (edit.kind === "variant") return isEquivalentVariant(edit, comparison);
+  const { stem, query } = comparison;
+  const stemText = joinTokens(edit.stemTokens.filter((token) => !isOptionalToken(stem, token)));
+  const queryText = joinTokens(edit.queryTokens.filter((token) => !isOptionalToken(query, token)));
+  // The same punctuation can be masked on one side only, when the spacing around it differs.
+  const [stemGap, queryGap] = [edit.stemText, edit.queryText].map((text) =>
+    text.replace(/\s/g, ""),
+  );
+  if (stemGap === queryGap && /^[,;:'!()-]+$/.test(stemGap)) return true;
+  if (stemText === "÷" && queryText === "/") {
+    return !stem.keys.includes("/") && !query.keys.includes("÷");
+  }
+  return edit.kind === "edge" ? stemText.trim() === queryText.trim() : stemText === queryText;
+}

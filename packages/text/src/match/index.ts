@@ -1,0 +1,2 @@
+export type { PhotoLine, SearchQuery } from "./query";
+export * from "./rank-candidates";

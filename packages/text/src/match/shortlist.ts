@@ -1,0 +1,50 @@
+import { normalizeForSearch } from "../normalize";
+import { hashShingles } from "../shingles";
+import type { PreparedQuery } from "./query";
+
+const SHORTLIST_SIZE = 8;
+/** Keeps a very short stem from ranking first merely because all of it was found. */
+const MIN_SHINGLE_COUNT = 8;
+
+/** Weighs each shingle of the query from 1 at the crop's center down to about 0.5 at its edge. */
+function weighShingles(text: string, query: PreparedQuery): Map<number, number> {
+  const weights = new Map<number, number>();
+  for (const hash of hashShingles(normalizeForSearch(text))) weights.set(hash, 0.5);
+  for (const { start, end, centerDistance } of query.lines) {
+    for (const hash of hashShingles(normalizeForSearch(text.slice(start, end)))) {
+      weights.set(hash, Math.max(weights.get(hash) ?? 0, 1 - centerDistance));
+    }
+  }
+  return weights;
+}
+
+function estimateRelevance(normalizedStem: string, queryWeights: Map<number, number>): number {
+  const stemHashes = hashShingles(normalizedStem);
+  const sharedHashes = new Set<number>();
+  let sharedWeight = 0;
+  for (const hash of stemHashes) {
+    const weight = queryWeights.get(hash);
+    if (weight === undefined) continue;
+    sharedWeight += weight;
+    sharedHashes.add(hash);
+  }
+  const stemShare = sharedWeight / Math.max(stemHashes.length, MIN_SHINGLE_COUNT);
+  return stemShare + sharedHashes.size / queryWeights.size / 2;
+}
+
+/** Selects, by shared shingles alone, the few candidates that are worth aligning. */
+export function selectShortlist<T extends { normalizedStem: string }>(
+  text: string,
+  query: PreparedQuery,
+  candidates: T[],
+): T[] {
+  const queryWeights = weighShingles(text, query);
+  return candidates
+    .map((candidate) => ({
+      candidate,
+      relevance: estimateRelevance(candidate.normalizedStem, queryWeights),
+    }))
+    .sort((first, second) => second.relevance - first.relevance)
+    .slice(0, SHORTLIST_SIZE)
+    .map(({ candidate }) => candidate);
+}

@@ -1,0 +1,55 @@
+import type { MatchDifferences, Verdict, VerdictReason } from "@dogear/contract";
+import type { Comparison } from "./comparison";
+import { listDoubtfulTokens } from "./doubtful-tokens";
+import type { Edit } from "./edits";
+import { isEquivalentNotation } from "./equivalences";
+import { hasFigureReference } from "./figure-reference";
+import { classifyEdit, type Finding } from "./findings";
+import { markDifferences } from "./marks";
+import { isHarmlessMisreading } from "./misreadings";
+
+export interface Assessment {
+  verdict: Verdict;
+  reason: VerdictReason | null;
+  differences: MatchDifferences;
+}
+
+/** The first of these that applies is the reason given. */
+const REASON_PRIORITY: VerdictReason[] = [
+  "values_differ",
+  "wording_differs",
+  "figure",
+  "extra_parts",
+  "missing_parts",
+  "unreadable",
+];
+
+function compareFindings(first: Finding, second: Finding): number {
+  if (first.verdict !== second.verdict) return first.verdict === "differs" ? -1 : 1;
+  return REASON_PRIORITY.indexOf(first.reason) - REASON_PRIORITY.indexOf(second.reason);
+}
+
+export function listMaterialEdits(comparison: Comparison): Edit[] {
+  return comparison.edits.filter(
+    (edit) => !isEquivalentNotation(edit, comparison) && !isHarmlessMisreading(edit, comparison),
+  );
+}
+
+/** The verdict is `same` only when no material edit remains, and nothing else is in doubt. */
+export function assessComparison(
+  comparison: Comparison,
+  hasFigure: boolean,
+  rivals: Comparison[],
+): Assessment {
+  const edits = listMaterialEdits(comparison);
+  const findings = edits.map((edit) => classifyEdit(edit, comparison));
+  if (hasFigure || hasFigureReference(comparison.stem.foldedText)) {
+    findings.push({ verdict: "unsure", reason: "figure" });
+  }
+  if (comparison.block.isNeighbor) findings.push({ verdict: "unsure", reason: "extra_parts" });
+  const doubtfulTokens = listDoubtfulTokens(comparison, rivals);
+  if (doubtfulTokens.length > 0) findings.push({ verdict: "unsure", reason: "unreadable" });
+
+  const decidingFinding = findings.sort(compareFindings).at(0) ?? { verdict: "same", reason: null };
+  return { ...decidingFinding, differences: markDifferences(comparison, edits, doubtfulTokens) };
+}
