@@ -4,7 +4,13 @@ import { isInList } from "../database/bulk-sql";
 import type { Database, DatabaseAccess } from "../database/local-database";
 import { commitEdits, type EditContext } from "./commit-edits";
 import { type LocalRecord, toLocalRecord } from "./local-record";
-import { readRecordTrees, type RecordContent, selectRecordRows } from "./record-rows";
+import {
+  groupRecordsByType,
+  listIds,
+  readRecordTrees,
+  type RecordContent,
+  selectRecordRows,
+} from "./record-rows";
 import { RECORD_TABLES } from "./record-tables";
 
 export interface RecordQuery {
@@ -104,9 +110,16 @@ export class RecordStore {
     return this.deleteMatchingRecords(type, undefined);
   }
 
-  /** Undoes a deletion, whether or not it has synced. */
+  /** Undoes a deletion, synced or not. A record that another phone has revived stays as it is. */
   restoreRecords(records: DeletedRecords): Promise<void> {
-    return this.database.runTransaction((db) => commitEdits(db, this.context, [...records]));
+    return this.database.runTransaction(async (db) => {
+      for (const [type, group] of groupRecordsByType([...records])) {
+        const isInGroup = isInList(RECORD_TABLES[type].id, listIds(group));
+        const liveIds = new Set(listIds(await selectRecordRows(db, type).where(isInGroup)));
+        const absentRecords = group.filter(({ id }) => !liveIds.has(id));
+        await commitEdits(db, this.context, absentRecords);
+      }
+    });
   }
 
   private deleteMatchingRecords(type: RecordType, condition: SQL | undefined) {
