@@ -1,4 +1,24 @@
 import { Module } from "@nestjs/common";
+import { JobsModule } from "../jobs/jobs.module";
+import { MembershipModule } from "../membership/membership.module";
+import { MediaCleanupService } from "./media-cleanup.service";
+import { MediaReferencesService } from "./media-references.service";
+import { MediaController } from "./media.controller";
+import { MediaService } from "./media.service";
+import { StorageUsageService } from "./storage-usage.service";
+import { StoredObjectsService } from "./stored-objects.service";
 
-@Module({})
+const EXPORTED_SERVICES = [
+  MediaReferencesService,
+  MediaService,
+  StorageUsageService,
+  StoredObjectsService,
+];
+
+@Module({
+  imports: [JobsModule, MembershipModule],
+  controllers: [MediaController],
+  providers: [MediaCleanupService, ...EXPORTED_SERVICES],
+  exports: EXPORTED_SERVICES,
+})
 export class MediaModule {}

@@ -1,0 +1,52 @@
+import { Client } from "minio";
+import type { Readable } from "node:stream";
+import type { S3Settings } from "../media.settings";
+import { hasSystemErrorCode, type ObjectStore } from "./object-store";
+
+/** The client buffers one part of each upload, 64 MB by default. This is the smallest S3 allows. */
+const PART_BYTES = 5 * 1_048_576;
+
+export class S3ObjectStore implements ObjectStore {
+  private readonly client: Client;
+  private readonly bucket: string;
+
+  constructor(settings: S3Settings) {
+    const { hostname, port, protocol } = new URL(settings.S3_ENDPOINT);
+    this.bucket = settings.S3_BUCKET;
+    this.client = new Client({
+      endPoint: hostname,
+      port: Number(port),
+      useSSL: protocol === "https:",
+      region: settings.S3_REGION,
+      accessKey: settings.S3_ACCESS_KEY,
+      secretKey: settings.S3_SECRET_KEY,
+      partSize: PART_BYTES,
+    });
+  }
+
+  async putObject(name: string, content: Readable, byteCount: number): Promise<void> {
+    await this.client.putObject(this.bucket, name, content, byteCount);
+  }
+
+  async getObject(name: string): Promise<Readable | null> {
+    try {
+      return await this.client.getObject(this.bucket, name);
+    } catch (error) {
+      if (hasSystemErrorCode(error, "NoSuchKey")) return null;
+      throw error;
+    }
+  }
+
+  deleteObject(name: string): Promise<void> {
+    return this.client.removeObject(this.bucket, name);
+  }
+
+  async deleteDirectory(directory: string): Promise<void> {
+    const objects: AsyncIterable<{ name: string }> = this.client.listObjectsV2(
+      this.bucket,
+      `${directory}/`,
+      true,
+    );
+    for await (const { name } of objects) await this.deleteObject(name);
+  }
+}
