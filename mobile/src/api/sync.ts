@@ -1,4 +1,4 @@
-import type { SyncChange, SyncPullResponse, SyncPushResponse } from "@dogear/contract";
+import type { PushedChange, SyncPullResponse, SyncPushResponse } from "@dogear/contract";
 import type { ApiClient } from "./client";
 
 /** A page of changes can have a few megabytes. */
@@ -15,7 +15,7 @@ export async function fetchChanges(
 
 export async function sendChanges(
   api: ApiClient,
-  changes: SyncChange[],
+  changes: PushedChange[],
   signal: AbortSignal,
 ): Promise<SyncPushResponse> {
   const config = { signal, timeout: SYNC_TIMEOUT_MS };

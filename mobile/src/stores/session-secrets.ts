@@ -2,7 +2,7 @@ import type { User } from "@dogear/contract";
 import type { SecretStore, StorageServices } from "../device/storage/storage-services";
 
 const DEVICE_ID_SECRET = "dogear.device-id";
-export const SESSION_SECRET = "dogear.session";
+const SESSION_SECRET = "dogear.session";
 const SIGNED_OUT_TOKENS_SECRET = "dogear.signed-out-tokens";
 
 export interface StoredSession {

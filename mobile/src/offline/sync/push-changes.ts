@@ -1,4 +1,4 @@
-import { MAX_RECORD_LENGTH, type SyncChange } from "@dogear/contract";
+import { MAX_RECORD_LENGTH, type PushedChange } from "@dogear/contract";
 import { eq } from "drizzle-orm";
 import { sendChanges } from "../../api/sync";
 import type { Database } from "../database/local-database";
@@ -28,9 +28,9 @@ async function readNextBatch(db: Database): Promise<OutboxEntry[]> {
   return entries;
 }
 
-function toSyncChange({ type, id, editedAt, version, data }: OutboxEntry): SyncChange {
+function toPushedChange({ type, id, editedAt, version, data }: OutboxEntry): PushedChange {
   const updatedAt = new Date(editedAt).toISOString();
-  return { type, id, updatedAt, version, deleted: data === null, data: data ?? {} };
+  return { type, id, updatedAt, editVersion: version, deleted: data === null, data: data ?? {} };
 }
 
 async function setStatus(db: Database, entries: OutboxEntry[], status: OutboxEntry["status"]) {
@@ -42,7 +42,7 @@ async function pushBatch({ scope, signal }: JobContext, batch: OutboxEntry[]): P
   // The server could refuse such an entry only by failing the whole request.
   if (getDataLength(batch[0]) > MAX_RECORD_LENGTH) return setStatus(scope.db, batch, "refused");
 
-  const { refused } = await sendChanges(scope.api, batch.map(toSyncChange), signal);
+  const { refused } = await sendChanges(scope.api, batch.map(toPushedChange), signal);
   const refusedEntries = refused.map(({ index }) => batch[index]);
   await setStatus(scope.db, batch, "sent");
   await setStatus(scope.db, refusedEntries, "refused");

@@ -4,13 +4,24 @@ import type { VersionVector } from "./version-vector";
 /** The maximum length of a record's `data` as JSON, in UTF-16 code units. */
 export const MAX_RECORD_LENGTH = 500_000;
 
-export interface SyncChange extends RecordIdentity {
+interface RecordChange extends RecordIdentity {
   updatedAt: string;
   deleted: boolean;
   /** Empty for a deletion. */
   data: RecordFields;
-  /** A client may omit it, and is then merged by `updatedAt` alone. */
+}
+
+/** A record as the server has it. */
+export interface SyncChange extends RecordChange {
   version: VersionVector;
+}
+
+export interface PushedChange extends RecordChange {
+  /**
+   * The version that includes this edit. Without it the change is merged by `updatedAt` alone. It
+   * is not named `version`, so a pulled change that is edited and sent back is not seen as a repeat.
+   */
+  editVersion?: VersionVector;
 }
 
 export interface RefusedChange {
