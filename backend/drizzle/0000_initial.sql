@@ -89,6 +89,25 @@ CREATE TABLE "bank_source_versions" (
 	"version" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media_files" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"object_name" text NOT NULL,
+	"content_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"uploaded_at" timestamp with time zone NOT NULL,
+	"released_at" timestamp with time zone,
+	CONSTRAINT "media_files_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "media_references" (
+	"user_id" uuid NOT NULL,
+	"record_key" text NOT NULL,
+	"key" text NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "media_references_user_id_record_key_key_pk" PRIMARY KEY("user_id","record_key","key")
+);
+--> statement-breakpoint
 CREATE TABLE "membership_events" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -126,11 +145,35 @@ CREATE TABLE "search_allowances" (
 	"fingerprints" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sync_commits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_records" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"sequence" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"version" json NOT NULL,
+	"deleted" boolean NOT NULL,
+	"parent_id" uuid,
+	"data" json NOT NULL,
+	"data_length" integer GENERATED ALWAYS AS (length(data::text)) STORED NOT NULL,
+	CONSTRAINT "sync_records_user_id_id_type_pk" PRIMARY KEY("user_id","id","type")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_references" ADD CONSTRAINT "media_references_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_events" ADD CONSTRAINT "membership_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_allowances" ADD CONSTRAINT "search_allowances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_commits" ADD CONSTRAINT "sync_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "phone_codes_phone_hash_index" ON "phone_codes" USING btree ("phone_hash");--> statement-breakpoint
 CREATE INDEX "phone_codes_device_hash_index" ON "phone_codes" USING btree ("device_hash");--> statement-breakpoint
 CREATE INDEX "phone_codes_address_hash_index" ON "phone_codes" USING btree ("address_hash");--> statement-breakpoint
@@ -139,5 +182,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "bank_question_points_similarity_index" ON "bank_question_points" USING btree ("point_id","similarity_key","question_key");--> statement-breakpoint
 CREATE INDEX "bank_questions_fingerprint_index" ON "bank_questions" USING btree ("fingerprint");--> statement-breakpoint
 CREATE INDEX "bank_questions_similarity_index" ON "bank_questions" USING btree ("language","subject","similarity_key","key");--> statement-breakpoint
+CREATE INDEX "media_references_user_id_key_index" ON "media_references" USING btree ("user_id","key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_pending_user_index" ON "orders" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
-CREATE INDEX "search_allowances_user_id_index" ON "search_allowances" USING btree ("user_id");
+CREATE INDEX "search_allowances_user_id_index" ON "search_allowances" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sync_commits_user_id_last_sequence_index" ON "sync_commits" USING btree ("user_id","last_sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "sync_records_user_id_sequence_index" ON "sync_records" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "sync_records_user_id_parent_id_index" ON "sync_records" USING btree ("user_id","parent_id");
