@@ -1,3 +1,4 @@
+import { getTesseractFileName, type TesseractLanguage } from "@dogear/vision/multilingual";
 import { MODEL_FILE_NAMES, type ModelManifest } from "@dogear/vision/ocr";
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
@@ -15,6 +16,10 @@ export function hasPaddleModels(modelsDirectory: string): boolean {
   return Object.values(MODEL_FILE_NAMES).every((fileName) =>
     existsSync(path.join(modelsDirectory, fileName)),
   );
+}
+
+export function hasTesseractData(modelsDirectory: string, language: TesseractLanguage): boolean {
+  return existsSync(path.join(modelsDirectory, getTesseractFileName(language)));
 }
 
 export async function readManifest(modelsDirectory: string): Promise<ModelManifest> {

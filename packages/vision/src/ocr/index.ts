@@ -1,3 +1,4 @@
+export { getPhotoBox } from "./assemble-page";
 export type { LineDetector, LineReader, OcrEngine } from "./engine";
 export { formatPageText } from "./layout/page-text";
 export { findMathLayout, type MathLayout } from "../math-layout/math-layout";

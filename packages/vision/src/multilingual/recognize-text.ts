@@ -1,0 +1,80 @@
+import type { Language, OcrResponse, SourceLanguage } from "@dogear/contract";
+import type { PixelImage } from "../image";
+import { assemblePage, getPhotoBox } from "../ocr/assemble-page";
+import type { LineReader } from "../ocr/engine";
+import { formatPageText } from "../ocr/layout/page-text";
+import { locateLines } from "../ocr/locate-lines";
+import { readUpright } from "../ocr/orientation";
+import { readWithPaddle } from "../ocr/recognize-page";
+import type { Region } from "../ocr/region";
+import { getMeanConfidence, readTextLines, type TextLine } from "../ocr/text-line";
+import { detectLanguage } from "./detect-language";
+import { LanguageUnavailableError, type MultilingualEngine } from "./multilingual-engine";
+
+const DOUBTFUL_CONFIDENCE = 0.55;
+const MIN_FALLBACK_CONFIDENCE = 0.8;
+
+/** Lets PP-OCR try the lines that Tesseract cannot read, which are mostly handwriting and formulas. */
+async function rereadDoubtfulLines(
+  image: PixelImage,
+  lines: TextLine[],
+  readLines: LineReader,
+): Promise<TextLine[]> {
+  const doubtfulLines = lines.filter(
+    ({ characters }) => getMeanConfidence(characters) < DOUBTFUL_CONFIDENCE,
+  );
+  const rereadLines = await readTextLines(
+    image,
+    doubtfulLines.map(({ region }) => region),
+    readLines,
+  );
+  return lines.map((line) => {
+    const { characters = [] } = rereadLines.find(({ region }) => region === line.region) ?? {};
+    if (
+      getMeanConfidence(characters) < MIN_FALLBACK_CONFIDENCE ||
+      characters.length < line.characters.length / 2
+    )
+      return line;
+    // PP-OCR is confident while it drops the letters that it lacks, so the line stays doubtful.
+    return {
+      ...line,
+      characters: characters.map((character) => ({
+        ...character,
+        confidence: DOUBTFUL_CONFIDENCE,
+      })),
+    };
+  });
+}
+
+async function readInLanguage(
+  image: PixelImage,
+  regions: Region[],
+  language: Language,
+  engine: MultilingualEngine,
+): Promise<TextLine[]> {
+  if (engine.paddleLanguages.includes(language)) return readWithPaddle(image, regions, engine);
+  const readLines = engine.tesseractReaders[language];
+  if (!readLines) throw new LanguageUnavailableError(language);
+  const lines = await readUpright(image, regions, readLines, (uprightRegions) =>
+    readTextLines(image, uprightRegions, readLines),
+  );
+  return rereadDoubtfulLines(image, lines, engine.readLines);
+}
+
+/** Reads a page of running text. Throws LanguageUnavailableError if no engine can spell it. */
+export async function recognizeText(
+  image: PixelImage,
+  sourceLanguage: SourceLanguage,
+  engine: MultilingualEngine,
+): Promise<OcrResponse> {
+  const regions = await locateLines(image, engine.detectLines);
+  const lang =
+    sourceLanguage === "auto" ? await detectLanguage(image, regions, engine) : sourceLanguage;
+  const page = assemblePage(image, await readInLanguage(image, regions, lang, engine));
+  const lines = page.lines.map((line) => ({
+    text: line.text,
+    confidence: line.confidence,
+    box: getPhotoBox(page, [line]),
+  }));
+  return { text: formatPageText(page.lines), lang, lines };
+}
