@@ -1,17 +1,16 @@
+import type { OcrResponse, SourceLanguage } from "@dogear/contract";
 import type { PixelImage, RecognizedPage } from "@dogear/vision";
-import { recognizePage, type Region } from "@dogear/vision/ocr";
+import { LanguageUnavailableError, recognizeText } from "@dogear/vision/multilingual";
+import { recognizePage } from "@dogear/vision/ocr";
 import { Injectable } from "@nestjs/common";
 import pLimit from "p-limit";
 import { ApiError } from "../common/api-error";
 import { decodeImage } from "../images/decode-image";
 import { inspectImage } from "../images/inspect-image";
-import { hasPaddleModels } from "./models/models-directory";
 import { PooledEngine, shareImage } from "./pooled-engine";
 import { RecognitionSettings } from "./recognition.settings";
 
 const BUSY_RETRY_AFTER_SECONDS = 5;
-const WARM_UP_IMAGE: PixelImage = { width: 1, height: 1, channels: 3, data: new Uint8Array(3) };
-const WARM_UP_REGION: Region = { center: { x: 0, y: 0 }, angle: 0, width: 64, height: 32, bend: 0 };
 
 @Injectable()
 export class RecognitionService {
@@ -29,7 +28,7 @@ export class RecognitionService {
 
   /** Starts the workers and loads the models, once. After a failure, the next call tries again. */
   warmUp(): Promise<void> {
-    this.readiness ??= this.loadModels().catch((error: unknown) => {
+    this.readiness ??= this.engine.loadModels().catch((error: unknown) => {
       this.readiness = undefined;
       throw error;
     });
@@ -39,6 +38,17 @@ export class RecognitionService {
   /** Reads a Chinese or English question. A photo without text gives a page without lines. */
   recognizeQuestionPhoto(photo: Buffer): Promise<RecognizedPage> {
     return this.processPhoto(photo, (image) => recognizePage(image, this.engine));
+  }
+
+  /** Reads running text in one of the eight languages, or in the one that it detects. */
+  async recognizeTextPhoto(photo: Buffer, language: SourceLanguage): Promise<OcrResponse> {
+    try {
+      return await this.processPhoto(photo, (image) => recognizeText(image, language, this.engine));
+    } catch (error) {
+      if (error instanceof LanguageUnavailableError)
+        throw new ApiError("LANGUAGE_UNAVAILABLE", error.message);
+      throw error;
+    }
   }
 
   private async processPhoto<T>(
@@ -62,20 +72,5 @@ export class RecognitionService {
     } finally {
       this.admittedPhotoCount--;
     }
-  }
-
-  private async loadModels(): Promise<void> {
-    const { MODELS_DIR, RECOGNITION_THREADS } = this.settings;
-    if (!hasPaddleModels(MODELS_DIR)) {
-      throw new ApiError(
-        "SERVICE_UNAVAILABLE",
-        "MODELS_DIR holds no recognition models. Run `npm run models`.",
-      );
-    }
-    const regionPerWorker = Array.from({ length: RECOGNITION_THREADS }, () => WARM_UP_REGION);
-    await Promise.all([
-      this.engine.detectLines(WARM_UP_IMAGE, WARM_UP_REGION, 1),
-      this.engine.readLines(WARM_UP_IMAGE, regionPerWorker),
-    ]);
   }
 }
