@@ -23,9 +23,6 @@ export interface CandidateLine {
   evidenceSums: Float32Array;
 }
 
-const SURFACE_LINE_COUNT = 28;
-const LIGHTNESS_LINE_COUNT = 20;
-const CHROMA_LINE_COUNT = 12;
 const DUPLICATE_DISTANCE = 2;
 /** How far the image's center may lie outside the page, as a fraction of the long edge. */
 const MAX_CENTER_DISTANCE_RATIO = 0.12;
@@ -38,11 +35,11 @@ function findHalfScaleLines(plane: Plane, maxLineCount: number): Line[] {
   );
 }
 
-function findDistinctLines(planes: FeaturePlanes): Line[] {
+function findDistinctLines(planes: FeaturePlanes, linesPerPlane: number): Line[] {
   const lines = [
-    ...findHoughLines(planes.surface, SURFACE_LINE_COUNT),
-    ...findHalfScaleLines(planes.lightness, LIGHTNESS_LINE_COUNT),
-    ...findHalfScaleLines(planes.chroma, CHROMA_LINE_COUNT),
+    ...findHoughLines(planes.surface, linesPerPlane),
+    ...findHalfScaleLines(planes.lightness, linesPerPlane),
+    ...findHalfScaleLines(planes.chroma, linesPerPlane),
   ];
   const distinctLines: Line[] = [];
   for (const line of lines) {
@@ -71,10 +68,10 @@ function createCandidateLine(planes: FeaturePlanes, line: Line, isFrame: boolean
   return { line, isFrame, visibleRange, evidenceSums };
 }
 
-export function findCandidateLines(planes: FeaturePlanes): CandidateLine[] {
+export function findCandidateLines(planes: FeaturePlanes, linesPerPlane: number): CandidateLine[] {
   const center = { x: planes.width / 2, y: planes.height / 2 };
   const maxCenterDistance = MAX_CENTER_DISTANCE_RATIO * Math.max(planes.width, planes.height);
-  const directedLines = findDistinctLines(planes)
+  const directedLines = findDistinctLines(planes, linesPerPlane)
     .flatMap((line) => [line, reverseLine(line)])
     .filter((line) => getSignedDistance(line, center) > -maxCenterDistance);
   return [

@@ -1,5 +1,5 @@
 import type { Point, Size } from "./corners";
-import type { FeaturePlanes } from "./feature-planes";
+import { MIN_INK_CONTRAST, type FeaturePlanes } from "./feature-planes";
 
 /** Row-wise prefix sums over a grid of cells; each row has `width + 1` entries. */
 export interface ContentMap extends Size {
@@ -26,7 +26,8 @@ interface Cell {
 
 const CELLS_PER_LONG_EDGE = 53;
 const BLANK_CELL_WEIGHT = 0.1;
-const FULL_INK_CONTRAST = 100;
+/** Shrunk text is gray. A darker stroke is a cable, a pen or a binding. */
+const MAX_INK_CONTRAST = 500;
 /** The differences from the paper's color at which a cell's match falls to one half. */
 const SHADOW_TOLERANCE = 600;
 const CHROMA_TOLERANCE = 150;
@@ -34,16 +35,17 @@ const CHROMA_TOLERANCE = 150;
 function measureCell(planes: FeaturePlanes, left: number, top: number, cellSize: number): Cell {
   const { width, height, surface, lightness, chroma } = planes;
   let surfaceSum = 0;
-  let lightnessSum = 0;
+  let inkPixelCount = 0;
   let chromaSum = 0;
   // The cell's diagonal crosses both horizontal and vertical strokes.
   for (let step = 0; step < cellSize; step++) {
     const index = (top + step) * width + left + step;
     surfaceSum += surface.values[index];
-    lightnessSum += lightness.values[index];
+    const contrast = surface.values[index] - lightness.values[index];
+    if (contrast > MIN_INK_CONTRAST && contrast < MAX_INK_CONTRAST) inkPixelCount++;
     chromaSum += chroma.values[index];
   }
-  const ink = Math.min(1, (surfaceSum - lightnessSum) / cellSize / FULL_INK_CONTRAST);
+  const ink = inkPixelCount / cellSize;
   const centrality =
     Math.sin((Math.PI * (left + cellSize / 2)) / width) *
     Math.sin((Math.PI * (top + cellSize / 2)) / height);

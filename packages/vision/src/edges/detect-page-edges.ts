@@ -3,6 +3,7 @@ import type { PixelImage } from "../image";
 import { findCandidateLines } from "./candidate-lines";
 import { computeContentMap, measureRegionContent, type ContentMap } from "./content-map";
 import { getFullFrameCorners, toCorners, type Size } from "./corners";
+import { LIVE_LONG_EDGE } from "./detection-image";
 import { trimFacingPage } from "./facing-page";
 import { computeFeaturePlanes, type FeaturePlanes } from "./feature-planes";
 import { findOutlines, type Outline } from "./outline-search";
@@ -28,6 +29,8 @@ interface ScoredOutline extends Outline {
   isPlausible: boolean;
 }
 
+const STILL_LIMITS = { linesPerPlane: 24, maxOutlineCount: 320 };
+const LIVE_LIMITS = { linesPerPlane: 14, maxOutlineCount: 60 };
 const MIN_SHORT_EDGE = 32;
 /** The skew, a corner about 17° from square, that halves an outline's score. */
 const HALF_SCORE_SKEW = 0.3;
@@ -52,9 +55,9 @@ function findPageCorners(planes: FeaturePlanes): Corners | undefined {
   if (Math.min(planes.width, planes.height) < MIN_SHORT_EDGE) return undefined;
   const contentMap = computeContentMap(planes);
   const keepsAllText = createTextGuard(planes);
-  // The work grows with the image, so that a live frame stays within its time budget.
-  const maxOutlineCount = Math.max(planes.width, planes.height);
-  const outlines = findOutlines(findCandidateLines(planes), planes, maxOutlineCount)
+  const isLiveFrame = Math.max(planes.width, planes.height) <= LIVE_LONG_EDGE;
+  const { linesPerPlane, maxOutlineCount } = isLiveFrame ? LIVE_LIMITS : STILL_LIMITS;
+  const outlines = findOutlines(findCandidateLines(planes, linesPerPlane), planes, maxOutlineCount)
     .map((outline) => scoreOutline(outline, contentMap, planes))
     .filter(({ isPlausible }) => isPlausible)
     .sort((first, second) => second.score - first.score);

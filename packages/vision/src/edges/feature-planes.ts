@@ -12,6 +12,9 @@ export interface FeaturePlanes extends Size {
   chroma: Plane;
 }
 
+/** A pixel is ink when its `lightness` is this far below its `surface`. */
+export const MIN_INK_CONTRAST = 40;
+
 /** Added before the logarithm, so that sensor noise in black areas is not read as contrast. */
 const BLACK_OFFSET = 32;
 const LOG_TABLE = Int16Array.from({ length: 256 }, (_, value) =>

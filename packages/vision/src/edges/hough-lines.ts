@@ -1,5 +1,5 @@
 import { findEdgePoints, type EdgePoint } from "./edge-points";
-import type { Line } from "./line";
+import { getTurnSine, type Line } from "./line";
 import type { Plane } from "./plane";
 
 interface Peak {
@@ -19,6 +19,9 @@ const INLIER_SPREAD = 6;
 const INLIER_DISTANCE = 1.6;
 /** The least total weight of a line, as a fraction of the plane's diagonal. */
 const MIN_VOTE_RATIO = 0.02;
+/** Text rows or a cable must not fill the result with lines within 30° of one direction. */
+const PARALLEL_SINE = 0.5;
+const MAX_PARALLEL_RATIO = 0.4;
 
 function wrapAngleIndex(angleIndex: number): number {
   return (angleIndex + ANGLE_COUNT) % ANGLE_COUNT;
@@ -106,6 +109,10 @@ export function findHoughLines(plane: Plane, maxLineCount: number): Line[] {
   for (const { angleIndex, offset, votes } of peaks) {
     if (lines.length === maxLineCount) break;
     const peakLine = { normalX: COSINES[angleIndex], normalY: SINES[angleIndex], offset };
+    const parallelLines = lines.filter(
+      (line) => Math.abs(getTurnSine(line, peakLine)) < PARALLEL_SINE,
+    );
+    if (parallelLines.length >= MAX_PARALLEL_RATIO * maxLineCount) continue;
     const peakInliers = findInliers(bins, angleIndex, peakLine);
     // A stronger line has consumed most of this peak's points.
     if (sumWeights(peakInliers) < 0.7 * votes) continue;

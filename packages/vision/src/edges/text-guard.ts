@@ -1,5 +1,5 @@
 import { NEAR_DISTANCE, sampleStrip, SEGMENT_LENGTH, type StripMeans } from "./edge-evidence";
-import type { FeaturePlanes } from "./feature-planes";
+import { MIN_INK_CONTRAST, type FeaturePlanes } from "./feature-planes";
 import type { Side } from "./outline-search";
 import { castOutwardRay, type RayOrigin } from "./outward-ray";
 
@@ -27,7 +27,6 @@ interface RaySummary {
 }
 
 const MIN_STEP_CONTRAST = 25;
-const MIN_INK_CONTRAST = 40;
 /** A neighboring side ends at the corner below the first overshoot, and runs on above the second. */
 const ENDING_OVERSHOOT = 0.25;
 const CONTINUING_OVERSHOOT = 0.5;
@@ -92,10 +91,11 @@ function classifyExterior(planes: FeaturePlanes, side: Side): Exterior {
   const isStep = stepRatio > MIN_STEP_RATIO;
 
   // The edge of a shadow or of a tinted box has text beyond it on paper of another color.
-  const mayCrossPage =
-    !isStep || crossingRatio > MIN_CROSSING_RATIO || Math.min(...overshoots) > CONTINUING_OVERSHOOT;
-  if (mayCrossPage && castRays(planes, side, "outside").textRatio > MIN_WEAK_TEXT_RATIO)
-    return "page";
+  const isCrossedByInk = crossingRatio > MIN_CROSSING_RATIO;
+  if (isCrossedByInk || !isStep || Math.min(...overshoots) > CONTINUING_OVERSHOOT) {
+    const threshold = isCrossedByInk && isStep ? MIN_TEXT_RATIO : MIN_WEAK_TEXT_RATIO;
+    if (castRays(planes, side, "outside").textRatio > threshold) return "page";
+  }
 
   // Any text beyond a clear step between two visible corners is on another sheet.
   if (isStep && side.score >= CLEAR_SIDE_SCORE && visibleCornerCount === 2) return "background";
