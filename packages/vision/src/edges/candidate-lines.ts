@@ -1,4 +1,3 @@
-import { interpolateSum } from "./content-map";
 import { measureEdgeEvidence, SEGMENT_LENGTH } from "./edge-evidence";
 import type { FeaturePlanes } from "./feature-planes";
 import { findHoughLines } from "./hough-lines";
@@ -12,6 +11,7 @@ import {
   type PositionRange,
 } from "./line";
 import { downsamplePlane, type Plane } from "./plane";
+import { interpolateSum } from "./prefix-sums";
 
 /** A line on which a side of the page may lie. */
 export interface CandidateLine {

@@ -1,5 +1,6 @@
 import type { Point, Size } from "./corners";
 import { MIN_INK_CONTRAST, type FeaturePlanes } from "./feature-planes";
+import { interpolateSum } from "./prefix-sums";
 
 /** Row-wise prefix sums over a grid of cells; each row has `width + 1` entries. */
 export interface ContentMap extends Size {
@@ -97,15 +98,6 @@ export function computeContentMap(planes: FeaturePlanes): ContentMap {
     totalContent += match * cell.weight;
   });
   return { width, height, cellSize, paperSums, contentSums, totalContent };
-}
-
-/** Reads `sums` at a fractional `index` by linear interpolation. */
-export function interpolateSum(sums: Float32Array, index: number): number {
-  const lowerIndex = index | 0;
-  const lower = sums[lowerIndex];
-  return index === lowerIndex
-    ? lower
-    : lower + (index - lowerIndex) * (sums[lowerIndex + 1] - lower);
 }
 
 /** Measures the visible part of the convex polygon with the clockwise `vertices`. */

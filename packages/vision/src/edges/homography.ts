@@ -39,7 +39,7 @@ export function applyHomography(matrix: Homography, { x, y }: Point): Point {
   };
 }
 
-/** Not normalized by its last element, which may be negative: Skia clips where the divisor is. */
+/** Returns the exact inverse, whose divisor is positive over the page. Skia clips negative ones. */
 function invertHomography([a, b, c, d, e, f, g, h, i]: Homography): Homography {
   const scale = 1 / (a * (e * i - f * h) - b * (d * i - f * g) + c * (d * h - e * g));
   // prettier-ignore

@@ -1,7 +1,8 @@
 import type { Corners } from "@dogear/contract";
 import { getSideLengths, toCorners, toPoints } from "./corners";
 import { applyHomography, getOutputToPhotoHomography, UNIT_SIZE } from "./homography";
-import { getPixelIndex, type Plane } from "./plane";
+import type { Plane } from "./plane";
+import { sampleStripProfiles, STRIP_COUNT } from "./strip-profiles";
 
 /** Where a spine meets the top and bottom sides, as fractions of the flattened width. */
 export interface Spine {
@@ -23,8 +24,6 @@ interface Valley {
   meanDepth: number;
 }
 
-const STRIP_COUNT = 12;
-const ROWS_PER_STRIP = 7;
 /** The distances from the spine to the inner margins, as fractions of the spine's length. */
 const NEAR_MARGIN_RATIO = 0.025;
 const FAR_MARGIN_RATIO = 0.05;
@@ -34,25 +33,6 @@ const MIN_MEAN_DEPTH = 70;
 const MAX_DEPTH = 600;
 /** Strips in which a finger or a picture may hide the spine. */
 const MAX_HIDDEN_STRIP_COUNT = 1;
-
-/** Returns the mean lightness of each column in one horizontal strip of the flattened page. */
-function sampleStripProfile(
-  lightness: Plane,
-  corners: Corners,
-  columnCount: number,
-  stripIndex: number,
-): Int32Array {
-  const size = { width: columnCount, height: STRIP_COUNT * ROWS_PER_STRIP };
-  const homography = getOutputToPhotoHomography(corners, size);
-  return new Int32Array(columnCount).map((_, column) => {
-    let sum = 0;
-    for (let row = stripIndex * ROWS_PER_STRIP; row < (stripIndex + 1) * ROWS_PER_STRIP; row++) {
-      const { x, y } = applyHomography(homography, { x: column + 0.5, y: row + 0.5 });
-      sum += lightness.values[getPixelIndex(lightness, x, y)];
-    }
-    return sum / ROWS_PER_STRIP;
-  });
-}
 
 /** Returns how much darker each column is than the margins on both of its sides. */
 function getValleyDepths(
@@ -101,13 +81,12 @@ function findDeepestValley(depths: Int32Array[], isAllowed: (column: number) => 
 
 /** Finds a dark valley that, unlike print, crosses the top and bottom margins and has no equal. */
 export function findSpine(lightness: Plane, corners: Corners, search: SpineSearch): Spine | null {
-  const [topLength, rightLength, bottomLength, leftLength] = getSideLengths(corners);
-  const columnCount = Math.ceil((topLength + bottomLength) / 2);
+  const [, rightLength, , leftLength] = getSideLengths(corners);
   const spineLength = (leftLength + rightLength) / 2;
-  const depths = Array.from({ length: STRIP_COUNT }, (_, stripIndex) => {
-    const profile = sampleStripProfile(lightness, corners, columnCount, stripIndex);
-    return getValleyDepths(profile, spineLength, search.printRadius);
-  });
+  const depths = sampleStripProfiles(lightness, corners).map((profile) =>
+    getValleyDepths(profile, spineLength, search.printRadius),
+  );
+  const columnCount = depths[0].length;
 
   const best = findDeepestValley(
     depths,

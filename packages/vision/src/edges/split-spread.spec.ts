@@ -37,6 +37,13 @@ describe("splitSpread", () => {
     expectPages(splitSpread(image, SPREAD), PAGES_SPLIT_AT_45_PERCENT);
   });
 
+  it("splits between the two blocks of text when the spine is invisible", () => {
+    const image = renderBook((point) =>
+      Math.abs(point.x - 0.425) < 0.045 ? PAPER_COLOR : getTextPageColor(point),
+    );
+    expectPages(splitSpread(image, SPREAD), PAGES_SPLIT_AT_45_PERCENT);
+  });
+
   it("splits a sideways book into its top and bottom pages", () => {
     const image = renderBook(createSpreadTexture("glued"), [260, 10, 260, 310, 60, 310, 60, 10]);
     expectPages(splitSpread(image, [60, 10, 260, 10, 260, 310, 60, 310]), [
