@@ -59,3 +59,5 @@ export const orders = pgTable(
       .where(sql`status = 'pending'`),
   ],
 );
+
+export type OrderRow = typeof orders.$inferSelect;
