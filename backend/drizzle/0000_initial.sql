@@ -89,6 +89,16 @@ CREATE TABLE "bank_source_versions" (
 	"version" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"text" text NOT NULL,
+	"screenshot_key" text,
+	"request_hash" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "feedback_requestHash_unique" UNIQUE("request_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -166,6 +176,7 @@ CREATE TABLE "sync_records" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_references" ADD CONSTRAINT "media_references_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_events" ADD CONSTRAINT "membership_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -182,6 +193,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "bank_question_points_similarity_index" ON "bank_question_points" USING btree ("point_id","similarity_key","question_key");--> statement-breakpoint
 CREATE INDEX "bank_questions_fingerprint_index" ON "bank_questions" USING btree ("fingerprint");--> statement-breakpoint
 CREATE INDEX "bank_questions_similarity_index" ON "bank_questions" USING btree ("language","subject","similarity_key","key");--> statement-breakpoint
+CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_references_user_id_key_index" ON "media_references" USING btree ("user_id","key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_pending_user_index" ON "orders" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "search_allowances_user_id_index" ON "search_allowances" USING btree ("user_id");--> statement-breakpoint
