@@ -71,6 +71,21 @@ export default defineConfig(
   {
     files: ["{mobile,dev/app}/**/*.{ts,tsx}"],
     plugins: { "react-hooks": reactHooks },
-    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+    rules: {
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error",
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            {
+              name: "lucide-react-native",
+              allowTypeImports: true,
+              message: "Import lucide-react-native/icons/<name>: the index bundles every icon.",
+            },
+          ],
+        },
+      ],
+    },
   },
 );

@@ -1,0 +1,5 @@
+// Metro resolves an imported asset to its module id.
+declare module "*.png" {
+  const moduleId: number;
+  export default moduleId;
+}

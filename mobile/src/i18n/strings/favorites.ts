@@ -1,0 +1,3 @@
+import { defineStrings } from "../define-strings";
+
+export const favoritesStrings = defineStrings({ en: {}, zh: {} });

@@ -1,0 +1,3 @@
+import { defineStrings } from "../define-strings";
+
+export const notesStrings = defineStrings({ en: {}, zh: {} });

@@ -1,0 +1,3 @@
+export * from "./ThemeContext";
+export * from "./themes";
+export * from "./tokens";
