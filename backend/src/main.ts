@@ -1,9 +1,13 @@
+import { RecognitionService } from "./recognition/recognition.service";
 import { startServer } from "./start-server";
 
-startServer({}).then(
-  (app) => app.enableShutdownHooks(),
-  (error: Error) => {
-    console.error(error.message);
-    process.exit(1);
-  },
-);
+async function main(): Promise<void> {
+  const app = await startServer({});
+  app.enableShutdownHooks();
+  await app.get(RecognitionService).warmUp();
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,4 @@
+declare module "*.wasm" {
+  const moduleId: number;
+  export default moduleId;
+}

@@ -1,0 +1,17 @@
+import { showToast } from "@dogear/mobile/src/components/Toast";
+import { startApp } from "@dogear/mobile/start-app";
+import { DEV_API_PORT } from "../api-port";
+import { createBrowserStorageServices } from "../storage/browser-storage-services";
+import { registerFallbackFonts } from "./fallback-fonts";
+
+export function startBrowserApp(): void {
+  // Tests run one build against APIs on different ports.
+  const apiPort = Number(new URLSearchParams(location.search).get("apiPort") ?? DEV_API_PORT);
+  registerFallbackFonts();
+  startApp({
+    apiUrl: `http://${location.hostname}:${apiPort}`,
+    storage: createBrowserStorageServices(),
+    openAppSettings: async () =>
+      showToast({ message: "Allow the camera in this site's settings, beside the address bar." }),
+  });
+}

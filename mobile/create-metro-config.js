@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+/** Returns the Metro configuration that the app and its dev entry points share. */
+exports.createMetroConfig = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.resolver.assetExts.push("wasm", "onnx", "bin");
+  config.resolver.sourceExts.push("sql");
+  config.transformer.babelTransformerPath = require.resolve("./metro-sql-transformer");
+  // Modules are evaluated on first use, which keeps unopened screens out of the start-up path.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+};

@@ -1,0 +1,46 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { ErrorBoundary } from "../components/ErrorBoundary";
+import { accountScreens } from "../screens/account/routes";
+import { useTheme } from "../theme";
+import { TabNavigator } from "./TabNavigator";
+import type { RootParamList, ScreenProps } from "./types";
+
+type RouteName = keyof RootParamList;
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+/** Getters, so that with Metro's inline requires a screen's modules load when it first opens. */
+const screenGetters: { [Name in RouteName]: () => ComponentType<ScreenProps<Name>> } = {
+  Tabs: () => TabNavigator,
+  ...accountScreens,
+};
+
+export function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+        screenLayout={({ route, children }) => (
+          <ErrorBoundary canGoBack={route.name !== "Tabs"}>{children}</ErrorBoundary>
+        )}
+      >
+        {Object.entries(screenGetters).map(([name, getScreen]) => (
+          <Stack.Screen
+            key={name}
+            name={name as RouteName}
+            getComponent={getScreen as () => ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

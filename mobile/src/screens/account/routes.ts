@@ -1,0 +1,3 @@
+export type AccountParamList = Record<never, undefined>;
+
+export const accountScreens = {};

@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { PageTitle } from "../../components/PageTitle";
+import { Screen } from "../../components/Screen";
+
+export function LibraryScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <PageTitle title={t("tabs.Library")} />
+    </Screen>
+  );
+}

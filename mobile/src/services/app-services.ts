@@ -1,0 +1,17 @@
+import { createContext, useContext } from "react";
+import type { StorageServices } from "../device/storage/storage-services";
+
+/** What an entry point supplies. A feature whose service is absent is not offered. */
+export interface AppServices {
+  apiUrl: string;
+  storage: StorageServices;
+  openAppSettings: () => Promise<void>;
+}
+
+export const AppServicesContext = createContext<AppServices | null>(null);
+
+export function useAppServices(): AppServices {
+  const services = useContext(AppServicesContext);
+  if (!services) throw new Error("useAppServices requires an AppServicesContext ancestor.");
+  return services;
+}
