@@ -7,10 +7,15 @@ import { randomUUID } from "node:crypto";
 import supertest from "supertest";
 
 /** Runs a server for the enclosing Jest scope. The result is populated before its first test. */
-export function setUpTestServer(...options: Parameters<typeof startTemporaryServer>) {
+export function setUpTestServer(
+  ...[environment, services]: Parameters<typeof startTemporaryServer>
+) {
   const server = {} as TemporaryServer;
   beforeAll(async () => {
-    Object.assign(server, await startTemporaryServer(...options));
+    Object.assign(
+      server,
+      await startTemporaryServer({ RECOGNITION_THREADS: "1", ...environment }, services),
+    );
   });
   afterAll(() => server.stop());
   return server;

@@ -1,0 +1,20 @@
+import { defineConfig } from "@playwright/test";
+import { BROWSER_CONTEXT_OPTIONS } from "./test/support/browser";
+
+export default defineConfig({
+  testDir: "test",
+  testMatch: "**/*.e2e.ts",
+  globalSetup: "./test/support/playwright-global-setup.ts",
+  // The tests share one server, whose clock some of them advance.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...BROWSER_CONTEXT_OPTIONS,
+    contextOptions: { reducedMotion: "reduce" },
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});

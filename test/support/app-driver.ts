@@ -1,0 +1,81 @@
+import type { Page } from "@playwright/test";
+import sharp from "sharp";
+import type { WebStackAddresses } from "./web-stack";
+
+const CAMERA_FRAME_SIZE = { width: 1200, height: 1600 };
+
+export interface GalleryFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Operates the app in a browser page as a user operates a phone. */
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    readonly addresses: WebStackAddresses,
+    private readonly cameraFilePath: string,
+  ) {}
+
+  /** Opens the app, or restarts it with its stored data. */
+  async launchApp() {
+    await this.page.goto(this.addresses.appUrl);
+    await this.page.getByRole("tablist").waitFor();
+  }
+
+  /** Sets the stored settings for the first launch. */
+  async presetSettings(settings: object) {
+    await this.page.addInitScript((state) => {
+      if (window === window.top) localStorage.settings ??= JSON.stringify({ state, version: 0 });
+    }, settings);
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole("button", { name, exact: true });
+  }
+
+  /** Finds text on the current screen; the screens below it in the stack stay mounted. */
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole("tab", { name }).click();
+  }
+
+  /** Sets what the camera shows when it next opens, fitted into a portrait 3:4 frame. */
+  async setCameraPhoto(photo: Buffer) {
+    await sharp(photo)
+      .resize({ ...CAMERA_FRAME_SIZE, fit: "contain", background: "#ECE9E2" })
+      .jpeg({ quality: 92 })
+      .toFile(this.cameraFilePath);
+  }
+
+  async pickFromGallery(buttonName: string, files: GalleryFile[]) {
+    const fileChooser = this.page.waitForEvent("filechooser");
+    await this.getButton(buttonName).click();
+    await (await fileChooser).setFiles(files);
+  }
+
+  /** Prepares `setAirplaneMode`. Playwright's offline mode would also block the app's own assets. */
+  async installNetworkControl() {
+    await this.page.addInitScript(() => {
+      Object.defineProperty(navigator, "onLine", {
+        get: () => localStorage.airplaneMode !== "true",
+      });
+    });
+  }
+
+  /** The mode persists across `launchApp`. */
+  async setAirplaneMode(isOffline: boolean) {
+    const apiPattern = `${this.addresses.apiUrl}/**`;
+    if (isOffline)
+      await this.page.route(apiPattern, (route) => route.abort("internetdisconnected"));
+    else await this.page.unroute(apiPattern);
+    await this.page.evaluate((isEnabled) => {
+      localStorage.airplaneMode = isEnabled;
+      window.dispatchEvent(new Event(isEnabled ? "offline" : "online"));
+    }, isOffline);
+  }
+}

@@ -1,0 +1,29 @@
+import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
+import which from "which";
+
+const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+
+export const BROWSER_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: "en-US",
+  permissions: ["camera", "clipboard-read", "clipboard-write"],
+} satisfies BrowserContextOptions;
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error("Chromium is not on PATH. Install it or set CHROMIUM_PATH.");
+  return executablePath;
+}
+
+/** The camera of the launched browser shows the JPEG that `cameraFilePath` holds when it opens. */
+export function createLaunchOptions(cameraFilePath: string): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      "--use-fake-device-for-media-stream",
+      `--use-file-for-fake-video-capture=${cameraFilePath}`,
+    ],
+  };
+}
