@@ -19,12 +19,13 @@ export function* listBankRecords(): Iterable<BankRecord> {
 export function* listPointRecords(point: CompiledPoint): Iterable<BankRecord> {
   for (const family of point.families) {
     const context = `${point.path}: family ${family.id}`;
+    const familyFields = { familyId: family.id, gradeBand: family.gradeBand ?? point.gradeBand };
     for (const question of withErrorContext(context, () => expandFamily(family))) {
-      yield* buildRecords(question, point, family.gradeBand ?? point.gradeBand);
+      yield* buildRecords(question, point).map((record) => ({ ...record, ...familyFields }));
     }
   }
   for (const question of point.questions) {
-    yield* buildRecords(renderSingleQuestion(question), point, point.gradeBand);
+    yield* buildRecords(renderSingleQuestion(question), point);
   }
 }
 
@@ -39,15 +40,11 @@ function renderSingleQuestion(question: QuestionDefinition): BilingualQuestion {
   return { id: question.id, ...wordings };
 }
 
-function buildRecords(
-  question: BilingualQuestion,
-  point: CompiledPoint,
-  gradeBand: string,
-): BankRecord[] {
+function buildRecords(question: BilingualQuestion, point: CompiledPoint): BankRecord[] {
   return INTERFACE_LANGUAGES.map((language) => ({
     id: `${question.id}-${language}`,
     subject: point.subject,
-    gradeBand,
+    gradeBand: point.gradeBand,
     language,
     stem: question[language].stem,
     answer: question[language].answer,
