@@ -20,11 +20,6 @@ export interface ClassifiedQuestion {
   explanation: string;
 }
 
-interface SubjectIndex {
-  terms: TermIndex;
-  pointGrades: (GradeRange | null)[];
-}
-
 function getNameKey(subject: Subject, name: string): string {
   return `${subject} ${name.trim().toLowerCase()}`;
 }
@@ -36,16 +31,17 @@ function getGradeGap(first: GradeRange, second: GradeRange): number {
 /** Assigns questions to the curriculum's knowledge points, each of which has a summary. */
 export class KnowledgePointClassifier {
   private readonly pointByName = new Map<string, CurriculumKnowledgePoint>();
-  private readonly indexBySubject = new Map<Subject, SubjectIndex>();
+  private readonly termIndexes: Partial<Record<Subject, TermIndex>> = {};
+  private readonly gradeFactors: Partial<Record<string, number[]>> = {};
 
   constructor(private readonly points: CurriculumKnowledgePoint[]) {
     for (const point of points) {
-      for (const name of Object.values(point.name))
+      for (const name of [point.id, ...Object.values(point.name)])
         this.pointByName.set(getNameKey(point.subject, name), point);
     }
   }
 
-  /** Returns the points that `topics` name exactly, or else the subject's best-scoring point. */
+  /** Returns the points whose id or name is in `topics`, or else the subject's best-scoring point. */
   classify(question: ClassifiedQuestion): CurriculumKnowledgePoint[] {
     const namedPoints = question.topics.flatMap(
       (topic) => this.pointByName.get(getNameKey(question.subject, topic)) ?? [],
@@ -55,30 +51,34 @@ export class KnowledgePointClassifier {
   }
 
   private findBestPoint(question: ClassifiedQuestion): CurriculumKnowledgePoint[] {
-    const { terms, pointGrades } = this.getSubjectIndex(question.subject);
+    const terms = this.getTermIndex(question.subject);
     // With no shared term, the nonzero start lets the nearest band decide.
-    const scores = new Float64Array(terms.points.length).fill(Number.EPSILON);
+    const scores = terms.points.map(() => Number.EPSILON);
     terms.addScores(scores, question.topics.join(" "), TOPIC_WEIGHT);
     terms.addScores(scores, question.stem.slice(0, MAX_SCORED_LENGTH), STEM_WEIGHT);
     terms.addScores(scores, question.explanation.slice(0, MAX_SCORED_LENGTH), EXPLANATION_WEIGHT);
 
     let bestIndex = 0;
-    pointGrades.forEach((grades, index) => {
-      if (grades) scores[index] *= GRADE_GAP_FACTOR ** getGradeGap(grades, question.grades);
+    this.getGradeFactors(question, terms.points).forEach((factor, index) => {
+      scores[index] *= factor;
       if (scores[index] > scores[bestIndex]) bestIndex = index;
     });
     return terms.points.slice(bestIndex, bestIndex + 1);
   }
 
-  private getSubjectIndex(subject: Subject): SubjectIndex {
-    const cachedIndex = this.indexBySubject.get(subject);
-    if (cachedIndex) return cachedIndex;
-    const points = this.points.filter((point) => point.subject === subject);
-    const index = {
-      terms: new TermIndex(points),
-      pointGrades: points.map((point) => parseGradeBand(point.gradeBand)),
-    };
-    this.indexBySubject.set(subject, index);
-    return index;
+  private getTermIndex(subject: Subject): TermIndex {
+    return (this.termIndexes[subject] ??= new TermIndex(
+      this.points.filter((point) => point.subject === subject),
+    ));
+  }
+
+  private getGradeFactors(
+    { subject, grades }: ClassifiedQuestion,
+    points: CurriculumKnowledgePoint[],
+  ): number[] {
+    const cacheKey = `${subject} ${grades.firstIndex} ${grades.lastIndex}`;
+    return (this.gradeFactors[cacheKey] ??= points.map(
+      (point) => GRADE_GAP_FACTOR ** getGradeGap(parseGradeBand(point.gradeBand) ?? grades, grades),
+    ));
   }
 }

@@ -2,6 +2,9 @@ import type { CurriculumKnowledgePoint } from "@dogear/curriculum";
 import { getPointTerms } from "./point-terms";
 import { tokenize } from "./tokenize";
 
+/** Drops the words that many summaries share, which cost time and say nothing. */
+const MIN_POSTING_WEIGHT = 0.15;
+
 /** A node of a trie of tokens. Its postings belong to the term that ends at it. */
 interface TermNode {
   children?: Map<string, TermNode>;
@@ -21,14 +24,15 @@ export class TermIndex {
         termNodes.add(node);
       }
     });
-    for (const { postings } of termNodes) {
-      const inverseFrequency = Math.log((points.length + 1) / postings.length);
-      for (const posting of postings) posting.weight *= inverseFrequency;
+    for (const node of termNodes) {
+      const inverseFrequency = Math.log((points.length + 1) / node.postings.length);
+      for (const posting of node.postings) posting.weight *= inverseFrequency;
+      node.postings = node.postings.filter(({ weight }) => weight >= MIN_POSTING_WEIGHT);
     }
   }
 
   /** Adds to each point's entry of `scores` the weight of its distinct terms in `text`. */
-  addScores(scores: Float64Array, text: string, textWeight: number): void {
+  addScores(scores: number[], text: string, textWeight: number): void {
     for (const { postings } of this.findTerms(tokenize(text))) {
       for (const { pointIndex, weight } of postings) scores[pointIndex] += weight * textWeight;
     }

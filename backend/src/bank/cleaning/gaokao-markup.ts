@@ -4,6 +4,7 @@ import {
   applyReplacements,
   BLANK,
   getColumnWidth,
+  hasChinese,
   replaceFormulas,
   type Replacement,
   transformProse,
@@ -82,7 +83,8 @@ export function convertGaokaoMarkup(text: string, options: GaokaoMarkupOptions):
   const cleanedMarkup = transformProse(markup, (prose) => {
     const cleanedProse = applyReplacements(flattenTables(prose), LINE_REPLACEMENTS);
     const paragraphs = unwrapLines(options.restoreLayout?.(cleanedProse) ?? cleanedProse);
-    return applyReplacements(normalizePunctuation(paragraphs), LABEL_REPLACEMENTS);
+    const isChinese = options.hasMath || hasChinese(paragraphs);
+    return applyReplacements(normalizePunctuation(paragraphs, isChinese), LABEL_REPLACEMENTS);
   });
   return delimitBareTex(cleanedMarkup).replace(REDUNDANT_OPTIONS, "");
 }

@@ -1,4 +1,4 @@
-import { applyReplacements, BLANK, hasChinese, type Replacement } from "./prose";
+import { applyReplacements, BLANK, type Replacement } from "./prose";
 
 const COMMON_REPLACEMENTS: Replacement[] = [
   [/[\u200b\ufeff]/g, ""],
@@ -38,7 +38,7 @@ const ENGLISH_REPLACEMENTS: Replacement[] = [
 ];
 
 /** Makes spacing and punctuation follow the conventions of the text's language. */
-export function normalizePunctuation(prose: string, isChinese = hasChinese(prose)): string {
+export function normalizePunctuation(prose: string, isChinese: boolean): string {
   return applyReplacements(prose, [
     ...COMMON_REPLACEMENTS,
     ...(isChinese ? CHINESE_REPLACEMENTS : ENGLISH_REPLACEMENTS),

@@ -42,7 +42,7 @@ function listTopics(fileName: string, subject: Subject): string[] {
   return topic ? [topic] : [];
 }
 
-function convertExample(
+export function convertGaokaoExample(
   example: z.infer<typeof exampleSchema>,
   fileName: string,
 ): Omit<BankRecord, "id"> {
@@ -58,6 +58,7 @@ function convertExample(
   const analysis = convertSolution(example.analysis);
   const isAnswerSolution =
     answer === analysis ||
+    answer === "" ||
     (subject === "math" && answer.length > Math.max(MAX_CALCULATED_ANSWER_LENGTH, analysis.length));
   const explanation = arrangeSteps(isAnswerSolution ? answer : analysis);
   checkContent({ stem, answer, explanation }, example.picture.length > 0);
@@ -83,7 +84,7 @@ export async function* readGaokao(setName: string, directory: string): AsyncGene
     const content = await readFile(path.join(dataDirectory, filePath), "utf8");
     for (const example of fileSchema.parse(JSON.parse(content)).example) {
       const id = `${setName}:${fileName}-${example.index}`;
-      yield createEntry(id, () => ({ id, ...convertExample(example, fileName) }));
+      yield createEntry(id, () => ({ id, ...convertGaokaoExample(example, fileName) }));
     }
   }
 }

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { applyReplacements, type Replacement } from "../cleaning/prose";
 import { readJsonLines } from "../files/read-json-lines";
 import type { ImportEntry } from "../import/import-types";
+import { findWordProblemPointId } from "./gsm8k-topics";
 
 const SPLITS = ["train", "test"];
 
@@ -23,7 +24,7 @@ function convertText(text: string): string {
   return escapeDollarSigns(text.replace(/[^\S\n]+/g, " ").replace(/(?<=^|[\s$(])\.(?=\d)/g, "0."));
 }
 
-function convertRecord(source: z.infer<typeof recordSchema>, id: string): BankRecord {
+export function convertGsm8kRecord(source: z.infer<typeof recordSchema>, id: string): BankRecord {
   const [solution, result = ""] = source.answer.split("####");
   return {
     id: `gsm8k:${id}`,
@@ -33,7 +34,7 @@ function convertRecord(source: z.infer<typeof recordSchema>, id: string): BankRe
     stem: convertText(source.question),
     answer: result.trim(),
     explanation: convertText(applyReplacements(solution, EXPLANATION_REPLACEMENTS)).trim(),
-    knowledgePoints: [],
+    knowledgePoints: [findWordProblemPointId(source.question)],
   };
 }
 
@@ -41,7 +42,7 @@ export async function* readGsm8k(directory: string): AsyncGenerator<ImportEntry>
   for (const split of SPLITS) {
     const filePath = path.join(directory, `grade_school_math/data/${split}.jsonl`);
     yield* readJsonLines(filePath, recordSchema, (source, lineIndex) =>
-      convertRecord(source, `${split}-${lineIndex}`),
+      convertGsm8kRecord(source, `${split}-${lineIndex}`),
     );
   }
 }

@@ -53,7 +53,7 @@ function listTopics(routes: string[]): string[] {
     .map((route) => route.split("->").slice(ROUTE_PREFIX_LENGTH).join(" > "));
 }
 
-function convertRecord(
+export function convertTalRecord(
   source: z.infer<typeof recordSchema>,
   language: InterfaceLanguage,
 ): BankRecord {
@@ -86,7 +86,7 @@ function convertRecord(
 export async function* readTalScq5k(directory: string): AsyncGenerator<ImportEntry> {
   for (const [language, fileName] of FILES) {
     yield* readJsonLines(path.join(directory, fileName), recordSchema, (source) =>
-      convertRecord(source, language),
+      convertTalRecord(source, language),
     );
   }
 }
