@@ -1,6 +1,8 @@
 import type { InterfaceLanguage, Subject } from "@dogear/contract";
+import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   customType,
   index,
   integer,
@@ -34,16 +36,15 @@ export const bankQuestions = pgTable(
     /** Hash of the stem, figures and answer. Equal for duplicates. */
     fingerprint: bigint({ mode: "bigint" }).notNull(),
     /** Hash of every other column, by which a repeated import skips unchanged questions. */
-    contentHash: bigint({ mode: "bigint" }).notNull(),
+    contentHash: integer().notNull(),
+    /** A withdrawn question opens by its id, for saved references, but is in no search or list. */
+    isWithdrawn: boolean().notNull().default(false),
   },
   (table) => [
     index("bank_questions_fingerprint_index").on(table.fingerprint),
-    index("bank_questions_similarity_index").on(
-      table.language,
-      table.subject,
-      table.similarityKey,
-      table.key,
-    ),
+    index("bank_questions_similarity_index")
+      .on(table.language, table.subject, table.similarityKey, table.key)
+      .where(sql`not is_withdrawn`),
   ],
 );
 

@@ -8,7 +8,7 @@ import { bankSourceVersions } from "./bank.schema";
 import { BankImportService } from "./import/bank-import.service";
 import type { ImportCounts, ImportListeners } from "./import/import-types";
 
-const CURRICULUM_SOURCE: QuestionSource = { name: "Dogear", license: null };
+export const CURRICULUM_SOURCE: QuestionSource = { name: "Dogear", license: null };
 
 /** A point lists its questions in import order, which should mix its families. */
 function shuffleById(records: BankRecord[]): BankRecord[] {
@@ -38,6 +38,7 @@ export async function loadCurriculum(
     .get(BankImportService)
     .importRecords(shuffleById([...listBankRecords()]), {
       source: CURRICULUM_SOURCE,
+      replacesSource: true,
       ...listeners,
     });
   await db

@@ -64,7 +64,8 @@ const POINT_NEIGHBORS = {
 const SUBJECT_NEIGHBORS = {
   name: "find_subject_neighbors",
   text: buildNeighborsQuery(
-    "select key, similarity_key from bank_questions where language = $3 and subject = $4",
+    `select key, similarity_key from bank_questions
+     where language = $3 and subject = $4 and not is_withdrawn`,
   ),
 };
 

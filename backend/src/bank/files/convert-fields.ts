@@ -14,6 +14,7 @@ import {
 } from "./synonyms";
 
 const GENERATED_ID_LENGTH = 16;
+const INVISIBLE_REPLACEMENTS: Record<string, string> = { "\r\n": "\n", "\r": "\n", "\u00a0": " " };
 
 /** The non-empty values of one row or line. A list has one item a line. */
 export type FieldValues = Partial<Record<Field, string>>;
@@ -21,17 +22,12 @@ export type FieldValues = Partial<Record<Field, string>>;
 /** Values for the records that give none of their own. */
 export type FieldDefaults = Pick<FieldValues, "subject" | "gradeBand">;
 
-/** Trims each value, unifies its line breaks and drops it if it is empty. */
-export function collectFieldValues(entries: (readonly [Field, string])[]): FieldValues {
-  const values: FieldValues = {};
-  for (const [field, text] of entries) {
-    const value = text
-      .replace(/\r\n?/g, "\n")
-      .replace(/[\u200b\ufeff]/g, "")
-      .trim();
-    if (value) values[field] = value.normalize("NFC").replaceAll("\u00a0", " ");
-  }
-  return values;
+/** Sets `field` to `text` without its invisible variations, unless that leaves it empty. */
+export function setFieldValue(values: FieldValues, field: Field, text: string): void {
+  const value = text
+    .replace(/\r\n?|[\u00a0\u200b\ufeff]/g, (match) => INVISIBLE_REPLACEMENTS[match] ?? "")
+    .trim();
+  if (value) values[field] = value.normalize("NFC");
 }
 
 function splitList(text = ""): string[] {

@@ -1,27 +1,34 @@
+import { isObject } from "class-validator";
 import path from "node:path";
 import { z } from "zod";
 import { type ImportEntry, RecordError } from "../import/import-types";
-import { collectFieldValues, convertFields, type FieldDefaults } from "./convert-fields";
+import {
+  convertFields,
+  type FieldDefaults,
+  type FieldValues,
+  setFieldValue,
+} from "./convert-fields";
 import { readCsv } from "./read-csv";
 import { readJsonLines } from "./read-json-lines";
 import { readXlsx } from "./read-xlsx";
 import { type Field, findField } from "./synonyms";
 
-const lineSchema = z.record(z.string(), z.unknown(), "is not a JSON object");
+const lineSchema = z.custom<object>(isObject, "is not a JSON object");
 
 function formatJsonValue(value: unknown, field: Field): string {
   if (Array.isArray(value)) return value.map((item) => formatJsonValue(item, field)).join("\n");
-  if (value && typeof value === "object") throw new RecordError(`${field} is an object, not text`);
+  if (isObject(value)) throw new RecordError(`${field} is an object, not text`);
   return String(value ?? "");
 }
 
 function readJsonRecords(filePath: string, defaults: FieldDefaults): AsyncIterable<ImportEntry> {
   return readJsonLines(filePath, lineSchema, (line) => {
-    const entries = Object.entries(line).flatMap(([key, value]) => {
+    const values: FieldValues = {};
+    for (const [key, value] of Object.entries(line)) {
       const field = findField(key);
-      return field ? [[field, formatJsonValue(value, field)] as const] : [];
-    });
-    return convertFields(collectFieldValues(entries), defaults);
+      if (field) setFieldValue(values, field, formatJsonValue(value, field));
+    }
+    return convertFields(values, defaults);
   });
 }
 

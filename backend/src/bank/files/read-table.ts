@@ -1,9 +1,9 @@
 import { createEntry, type ImportEntry, RecordError } from "../import/import-types";
 import {
-  collectFieldValues,
   convertFields,
   type FieldDefaults,
   type FieldValues,
+  setFieldValue,
 } from "./convert-fields";
 import { checkSpreadsheetDamage } from "./spreadsheet-damage";
 import { type Field, findField } from "./synonyms";
@@ -39,13 +39,13 @@ function getFieldValues(cells: Cell[], columns: Columns): FieldValues {
         "put double quotes around a cell that contains the separator",
     );
   }
-  const entries = cells.flatMap((cell, index) => {
+  const values: FieldValues = {};
+  cells.forEach((cell, index) => {
     const field = columns[index];
-    if (!field) return [];
+    if (!field) return;
     if (typeof cell !== "string") throw new RecordError(`${field} ${cell.fault}`);
-    return [[field, cell] as const];
+    setFieldValue(values, field, cell);
   });
-  const values = collectFieldValues(entries);
   checkSpreadsheetDamage(values);
   return values;
 }

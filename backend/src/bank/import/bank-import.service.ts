@@ -11,6 +11,7 @@ import {
   type ImportCounts,
   type ImportEntries,
   type ImportOptions,
+  type ImportOutcome,
   isRejectedRecord,
   type RejectedRecord,
   type SourceRecord,
@@ -20,7 +21,7 @@ import { readFigure } from "./read-figure";
 import { saveKnowledgePoints } from "./save-knowledge-points";
 import { validateRecord } from "./validate-record";
 
-const BATCH_SIZE = 5_000;
+export const BATCH_SIZE = 5_000;
 /** Preparation is synchronous. It yields this often, so that the previous batch can be written. */
 const RECORDS_PER_EVENT_LOOP_TURN = 25;
 /** Smaller imports leave the vacuum to PostgreSQL's own schedule. */
@@ -29,6 +30,30 @@ const MIN_VACUUM_ROW_COUNT = 1_000;
 interface Batch {
   questions: PreparedQuestion[];
   rejections: RejectedRecord[];
+}
+
+const ZERO_COUNTS: ImportCounts = {
+  read: 0,
+  added: 0,
+  updated: 0,
+  unchanged: 0,
+  merged: 0,
+  unexplained: 0,
+  invalid: 0,
+  withdrawn: 0,
+};
+
+function reportResults(
+  results: (ImportOutcome | RejectedRecord)[],
+  counts: ImportCounts,
+  { onProgress, onRejected }: ImportOptions,
+): void {
+  counts.read += results.length;
+  for (const result of results) {
+    counts[typeof result === "string" ? result : result.rejection]++;
+    if (typeof result !== "string") onRejected?.(result);
+  }
+  onProgress?.(counts);
 }
 
 @Injectable()
@@ -46,19 +71,17 @@ export class BankImportService {
    */
   async importRecords(entries: ImportEntries, options: ImportOptions): Promise<ImportCounts> {
     await saveKnowledgePoints(this.database.db, listKnowledgePoints());
-    const counts = { added: 0, updated: 0, unchanged: 0, merged: 0, unexplained: 0, invalid: 0 };
+    const counts = { ...ZERO_COUNTS };
     await BatchWriter.run(this.database.pool, async (writer) => {
       // The stream prepares one batch ahead while PostgreSQL writes the current one.
       const batches: AsyncIterable<Batch> = Readable.from(this.prepareBatches(entries, options), {
         highWaterMark: 1,
       });
-      for await (const { questions, rejections } of batches) {
-        for (const result of [...rejections, ...(await writer.writeBatch(questions))]) {
-          counts[typeof result === "string" ? result : result.rejection]++;
-          if (typeof result !== "string") options.onRejected?.(result);
-        }
-        options.onProgress?.(counts);
-      }
+      for await (const { questions, rejections } of batches)
+        reportResults([...rejections, ...(await writer.writeBatch(questions))], counts, options);
+
+      if (options.replacesSource && counts.read > 0 && counts.invalid === 0)
+        counts.withdrawn = await writer.withdrawMissingQuestions(options.source.name);
       if (counts.added + counts.updated >= MIN_VACUUM_ROW_COUNT) await writer.vacuumTables();
     });
     return counts;
@@ -82,7 +105,7 @@ export class BankImportService {
         batch = { questions: [], rejections: [] };
       }
     }
-    yield batch;
+    if (recordCount % BATCH_SIZE > 0) yield batch;
   }
 
   private async prepareRecord(
@@ -95,7 +118,7 @@ export class BankImportService {
       const record = validateRecord(sourceRecord);
       if (figureDirectory)
         record.imageUrls = await this.importFigures(figureDirectory, record.imageUrls);
-      return { ...prepareQuestion(record, source, this.classifier), location };
+      return { location, ...prepareQuestion(record, source, this.classifier) };
     } catch (error) {
       return convertToRejectedRecord(error, location);
     }

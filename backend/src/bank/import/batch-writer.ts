@@ -2,6 +2,14 @@ import type { Pool, PoolClient } from "pg";
 import { getStemHashes } from "../search-index/index-hashes";
 import { deleteShingles, insertShingles } from "../search-index/shingle-writer";
 import {
+  BEGIN_EXCLUSIVELY,
+  DELETE_QUESTIONS,
+  INSERT_ALIASES,
+  INSERT_QUESTIONS,
+  SELECT_STORED_QUESTIONS,
+  WITHDRAW_QUESTIONS,
+} from "./batch-statements";
+import {
   type Alias,
   type BatchContext,
   type BatchPlan,
@@ -9,49 +17,6 @@ import {
   type StoredQuestion,
 } from "./plan-batch";
 import type { PreparedQuestion } from "./prepare-question";
-
-const SELECT_STORED_QUESTIONS = `
-  select requested.id, alias.id is not null as "isAlias", fingerprint,
-    coalesce(alias.source_name, question.source_name) as "sourceName",
-    normalized_stem as "normalizedStem", content_hash as "contentHash"
-  from unnest($1::text[]) requested(id)
-  left join bank_question_aliases alias on alias.id = requested.id
-  join bank_questions question on question.id = coalesce(alias.question_id, requested.id)`;
-
-const DELETE_QUESTIONS = `
-  with aliases as (
-    delete from bank_question_aliases where id = any($1)
-  ), questions as (
-    delete from bank_questions where id = any($1)
-    returning key, normalized_stem, knowledge_point_ids
-  ), links as (
-    delete from bank_question_points using questions, unnest(knowledge_point_ids) point(id)
-    where point_id = point.id and question_key = questions.key
-  )
-  select key, normalized_stem as "normalizedStem" from questions`;
-
-const INSERT_QUESTIONS = `
-  with questions as (
-    insert into bank_questions (
-      id, subject, grade_band, language, stem, normalized_stem, answer, explanation, image_urls,
-      knowledge_point_ids, source_name, source_license, similarity_key, fingerprint, content_hash
-    )
-    select * from json_to_recordset($1) question(
-      id text, subject text, "gradeBand" text, language text, stem text, "normalizedStem" text,
-      answer text, explanation text, "imageUrls" text[], "knowledgePointIds" text[],
-      "sourceName" text, "sourceLicense" text, "similarityKey" bigint, fingerprint bigint,
-      "contentHash" bigint
-    )
-    returning id, key, knowledge_point_ids, similarity_key
-  ), links as (
-    insert into bank_question_points (point_id, question_key, similarity_key)
-    select unnest(knowledge_point_ids), key, similarity_key from questions
-  )
-  select id, key from questions`;
-
-const INSERT_ALIASES = `
-  insert into bank_question_aliases (id, question_id, source_name)
-  select * from json_to_recordset($1) alias(id text, "questionId" text, "sourceName" text)`;
 
 /** Writes the batches of one import, each in a transaction, over a connection of its own. */
 export class BatchWriter {
@@ -72,15 +37,23 @@ export class BatchWriter {
   }
 
   async writeBatch(questions: PreparedQuestion[]): Promise<BatchPlan["results"]> {
-    await this.client.query("begin; select pg_advisory_xact_lock(hashtext('dogear_bank_import'))");
+    await this.client.query(BEGIN_EXCLUSIVELY);
     const context = await this.loadContext(questions);
     const plan = planBatch(questions, context);
-    await this.deleteQuestions(plan.staleIds);
+    await this.removeFromIndex(DELETE_QUESTIONS, plan.staleIds);
     await this.insertQuestions(plan.questions);
     await this.insertAliases(plan.aliases);
     await this.saveImportedRecords(context.importedFingerprintById);
     await this.client.query("commit");
     return plan.results;
+  }
+
+  /** Withdraws the questions of `sourceName` that this import did not read, and counts them. */
+  async withdrawMissingQuestions(sourceName: string): Promise<number> {
+    await this.client.query(BEGIN_EXCLUSIVELY);
+    const count = await this.removeFromIndex(WITHDRAW_QUESTIONS, sourceName);
+    await this.client.query("commit");
+    return count === 0 ? 0 : count + (await this.withdrawMissingQuestions(sourceName));
   }
 
   /** Updates the visibility map, without which index-only scans also read the tables. */
@@ -104,7 +77,7 @@ export class BatchWriter {
     return {
       storedById: new Map(stored.rows.map((question) => [question.id, question])),
       idByFingerprint: await this.queryMap(
-        "select fingerprint, id from bank_questions where fingerprint = any($1)",
+        "select fingerprint, id from bank_questions where fingerprint = any($1) and not is_withdrawn",
         questions.map(({ row }) => row.fingerprint),
       ),
       importedFingerprintById: await this.queryMap(
@@ -114,15 +87,16 @@ export class BatchWriter {
     };
   }
 
-  private async deleteQuestions(ids: string[]): Promise<void> {
-    const { rows } = await this.client.query<{ key: number; normalizedStem: string }>(
-      DELETE_QUESTIONS,
-      [ids],
-    );
+  /** Runs a statement that ends in `UNLINK_QUESTIONS`, and returns how many questions it removed. */
+  private async removeFromIndex(statement: string, parameter: unknown): Promise<number> {
+    const { rows } = await this.client.query<{ key: number; normalizedStem: string }>(statement, [
+      parameter,
+    ]);
     await deleteShingles(
       this.client,
       rows.map(({ key, normalizedStem }) => ({ key, hashes: getStemHashes(normalizedStem) })),
     );
+    return rows.length;
   }
 
   private async insertQuestions(questions: PreparedQuestion[]): Promise<void> {

@@ -22,6 +22,7 @@ function splitLines(text: string): string[] {
 
 /** Trims lines and drops empty ones. A formula stays on one line, since each line is shown alone. */
 function normalizeLines(markup: string): string {
+  if (!/[\r\n]/.test(markup)) return markup;
   let result = markup;
   for (const { kind, value, start, end } of splitSegments(markup)) {
     if (kind === "math" && /[\r\n]/.test(value))

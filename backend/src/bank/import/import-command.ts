@@ -17,6 +17,7 @@ const SET_NAMES = [CURRICULUM_SET_NAME, ...Object.keys(PUBLIC_SETS)];
 
 const USAGE = `Usage:
   npm run bank:import -- FILE [--source NAME] [--license NAME] [--subject SUBJECT] [--grade BAND]
+                              [--replace]
   npm run bank:import -- SET [--from DIR]
 FILE is a .jsonl, .csv or .xlsx file. SET is one of ${SET_NAMES.join(", ")}.`;
 
@@ -31,6 +32,7 @@ function parseCommand(args: string[]) {
       license: text,
       subject: text,
       grade: text,
+      replace: { type: "boolean" },
       help: { type: "boolean" },
     },
   });
@@ -40,21 +42,18 @@ function parseCommand(args: string[]) {
   return { target, ...values };
 }
 
-function countRecords(counts: ImportCounts): number {
-  return Object.values(counts).reduce((total, count) => total + count);
-}
-
 function formatCounts(counts: ImportCounts): string {
   return (
-    `Read ${countRecords(counts)} records: ${counts.added} added, ${counts.updated} updated, ` +
+    `Read ${counts.read} records: ${counts.added} added, ${counts.updated} updated, ` +
     `${counts.unchanged} unchanged, ${counts.merged} merged as duplicates, ` +
-    `${counts.unexplained} skipped without an explanation, ${counts.invalid} invalid.`
+    `${counts.unexplained} skipped without an explanation, ${counts.invalid} invalid.` +
+    (counts.withdrawn > 0 ? ` Withdrew ${counts.withdrawn} questions that the source dropped.` : "")
   );
 }
 
 function createListeners(target: string): ImportListeners {
   return {
-    onProgress: (counts) => console.log(`${target}: ${countRecords(counts)} records…`),
+    onProgress: (counts) => console.log(`${target}: ${counts.read} records…`),
     onRejected: ({ location, rejection, message }) => {
       // A public set has thousands of these, and its operator cannot correct them.
       if (rejection === "unexplained" && isPublicSetName(target)) return;
@@ -74,6 +73,7 @@ function importTarget(
     return importFile(app, path.resolve(workingDirectory, target), {
       source: { name: options.source, license: options.license },
       defaults: { subject: options.subject, gradeBand: options.grade },
+      replacesSource: options.replace,
       ...listeners,
     });
   }
@@ -87,7 +87,7 @@ function importTarget(
 function reportResult(target: string, counts: ImportCounts | null): boolean {
   console.log(counts ? formatCounts(counts) : "Dogear's own bank is already up to date.");
   if (!counts || isPublicSetName(target)) return true;
-  return countRecords(counts) > 0 && counts.invalid === 0;
+  return counts.read > 0 && counts.invalid === 0;
 }
 
 /** Runs `bank:import` and returns its exit code. `prepareDatabase` returns a migrated database's URL. */

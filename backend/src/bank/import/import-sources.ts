@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import type { FieldDefaults } from "../files/convert-fields";
 import { readBankFile } from "../files/read-bank-file";
+import { CURRICULUM_SOURCE } from "../load-curriculum";
 import { downloadSet } from "../sets/download-set";
 import { PUBLIC_SETS, type PublicSetName } from "../sets/public-sets";
 import { BankImportService } from "./bank-import.service";
@@ -42,17 +43,21 @@ export interface FileImportOptions extends ImportListeners {
   /** The name defaults to the file's. */
   source?: Partial<QuestionSource>;
   defaults?: FieldDefaults;
+  replacesSource?: boolean;
 }
 
 /** Imports a `.jsonl`, `.csv` or `.xlsx` file, with figures from the file's directory. */
-export function importFile(
+export async function importFile(
   app: INestApplicationContext,
   filePath: string,
-  { source, defaults, ...listeners }: FileImportOptions = {},
+  { source, defaults, ...options }: FileImportOptions = {},
 ): Promise<ImportCounts> {
+  const name = source?.name ?? path.parse(filePath).name;
+  if (name === CURRICULUM_SOURCE.name)
+    throw new Error(`The source name "${name}" is reserved. Pass another with --source.`);
   return app.get(BankImportService).importRecords(readBankFile(filePath, defaults), {
-    source: { name: source?.name ?? path.parse(filePath).name, license: source?.license ?? null },
+    source: { name, license: source?.license ?? null },
     figureDirectory: path.dirname(filePath),
-    ...listeners,
+    ...options,
   });
 }

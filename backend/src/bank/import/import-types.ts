@@ -18,8 +18,11 @@ export type ImportEntries = Iterable<ImportEntry> | AsyncIterable<ImportEntry>;
 
 export type ImportOutcome = "added" | "updated" | "unchanged" | "merged";
 
-/** The number of records with each result. */
-export type ImportCounts = Record<ImportOutcome | RejectedRecord["rejection"], number>;
+/** The number of records read, of those with each result, and of questions withdrawn. */
+export type ImportCounts = Record<
+  "read" | ImportOutcome | RejectedRecord["rejection"] | "withdrawn",
+  number
+>;
 
 export interface ImportListeners {
   /** Called after each committed batch. */
@@ -31,6 +34,8 @@ export interface ImportOptions extends ImportListeners {
   source: QuestionSource;
   /** The directory of the files that `imageUrls` name. Without it, they are stored as given. */
   figureDirectory?: string;
+  /** Withdraws the source's questions that this import lacks, unless a record is invalid. */
+  replacesSource?: boolean;
 }
 
 /** A fault of one record, which is reported while the import continues. */
@@ -52,7 +57,7 @@ export function convertToRejectedRecord(error: unknown, location: string): Rejec
 /** Returns the record that `createRecord` builds, or the report of its `RecordError`. */
 export function createEntry(location: string, createRecord: () => BankRecord): ImportEntry {
   try {
-    return { ...createRecord(), location };
+    return { location, ...createRecord() };
   } catch (error) {
     return convertToRejectedRecord(error, location);
   }

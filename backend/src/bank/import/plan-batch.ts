@@ -10,6 +10,7 @@ export interface StoredQuestion extends Pick<
   "id" | "sourceName" | "normalizedStem" | "fingerprint" | "contentHash"
 > {
   isAlias: boolean;
+  isWithdrawn: boolean;
 }
 
 /** The part of the database that a batch depends on. */
@@ -69,7 +70,7 @@ function planQuestion(
   importedFingerprintById.set(id, fingerprint);
 
   const stored = storedById.get(id);
-  if (stored?.contentHash === contentHash) return "unchanged";
+  if (stored?.contentHash === contentHash && !stored.isWithdrawn) return "unchanged";
   if (stored) plan.staleIds.push(id);
 
   // A stored question never becomes an alias, because other aliases may refer to it.

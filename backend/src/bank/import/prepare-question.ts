@@ -1,6 +1,7 @@
 import type { QuestionSource } from "@dogear/contract";
 import { convertToPlainText, escapeDollarSigns, normalizeForSearch } from "@dogear/text";
 import { hash } from "node:crypto";
+import { crc32 } from "node:zlib";
 import type { bankQuestions } from "../bank.schema";
 import type { KnowledgePointClassifier } from "../classification/knowledge-point-classifier";
 import { getStemHashes } from "../search-index/index-hashes";
@@ -10,11 +11,13 @@ import { RecordError } from "./import-types";
 import { getLocalizedPointId } from "./save-knowledge-points";
 import type { ValidRecord } from "./validate-record";
 
-type HashColumn = "fingerprint" | "contentHash";
-
-/** A row of `bank_questions`, with its 64-bit hashes as decimal strings. */
-export type QuestionRow = Omit<typeof bankQuestions.$inferSelect, "key" | HashColumn> &
-  Record<HashColumn, string>;
+/** A row of `bank_questions`, with its 64-bit fingerprint as a decimal string. */
+export interface QuestionRow extends Omit<
+  typeof bankQuestions.$inferSelect,
+  "key" | "fingerprint" | "isWithdrawn"
+> {
+  fingerprint: string;
+}
 
 export interface PreparedQuestion {
   row: QuestionRow;
@@ -22,20 +25,14 @@ export interface PreparedQuestion {
   location: string;
 }
 
-/** Spacing, sentence punctuation and blanks, except where they separate two digits. */
-const LAYOUT_CHARACTERS = /(?<!\d)[\s,，。;；:：?？_]+|[\s,，。;；:：?？_.．]+(?![\s\d])/g;
+/** Answer slots, and spacing or sentence punctuation unless it separates two digits. */
+const LAYOUT =
+  /[(（]\s*[)）]|[\s,，。;；:：?？_]+(?:(?!\d)|(?<!\d[\s,，。;；:：?？_]+))|[.．](?!\d)/g;
 
-function hashToInt64(values: unknown): string {
-  return hash("sha1", JSON.stringify(values), "buffer").readBigInt64BE().toString();
-}
-
-/** Keeps signs, brackets, exponents and case, all of which can change a question's answer. */
-function removeLayout(plainText: string): string {
-  return plainText
-    .replace(LAYOUT_CHARACTERS, "")
-    .replaceAll("（", "(")
-    .replaceAll("）", ")")
-    .replaceAll("()", "");
+/** Signs, brackets, exponents and case all count, since each can change a question's answer. */
+function getFingerprint(plainTexts: string[]): string {
+  const digest = hash("sha1", plainTexts.join("\0").replace(LAYOUT, ""));
+  return BigInt.asIntN(64, BigInt(`0x${digest.slice(0, 16)}`)).toString();
 }
 
 /** Computes all that the database stores for `record`. Throws a `RecordError` if it is unusable. */
@@ -71,13 +68,10 @@ export function prepareQuestion(
     sourceName: source.name,
     sourceLicense: source.license,
     similarityKey: createSimilarityKey(gradeBand.range, topics.at(0) ?? "", wording),
-    fingerprint: hashToInt64([
-      language,
-      removeLayout(plainStem),
-      removeLayout(plainAnswer),
-      imageUrls,
-    ]),
+    fingerprint: getFingerprint([language, plainStem, plainAnswer, ...imageUrls]),
   };
   const hashes = getStemHashes(normalizedStem);
-  return { row: { ...columns, contentHash: hashToInt64([columns, hashes]) }, hashes };
+  // Including `hashes` makes an import rebuild the index after a change to how stems are hashed.
+  const contentHash = crc32(Object.values(columns).join("\0"), crc32(new Int32Array(hashes))) | 0;
+  return { row: { contentHash, ...columns }, hashes };
 }

@@ -36,7 +36,7 @@ const CANDIDATES_QUERY = `
   )
   select question.* from votes, lateral (
     select id, stem, normalized_stem as "normalizedStem", image_urls <> '{}' as "hasFigure"
-    from bank_questions where key = votes.key limit 1
+    from bank_questions where key = votes.key and not is_withdrawn limit 1
   ) question
   order by votes.weight desc, votes.key`;
 

@@ -8,11 +8,11 @@ const MAX_INDEXED_NUMBER_HASH_COUNT = 10;
 const MAX_QUERY_SHINGLE_COUNT = 500;
 const MAX_QUERY_NUMBER_HASH_COUNT = 100;
 
-const NUMBER_AND_NEXT_CHARACTER = /([\d.]+)(.?)/g;
+const NUMBER_AND_NEXT_CHARACTER = /[\d.]+./g;
 
 /** Bottom-k sampling: a stem and a query that share hashes also tend to sample the same ones. */
-function selectSmallest(hashes: number[], count: number): Int32Array {
-  return Int32Array.from(hashes).sort().subarray(0, count);
+function addSmallest(sample: Set<number>, hashes: number[], count: number): void {
+  for (const hash of new Int32Array(hashes).sort().subarray(0, count)) sample.add(hash);
 }
 
 /**
@@ -20,11 +20,14 @@ function selectSmallest(hashes: number[], count: number): Int32Array {
  * character after the second. These hashes separate questions that share all of their wording.
  */
 function getNumberPairHashes(normalizedText: string): number[] {
-  const matches = [...normalizedText.matchAll(NUMBER_AND_NEXT_CHARACTER)];
-  return matches.slice(1).flatMap(([secondWithUnit, second], index) => {
-    const [firstWithUnit, first] = matches[index];
-    return [crc32(`${firstWithUnit} ${second}`) | 0, crc32(`${first} ${secondWithUnit}`) | 0];
-  });
+  const tokens = `${normalizedText} `.match(NUMBER_AND_NEXT_CHARACTER) ?? [];
+  const hashes: number[] = [];
+  for (let index = 1; index < tokens.length; index++) {
+    const first = tokens[index - 1];
+    const second = tokens[index];
+    hashes.push(crc32(`${first} ${second.slice(0, -1)}`), crc32(`${first.slice(0, -1)} ${second}`));
+  }
+  return hashes;
 }
 
 function sampleHashes(
@@ -32,12 +35,10 @@ function sampleHashes(
   shingleCount: number,
   numberHashCount: number,
 ): number[] {
-  return [
-    ...new Set([
-      ...selectSmallest(getShingleHashes(normalizedText), shingleCount),
-      ...selectSmallest(getNumberPairHashes(normalizedText), numberHashCount),
-    ]),
-  ];
+  const sample = new Set<number>();
+  addSmallest(sample, getShingleHashes(normalizedText), shingleCount);
+  addSmallest(sample, getNumberPairHashes(normalizedText), numberHashCount);
+  return [...sample];
 }
 
 /** Returns the distinct hashes under which a question is indexed. */
