@@ -72,7 +72,8 @@ CREATE TABLE "bank_questions" (
 	"source_license" text,
 	"similarity_key" bigint NOT NULL,
 	"fingerprint" bigint NOT NULL,
-	"content_hash" bigint NOT NULL,
+	"content_hash" integer NOT NULL,
+	"is_withdrawn" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "bank_questions_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
@@ -192,7 +193,7 @@ CREATE INDEX "phone_codes_created_at_index" ON "phone_codes" USING btree ("creat
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bank_question_points_similarity_index" ON "bank_question_points" USING btree ("point_id","similarity_key","question_key");--> statement-breakpoint
 CREATE INDEX "bank_questions_fingerprint_index" ON "bank_questions" USING btree ("fingerprint");--> statement-breakpoint
-CREATE INDEX "bank_questions_similarity_index" ON "bank_questions" USING btree ("language","subject","similarity_key","key");--> statement-breakpoint
+CREATE INDEX "bank_questions_similarity_index" ON "bank_questions" USING btree ("language","subject","similarity_key","key") WHERE not is_withdrawn;--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_references_user_id_key_index" ON "media_references" USING btree ("user_id","key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_pending_user_index" ON "orders" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
