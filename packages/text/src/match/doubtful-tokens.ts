@@ -1,38 +1,48 @@
 import type { Comparison } from "./comparison";
+import { MIN_CLEAR_CONFIDENCE } from "./confidence";
+import type { Edit } from "./edits";
 import { joinTokens, type Token } from "./tokens";
 
 const MIN_DIGIT_CONFIDENCE = 0.5;
-/** Exponents are small, and a 3 is often read as a 2. */
-const MIN_EXPONENT_CONFIDENCE = 0.8;
 /** Recognition can lose these without any drop in confidence. */
 const FAINT_MARKS = /[.^/√()'-]/g;
-const FLATTENED_POWER_OF_TEN = /(?<=\dx10)[1-9]/g;
+const FLATTENED_POWER_OF_TEN = /(?<=\dx10)[1-9](?![\d.])/g;
 
-function removeFaintMarks(text: string): string {
-  return text.replace(FAINT_MARKS, "");
+/** Twins have the same skeleton: they differ only in digits and faint marks. */
+function getSkeleton({ stem }: Comparison): string {
+  return stem.keys.replace(FAINT_MARKS, "").replace(/\d/g, "0");
 }
 
-/** The query's token indexes before which `twin` has a faint mark that the query lacks. */
+function couldBeMisreading({ stemTokens, queryTokens }: Edit): boolean {
+  return queryTokens.length === 0
+    ? joinTokens(stemTokens).replace(FAINT_MARKS, "") === ""
+    : queryTokens.every((token) => token.confidence < MIN_CLEAR_CONFIDENCE);
+}
+
+/** The query's token indexes at which a misreading could have turned `twin` into the query. */
 function listContestedIndexes(twin: Comparison): number[] {
-  return twin.edits
-    .filter(
-      (edit) => edit.queryTokens.length === 0 && !removeFaintMarks(joinTokens(edit.stemTokens)),
-    )
-    .map((edit) => edit.queryRange.start);
+  const edits = twin.edits.filter(
+    ({ kind, stemTokens }) => kind === "inner" || (kind === "edge" && stemTokens.length > 0),
+  );
+  const hasClearlyOtherNumber = edits.some(
+    (edit) =>
+      /\d/.test(joinTokens([...edit.stemTokens, ...edit.queryTokens])) && !couldBeMisreading(edit),
+  );
+  return hasClearlyOtherNumber
+    ? []
+    : edits.filter(couldBeMisreading).map((edit) => edit.queryRange.start);
 }
 
 /**
  * Lists the matched tokens, of both texts, whose agreement may be an accident of recognition: a
  * digit read with low confidence, or `104` where the paper may have `10⁴`.
  */
-export function listDoubtfulTokens(
-  { stem, query, runs }: Comparison,
-  rivals: Comparison[],
-): Token[] {
+export function listDoubtfulTokens(comparison: Comparison, rivals: Comparison[]): Token[] {
+  const { stem, query, runs } = comparison;
   if (!query.isPhoto) return [];
-  const skeleton = removeFaintMarks(stem.keys);
+  const skeleton = getSkeleton(comparison);
   const twins = rivals.filter(
-    (rival) => rival.stem.keys !== stem.keys && removeFaintMarks(rival.stem.keys) === skeleton,
+    (rival) => rival.stem.keys !== stem.keys && getSkeleton(rival) === skeleton,
   );
   const contestedIndexes = new Set([
     ...twins.flatMap(listContestedIndexes),
@@ -40,8 +50,9 @@ export function listDoubtfulTokens(
   ]);
   const isDoubtful = (index: number) => {
     const { kind, confidence } = query.tokens[index];
-    const minConfidence =
-      query.keys[index - 1] === "^" ? MIN_EXPONENT_CONFIDENCE : MIN_DIGIT_CONFIDENCE;
+    // An exponent is small, and a raised 3 is often read as a 2.
+    const isSquare = index > 0 && query.keys.startsWith("^2", index - 1);
+    const minConfidence = isSquare ? MIN_CLEAR_CONFIDENCE : MIN_DIGIT_CONFIDENCE;
     return contestedIndexes.has(index) || (kind === "digit" && confidence < minConfidence);
   };
 

@@ -1,7 +1,9 @@
 const FIGURE_REFERENCES = [
   /[如见看读据][上下左右]?图(?!书)|[上下左右附该]图(?![书象像])|(?<![地试意企])图(?:中|示|所示|[\s(（]*[\d①-⑳甲乙])/,
   /(?:示意|统计|展开|三视|直方|茎叶|框|电路|装置|流程)图|阴影|涂色部分/,
-  /[上下左右][面列边方]的?.{0,6}(?:图(?!书)|钟面|数轴)/,
+  /[上下左右][面边方]的?.{0,6}(?:图(?!书)|钟面|数轴)/,
+  // "Which of these shapes" needs no figure when the options name the shapes.
+  /下列.{0,6}图(?!书|[^]*\nA\. ?[\u4e00-\u9fff])/,
   /\b(?:the|this|each|following|adjoining|accompanying) (?:figure|diagram|net|pictogram)s?\b(?! out)/i,
   /\b(?:figure|diagram|picture|graph|chart|grid|map|shape|image|drawing|number line|clock)s? (?:below|above|shows?|on the (?:left|right))\b/i,
   /\b(?:following|in the|from the) (?:picture|graph|chart|shape|image)s?\b|\bas shown\b|\bshaded\b|\bfig(?:\.|ure) ?\d/i,

@@ -1,98 +1,94 @@
 import type { Comparison } from "./comparison";
+import { MIN_CLEAR_CONFIDENCE, MIN_LEGIBLE_CONFIDENCE } from "./confidence";
 import { hasDecidingWord } from "./deciding-words";
 import { type Edit, getEditedWords } from "./edits";
-import { getWord, joinTokens, type Token } from "./tokens";
-
-/** Each printed character, with the readings that look like it and make no sense in its position. */
-const LOOKALIKES = new Map(
-  Object.entries({
-    "+": "十",
-    "-": "一",
-    一: "-",
-    "→": "一",
-    "0": "Oo",
-    O: "0",
-    o: "0",
-    "1": "lI",
-    I: "l1|",
-    l: "I|",
-    "°": "o",
-    "√": "V",
-    "∠": "LZ<",
-    "⊙": "O",
-    $: "S",
-    "£": "f",
-    "…": "×.",
-    a: "α",
-    ρ: "p",
-    干: "千于",
-    于: "干",
-    入: "人",
-    已: "己",
-    己: "已",
-    几: "儿",
-    像: "象",
-    象: "像",
-  }),
-);
+import { isLookalike } from "./lookalikes";
+import { joinTokens, type Token } from "./tokens";
 
 /** Recognition often drops these, and the text around them means the same without them. */
-const REDUNDANT_SIGNS = /^[£€¥∠⊙△…]$/;
-const MAX_MISREADING_CONFIDENCE = 0.85;
+const REDUNDANT_SIGN = /^[£€¥∠⊙△]$/;
 const MIN_WORD_LENGTH = 4;
 
-function isLookalike(stemToken: Token, reading: string): boolean {
-  return LOOKALIKES.get(stemToken.character)?.includes(reading) ?? false;
+function removeSeparators<T extends Token>(tokens: T[]): T[] {
+  return tokens.filter((token) => token.kind !== "separator");
 }
 
-/** An italic `x` is read as `c`, which is harmless only when the stem has no `c` of its own. */
-function isItalicX({ stemTokens, queryTokens }: Edit, { stem }: Comparison): boolean {
+function hasOnlyLookalikes(edit: Edit, { stem }: Comparison): boolean {
+  const [stemTokens, readings] = [
+    removeSeparators(edit.stemTokens),
+    removeSeparators(edit.queryTokens),
+  ];
   return (
-    joinTokens(stemTokens) === "x" &&
-    joinTokens(queryTokens) === "c" &&
-    queryTokens[0].confidence < MAX_MISREADING_CONFIDENCE &&
-    !stem.tokens.some((token) => token.character === "c" && getWord(stem, token).length < 3)
+    stemTokens.length > 0 &&
+    stemTokens.length === readings.length &&
+    stemTokens.every((token, index) => isLookalike(stem, token, readings[index]))
   );
+}
+
+function isDroppedRedundantSign({
+  stemTokens,
+  queryTokens,
+  tokensBefore,
+  tokensAfter,
+}: Edit): boolean {
+  if (queryTokens.length > 0) return false;
+  const sign = joinTokens(stemTokens);
+  // In `1+2++9`, the adjacent operators show where the ellipsis was.
+  const isBetweenSigns = tokensBefore.at(-1)?.kind === "sign" && tokensAfter[0]?.kind === "sign";
+  return REDUNDANT_SIGN.test(sign) || (sign === "…" && isBetweenSigns);
 }
 
 /** A period read as a raised dot, or one bracket of a blank. */
 function isStrayPunctuation({ stemTokens, queryTokens, stemText }: Edit): boolean {
   if (stemTokens.length > 0) return false;
   return queryTokens.every(({ character }) =>
-    character === "×"
-      ? /[.。]/.test(stemText)
-      : "()".includes(character) && stemText.includes(character),
+    character === "×" ? /[.。]/.test(stemText) : "()".includes(character) && /[(_]/.test(stemText),
   );
 }
 
-/** One letter dropped inside a word, or read with low confidence. Endings, which inflect, must agree. */
-function isMisspelledWord(edit: Edit, comparison: Comparison): boolean {
-  const { stemTokens, queryTokens } = edit;
-  if (stemTokens.length !== 1 || !/^[a-z]?$/i.test(joinTokens(queryTokens))) return false;
-  if (queryTokens.some((token) => token.confidence >= MAX_MISREADING_CONFIDENCE)) return false;
-
-  const { offset } = stemTokens[0];
-  const isInterior = /^[A-Za-z][a-z]{2}$/.test(
-    comparison.stem.foldedText.slice(offset - 1, offset + 2),
-  );
-  const [stemWord, queryWord] = getEditedWords(edit, comparison);
+/** A pen mark or a speck, read as one illegible character away from any number or formula. */
+function isSpeck({ kind, stemTokens, queryTokens, tokensBefore, tokensAfter }: Edit): boolean {
+  if (stemTokens.length > 0 || queryTokens.length !== 1) return false;
+  const [speck] = queryTokens;
+  const context = joinTokens([...tokensBefore.slice(-2), ...tokensAfter.slice(0, 2)]);
   return (
-    isInterior && stemWord.length >= MIN_WORD_LENGTH && !hasDecidingWord(`${stemWord} ${queryWord}`)
+    speck.confidence < MIN_LEGIBLE_CONFIDENCE &&
+    (kind === "detached"
+      ? speck.kind === "ideograph"
+      : speck.kind === "sign" && /^\p{Lo}{4}$/u.test(context)) &&
+    !hasDecidingWord(speck.character)
   );
 }
 
-/** True when `edit` is a known fault of recognition that cannot hide a different question. */
+/** One letter dropped from a word, or read unclearly. Endings, which inflect, must agree. */
+function isMisspelledWord(edit: Edit, comparison: Comparison): boolean {
+  const { stemTokens, queryTokens, tokensAfter } = edit;
+  if (stemTokens.length !== 1 || !/^[a-z]?$/i.test(joinTokens(queryTokens))) return false;
+  if (queryTokens.some((token) => token.confidence >= MIN_CLEAR_CONFIDENCE)) return false;
+
+  const [{ character, offset }] = stemTokens;
+  const { foldedText } = comparison.stem;
+  const isInterior = /^[A-Za-z][a-z]{2}$/.test(foldedText.slice(offset - 1, offset + 2));
+  // A name without its capital, such as `hinese`, cannot be what is printed.
+  const isCapital = /^[A-Z][a-z]{2}/.test(
+    character + foldedText[offset + 1] + joinTokens(tokensAfter),
+  );
+  const words = getEditedWords(edit, comparison);
+  return (
+    (isInterior || isCapital) &&
+    words[0].replace(/[^a-z]/gi, "").length >= MIN_WORD_LENGTH &&
+    !words.some(hasDecidingWord)
+  );
+}
+
+/** True when `edit` is a known fault of recognition, and not a way to write a different question. */
 export function isHarmlessMisreading(edit: Edit, comparison: Comparison): boolean {
   if (!comparison.query.isPhoto || edit.kind === "variant") return false;
-  const { stemTokens, queryTokens } = edit;
-  const hasOnlyLookalikes =
-    stemTokens.length === queryTokens.length &&
-    stemTokens.every((token, index) => isLookalike(token, queryTokens[index].character));
   return (
-    hasOnlyLookalikes ||
-    (queryTokens.length === 0 && REDUNDANT_SIGNS.test(joinTokens(stemTokens))) ||
-    isItalicX(edit, comparison) ||
+    hasOnlyLookalikes(edit, comparison) ||
+    isDroppedRedundantSign(edit) ||
     isStrayPunctuation(edit) ||
+    isSpeck(edit) ||
     isMisspelledWord(edit, comparison)
   );
 }

@@ -46,9 +46,9 @@ test("a dropped letter that makes another deciding word is not excused", () => {
   expect(assessPhoto(TRAIN_TEXT.replace("least", "last"), TRAIN).verdict).not.toBe("same");
 });
 
-test("a c is not taken for an x when the stem has both", () => {
+test("a clearly read c is not taken for an x", () => {
   const stem = "Given that $x=2$ and $c=3$, work out $x+1$.";
-  expect(assessPhoto("Given that x=2 and c=3, work out c+1.", stem, "c+").verdict).toBe("unsure");
+  expect(assessPhoto("Given that x=2 and c=3, work out c+1.", stem).verdict).toBe("unsure");
 });
 
 test("an answer written in the blank does not make the question differ", () => {
@@ -83,6 +83,12 @@ test("a reading is not the same when a twin has a point that recognition could h
   const stems = ["一根绳子长16米，用去一半，还剩几米？", "一根绳子长1.6米，用去一半，还剩几米？"];
   const matches = rankStems(createRecognizedQuery(stems[0]), stems);
   expect(matches.map((match) => match.verdict)).toEqual(["unsure", "unsure"]);
+});
+
+test("a fairly clear digit is trusted unless a sibling differs only in it", () => {
+  const query = createRecognizedQuery(GARDEN, "8", 0.8);
+  expect(rankStems(query, [GARDEN, GARDEN.replace("12", "15")])[0].verdict).toBe("same");
+  expect(rankStems(query, [GARDEN, GARDEN.replace("8", "3")])[0].verdict).toBe("unsure");
 });
 
 test("a power of ten that may have been flattened is never the same", () => {

@@ -25,6 +25,11 @@ test.each([
   expect(rankStems(createRecognizedQuery(text), [stem])[0].score).toBe(1);
 });
 
+test("a calculation in the pupil's working does not outrank the question", () => {
+  const query = createRecognizedQuery(`${ROPE.replace("平均", "")}\n解：\n48÷6=8\n8×6=48\n答：8米`);
+  expect(rankStems(query, ["$48\\div6=$", ROPE])[0].candidate.stem).toBe(ROPE);
+});
+
 test("a generic stem does not match a question that merely contains it", () => {
   expect(rankStems({ text: `看图列式计算\n${ROPE}` }, ["看图列式计算"])).toEqual([]);
 });

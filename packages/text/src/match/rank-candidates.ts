@@ -3,13 +3,15 @@ import { type Comparison, compareStem } from "./comparison";
 import { prepareQuery, type SearchQuery } from "./query";
 import { getScore } from "./score";
 import { selectShortlist } from "./shortlist";
-import { sumWeights } from "./tokens";
+import { sumWeights, sumWordWeights } from "./tokens";
 import { assessComparison, type Assessment } from "./verdict";
 
 const VERDICT_BONUSES: Record<Verdict, number> = { same: 0.1, unsure: 0.03, differs: 0 };
 const QUERY_SHARE_FACTOR = 0.4;
 const CENTER_DISTANCE_FACTOR = 0.8;
-const NEIGHBOR_PENALTY = 0.5;
+const OFF_TARGET_PENALTY = 0.5;
+/** Twelve ideographs or 36 letters. */
+const MIN_SENTENCE_WEIGHT = 36;
 
 export interface MatchCandidate {
   stem: string;
@@ -23,14 +25,23 @@ export interface RankedCandidate<T> extends Assessment {
   score: number;
 }
 
+/** A bare calculation that follows a worded question is the pupil's working, not what was asked. */
+function isProbablyWorking({ stem, query, block, runs }: Comparison): boolean {
+  const matchStart = query.tokens[runs[0].queryStart].start;
+  const precedingTokens = block.tokens.filter((token) => token.start < matchStart);
+  const isMostlyMath = sumWordWeights(stem.tokens) < sumWeights(stem.tokens) / 2;
+  return isMostlyMath && sumWordWeights(precedingTokens) >= MIN_SENTENCE_WEIGHT;
+}
+
 /** Of two stems that are equally well found, prefers the one that is more central and explains more. */
-function getRank({ block, query, matchedWeight }: Comparison, score: number, verdict: Verdict) {
+function getRank(comparison: Comparison, score: number, verdict: Verdict): number {
+  const { block, query, matchedWeight } = comparison;
   return (
     score +
     VERDICT_BONUSES[verdict] +
     (QUERY_SHARE_FACTOR * matchedWeight) / sumWeights(query.tokens) -
     CENTER_DISTANCE_FACTOR * block.centerDistance -
-    (block.isNeighbor ? NEIGHBOR_PENALTY : 0)
+    (block.isNeighbor || isProbablyWorking(comparison) ? OFF_TARGET_PENALTY : 0)
   );
 }
 

@@ -9,13 +9,17 @@ const MIN_SPECIFIC_WEIGHT = 48;
 /** This much of a long stem (26 ideographs, 80 letters) identifies it. */
 const MIN_EXCERPT_WEIGHT = 80;
 const EXCERPT_FACTOR = 0.9;
+/** Illegible text earns at most this share of its weight, and of the matched weight. */
 const MAX_ILLEGIBLE_CREDIT = 0.8;
+const MAX_ILLEGIBLE_RATIO = 0.4;
 const TWO_NUMBERS = /\d[^\d.]+\d/;
 
-/** Illegible text between matched runs probably says what the stem does, so it earns part credit. */
-function getIllegibleWeight({ kind, stemTokens, queryTokens }: Edit): number {
-  if (kind !== "inner") return 0;
-  const weight = queryTokens.reduce((sum, token) => sum + token.weight * (1 - token.confidence), 0);
+/** Illegible text beside a matched run probably says what the stem does, so it earns part credit. */
+function getIllegibleWeight({ stemTokens, queryTokens }: Edit): number {
+  const weight = queryTokens.reduce(
+    (sum, token) => sum + token.weight * (1 - token.confidence ** 2),
+    0,
+  );
   return Math.min(weight, MAX_ILLEGIBLE_CREDIT * sumWeights(stemTokens));
 }
 
@@ -36,7 +40,9 @@ function listContextTokens({ stem, block }: Comparison): QueryToken[] {
  */
 export function getScore(comparison: Comparison): number {
   const { stemSource, stem, block, edits, matchedWeight } = comparison;
-  const foundWeight = edits.reduce((sum, edit) => sum + getIllegibleWeight(edit), matchedWeight);
+  const illegibleWeight = edits.reduce((sum, edit) => sum + getIllegibleWeight(edit), 0);
+  const foundWeight =
+    matchedWeight + Math.min(illegibleWeight, MAX_ILLEGIBLE_RATIO * matchedWeight);
   const getShareOf = (...weights: number[]) => foundWeight / Math.max(foundWeight, ...weights);
 
   const contextWeight = Math.min(MIN_SPECIFIC_WEIGHT, sumWeights(listContextTokens(comparison)));

@@ -2,7 +2,9 @@ import { normalizeForSearch } from "../normalize";
 import { hashShingles } from "../shingles";
 import type { PreparedQuery } from "./query";
 
-const SHORTLIST_SIZE = 8;
+const MOST_RELEVANT_COUNT = 6;
+/** The index also knows how rare a shingle is, which counts most when few were read. */
+const TOP_VOTED_COUNT = 3;
 /** Keeps a very short stem from ranking first merely because all of it was found. */
 const MIN_SHINGLE_COUNT = 8;
 
@@ -32,19 +34,20 @@ function estimateRelevance(normalizedStem: string, queryWeights: Map<number, num
   return stemShare + sharedHashes.size / queryWeights.size / 2;
 }
 
-/** Selects, by shared shingles alone, the few candidates that are worth aligning. */
+/** Selects, by shared shingles alone, the few of the index's ranked `candidates` that are worth aligning. */
 export function selectShortlist<T extends { normalizedStem: string }>(
   text: string,
   query: PreparedQuery,
   candidates: T[],
 ): T[] {
   const queryWeights = weighShingles(text, query);
-  return candidates
+  const mostRelevant = candidates
     .map((candidate) => ({
       candidate,
       relevance: estimateRelevance(candidate.normalizedStem, queryWeights),
     }))
     .sort((first, second) => second.relevance - first.relevance)
-    .slice(0, SHORTLIST_SIZE)
+    .slice(0, MOST_RELEVANT_COUNT)
     .map(({ candidate }) => candidate);
+  return [...new Set([...mostRelevant, ...candidates.slice(0, TOP_VOTED_COUNT)])];
 }

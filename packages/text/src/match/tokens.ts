@@ -69,7 +69,15 @@ export function tokenizeRuns(runs: PrintedRun[]): TokenizedText {
   return { foldedText, tokens, keys: tokens.map(getKey).join("") };
 }
 
-export function sumWeights(tokens: readonly { weight: number }[]): number {
+export function isValue({ kind }: Token): boolean {
+  return kind !== "letter" && kind !== "ideograph";
+}
+
+export function sumWordWeights(tokens: Token[]): number {
+  return sumWeights(tokens.filter((token) => !isValue(token)));
+}
+
+export function sumWeights(tokens: Token[]): number {
   return tokens.reduce((sum, token) => sum + token.weight, 0);
 }
 

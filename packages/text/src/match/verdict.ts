@@ -29,7 +29,7 @@ function compareFindings(first: Finding, second: Finding): number {
   return REASON_PRIORITY.indexOf(first.reason) - REASON_PRIORITY.indexOf(second.reason);
 }
 
-export function listMaterialEdits(comparison: Comparison): Edit[] {
+function listMaterialEdits(comparison: Comparison): Edit[] {
   return comparison.edits.filter(
     (edit) => !isEquivalentNotation(edit, comparison) && !isHarmlessMisreading(edit, comparison),
   );
