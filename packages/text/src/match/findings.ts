@@ -21,9 +21,13 @@ function extendsFormula({ stemTokens, queryTokens, tokensBefore, tokensAfter }: 
   return adjacentTokens.every((token) => token && isValue(token) && token.kind !== "separator");
 }
 
+function fillsBlank({ stemTokens, stemText }: Edit): boolean {
+  return stemTokens.length === 0 && /\(\s*\)|__/.test(stemText);
+}
+
 function getReason(edit: Edit, comparison: Comparison): VerdictReason {
   const { kind, stemTokens, queryTokens } = edit;
-  if (kind === "detached") return "extra_parts";
+  if (kind === "detached" || fillsBlank(edit)) return "extra_parts";
   const tokens = [...stemTokens, ...queryTokens];
   const isPart =
     sumWeights(tokens) >= MIN_PART_WEIGHT || (kind === "edge" && !extendsFormula(edit));
@@ -39,8 +43,9 @@ export function classifyEdit(edit: Edit, comparison: Comparison): Finding {
   const reason = getReason(edit, comparison);
   const isPart = reason === "extra_parts" || reason === "missing_parts";
   if (!comparison.query.isPhoto) {
-    // Text around the question may be a note or working, and letter case may be careless.
-    const isInconclusive = edit.kind === "variant" || (isPart && edit.kind !== "inner");
+    // Text around the question or in a blank may be the pupil's, and letter case may be careless.
+    const isInconclusive =
+      edit.kind === "variant" || (isPart && edit.kind !== "inner") || fillsBlank(edit);
     return { verdict: isInconclusive ? "unsure" : "differs", reason };
   }
   if (isPart) return { verdict: "unsure", reason };

@@ -1,9 +1,9 @@
 const ELLIPSIS = /[.×⋯]{2,}|⋯/g;
 const INNERMOST_PARENTHESES = /\(([^()]*)\)/g;
 
-/** Labels that a paper adds to a question: its marks, and the exam that it came from. */
+/** Labels that a paper adds between sentences: the marks, and the exam of origin. */
 const PAPER_LABELS = [
-  /[([]\s*(?:本小?题)?(?:满分|共)?\s*\d+\s*(?:分|marks?|points?|pts)\s*[)\]]/gi,
+  /(?<=(?:^|\d,|[.。?)\]])\s{0,2})[([]\s*(?:本小?题)?(?:满分|共)? ?\d+\s*(?:分|marks?|points?|pts)\s*[)\]]/gi,
   /(?<=^[\d.,\s]{0,6})[([](?:19|20)\d\d[^\d()[\]]{0,2}[\u4e00-\u9fff][^\d()[\]]{0,16}[)\]]/gm,
 ];
 

@@ -1,5 +1,5 @@
 import type { Comparison } from "./comparison";
-import { MIN_CLEAR_CONFIDENCE, MIN_LEGIBLE_CONFIDENCE } from "./confidence";
+import { MIN_LEGIBLE_CONFIDENCE } from "./confidence";
 import { hasDecidingWord } from "./deciding-words";
 import { type Edit, getEditedWords } from "./edits";
 import { isLookalike } from "./lookalikes";
@@ -64,7 +64,7 @@ function isSpeck({ kind, stemTokens, queryTokens, tokensBefore, tokensAfter }: E
 function isMisspelledWord(edit: Edit, comparison: Comparison): boolean {
   const { stemTokens, queryTokens, tokensAfter } = edit;
   if (stemTokens.length !== 1 || !/^[a-z]?$/i.test(joinTokens(queryTokens))) return false;
-  if (queryTokens.some((token) => token.confidence >= MIN_CLEAR_CONFIDENCE)) return false;
+  if (queryTokens.some((token) => token.confidence >= MIN_LEGIBLE_CONFIDENCE)) return false;
 
   const [{ character, offset }] = stemTokens;
   const { foldedText } = comparison.stem;

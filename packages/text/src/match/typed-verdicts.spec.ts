@@ -62,6 +62,13 @@ test.each([
   ["swapped numbers", APPLES, /12(.*)5/, "5$112", "values_differ"],
   ["a number word", APPLES.replace("5", "six"), "six", "sixty", "values_differ"],
   ["a Chinese numeral", RECTANGLE, "一个", "两个", "values_differ"],
+  [
+    "points inside a sentence",
+    "A try (5 points) is scored twice. Find the total.",
+    "5",
+    "4",
+    "values_differ",
+  ],
   ["a unit", RECTANGLE, "8厘米", "8米", "wording_differs"],
   ["the quantity asked for", RECTANGLE, "周长", "面积", "wording_differs"],
   ["a negation", CHOICE, "is the", "is not the", "wording_differs"],
@@ -81,6 +88,12 @@ test.each([
   ["a further question", `${APPLES} What fraction is that?`, APPLES, "extra_parts"],
   ["a preceding condition", `Half are rotten.\n${APPLES}`, APPLES, "extra_parts"],
   ["an instruction above question 1", `Round to tens.\n1. ${APPLES}`, APPLES, "extra_parts"],
+  [
+    "an answer in the blank",
+    "比15多8的数是（23），它是奇数。",
+    "比15多8的数是（ ），它是奇数。",
+    "extra_parts",
+  ],
   ["omitted options", CHOICE.split("\n")[0], CHOICE, "missing_parts"],
   [
     "the case of a symbol",
