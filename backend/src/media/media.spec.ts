@@ -2,10 +2,10 @@ import { BYTES_PER_MB, FREE_QUOTA_BYTES, MEMBER_QUOTA_BYTES } from "@dogear/cont
 import { startDevServer } from "@dogear/dev-server/start-dev-server";
 import { readdir } from "node:fs/promises";
 import path from "node:path";
-import { setTimeout as sleep } from "node:timers/promises";
 import sharp from "sharp";
 import { createUserClient } from "../../../test/support/test-accounts";
 import { setUpTestServer } from "../../../test/support/test-server";
+import { waitUntil } from "../../../test/support/wait-until";
 import {
   addUsedBytes,
   createApiUser,
@@ -44,8 +44,9 @@ async function uploadMistakePhoto() {
 
 /** A background job deletes objects, so this polls until at most `maxCount` are left. */
 async function listSettledObjects(maxCount) {
-  const names = await readdir(path.join(server.mediaDirectory, "users", user.session.user.id));
-  return names.length <= maxCount ? names : sleep(50).then(() => listSettledObjects(maxCount));
+  const directory = path.join(server.mediaDirectory, "users", user.session.user.id);
+  await waitUntil(async () => (await readdir(directory)).length <= maxCount);
+  return readdir(directory);
 }
 
 describe("an upload", () => {

@@ -1,9 +1,8 @@
 import {
-  deriveRecordId,
+  createTextVersions,
   includesVersion,
   incrementVersion,
   mergeVersions,
-  RECORD_DEFINITIONS,
 } from "@dogear/contract";
 import type { IncomingChange } from "./parse-changes";
 import {
@@ -30,20 +29,8 @@ function isLater(change: IncomingChange, stored: ServerRecord): boolean {
 
 function listTextVersions(loser: IncomingChange, winner: IncomingChange): ServerRecord[] {
   if (loser.deleted) return [];
-  const { id: recordId, updatedAt } = loser;
-  const createdAt = updatedAt.toISOString();
-  return (RECORD_DEFINITIONS[loser.type].typedTextFields ?? []).flatMap((field) => {
-    const text = loser.data[field];
-    if (typeof text !== "string" || text.trim() === "" || text === winner.data[field]) return [];
-    return {
-      type: "text_version",
-      id: deriveRecordId("text_version", recordId, field, createdAt, text),
-      updatedAt,
-      deleted: false,
-      version: INITIAL_SERVER_VERSION,
-      data: { recordId, field, text, createdAt },
-    };
-  });
+  const metadata = { updatedAt: loser.updatedAt, deleted: false, version: INITIAL_SERVER_VERSION };
+  return createTextVersions(loser, winner.data).map((record) => ({ ...record, ...metadata }));
 }
 
 function mergeConflict(stored: ServerRecord, change: ServerRecord): MergeResult {

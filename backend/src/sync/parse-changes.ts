@@ -51,15 +51,17 @@ const changeSchema = z.object({
   editVersion: versionSchema.optional(),
 });
 
+function isInFuture(timestamp: unknown, now: Date): boolean {
+  return Date.parse(String(timestamp)) > now.getTime() + MAX_CLOCK_LEAD_MS;
+}
+
 function parseChange(input: unknown, now: Date): IncomingChange {
-  const { editVersion, ...change } = changeSchema.parse(input);
-  const time = Math.max(Date.parse(change.updatedAt), 0);
-  return {
-    ...change,
-    version: editVersion,
-    updatedAt: time > now.getTime() + MAX_CLOCK_LEAD_MS ? now : new Date(time),
-    data: change.deleted ? {} : parseRecordData(change.type, change.data ?? {}),
-  };
+  const { editVersion: version, ...change } = changeSchema.parse(input);
+  const claimedTime = new Date(Math.max(Date.parse(change.updatedAt), 0));
+  const updatedAt = isInFuture(change.updatedAt, now) ? now : claimedTime;
+  const data = change.deleted ? {} : parseRecordData(change.type, change.data ?? {});
+  if (isInFuture(data.createdAt, now)) data.createdAt = updatedAt.toISOString();
+  return { ...change, version, updatedAt, data };
 }
 
 /** Validates each change separately, so that a refused one does not block the others. */

@@ -113,6 +113,7 @@ export class OfflineClient {
       this.startInterval(() => this.getScope().requestCacheTrim(), CACHE_TRIM_INTERVAL_MS),
     ];
     this.resumeWork();
+    this.runInBackground(this.getScope().requestCacheTrim());
   }
 
   close(): Promise<void> {
@@ -148,7 +149,6 @@ export class OfflineClient {
     const scope = this.getScope();
     scope.jobs.startJobs();
     this.runInBackground(scope.requestSync());
-    this.runInBackground(scope.requestCacheTrim());
     if (!this.options.isOnline()) return;
     this.runInBackground(this.tokenRevoker.revokeTokens());
     if (scope.userId !== null) this.runInBackground(this.refreshAccount());

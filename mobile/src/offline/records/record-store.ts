@@ -1,4 +1,10 @@
-import { parseRecordData, type RecordInput, type RecordType } from "@dogear/contract";
+import {
+  createTextVersions,
+  parseRecordData,
+  type RecordFields,
+  type RecordInput,
+  type RecordType,
+} from "@dogear/contract";
 import { desc, eq, type SQL } from "drizzle-orm";
 import { isInList } from "../database/bulk-sql";
 import type { Database, DatabaseAccess } from "../database/local-database";
@@ -34,6 +40,10 @@ function readRow(db: Database, type: RecordType, id: string) {
 async function readRecord<Type extends RecordType>(db: Database, type: Type, id: string) {
   const row = await readRow(db, type, id);
   return row ? (toLocalRecord(row) as LocalRecord<Type>) : null;
+}
+
+function differsFromBase({ field, text }: { field: string; text: string }, baseText: RecordFields) {
+  return field in baseText && baseText[field] !== text;
 }
 
 /** Reads and writes synced records. Each write commits together with its outbox entry. */
@@ -81,11 +91,16 @@ export class RecordStore {
     return id;
   }
 
-  /** Returns the updated record, or null when it does not exist. An equal value is not an edit. */
+  /**
+   * Returns the updated record, or null when it does not exist. An equal value is not an edit.
+   * An editor passes the typed text that it started from as `baseText`, so that text which synced
+   * in while it was open is kept as an earlier version.
+   */
   updateRecord<Type extends RecordType>(
     type: Type,
     id: string,
     patch: RecordPatch<Type> | ((current: LocalRecord<Type>) => RecordPatch<Type>),
+    baseText?: RecordPatch<Type>,
   ): Promise<LocalRecord<Type> | null> {
     return this.database.runTransaction(async (db) => {
       const row = await readRow(db, type, id);
@@ -96,7 +111,11 @@ export class RecordStore {
       if (JSON.stringify(data) === JSON.stringify(row.data)) return current;
 
       data.createdAt ??= current.createdAt;
-      await commitEdits(db, this.context, [{ type, id, data }]);
+      const replaced = { type, id, updatedAt: new Date(row.updatedAt), data: row.data };
+      const textVersions = createTextVersions(replaced, data).filter((version) =>
+        differsFromBase(version.data, baseText ?? {}),
+      );
+      await commitEdits(db, this.context, [{ type, id, data }, ...textVersions]);
       return readRecord(db, type, id);
     });
   }

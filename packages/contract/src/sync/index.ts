@@ -11,6 +11,7 @@ export * from "./recognition-record";
 export * from "./record-data";
 export * from "./record-definition";
 export * from "./record-types";
+export * from "./replaced-text";
 export * from "./review-record";
 export * from "./search-record";
 export * from "./text-version-record";
