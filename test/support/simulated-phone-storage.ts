@@ -23,6 +23,7 @@ class SimulatedSqlite implements SqliteService {
   async openDatabase(name: string): Promise<SqliteConnection> {
     const database = this.databases.get(name) ?? new (await initSqlJs()).Database();
     this.databases.set(name, database);
+    database.run("pragma journal_mode = memory; pragma locking_mode = exclusive");
     let isOpen = true;
     const runStatement: SqliteConnection["runStatement"] = async (sql, parameters) => {
       if (!isOpen) throw new Error(`The connection to "${name}" is closed.`);
