@@ -2,6 +2,7 @@ import { Fraction } from "../fraction";
 import { computeIfDefined, type Scope } from "../expression/exact-numbers";
 import type { Family } from "./compile-family";
 import type { Variant } from "./compile-variant";
+import { pickParameters } from "./work-family";
 
 const MAX_SAMPLE_COUNT = 20_000;
 const GOLDEN_RATIO_CONJUGATE = 0.6180339887;
@@ -39,5 +40,5 @@ function decodeCombination(family: Family, variant: Variant, combinationIndex: n
     scope[name] = choices[remainingIndex % choices.length](scope);
     remainingIndex = Math.floor(remainingIndex / choices.length);
   }
-  return Object.fromEntries(family.parameterNames.map((name) => [name, scope[name]]));
+  return pickParameters(family, scope);
 }

@@ -5,6 +5,11 @@ import { renderTemplate } from "../template/template";
 import type { Family } from "./compile-family";
 import type { Variant } from "./compile-variant";
 
+/** Keeps only the values that `family` declares as parameters. */
+export function pickParameters(family: Family, values: Scope): Scope {
+  return Object.fromEntries(family.parameterNames.map((name) => [name, values[name]]));
+}
+
 /** Computes every value of one question. Returns null if `parameters` make no sense for `family`. */
 export function workFamily(family: Family, variant: Variant, parameters: Scope): Scope | null {
   if (!family.isWithinLimits(parameters)) return null;
