@@ -44,7 +44,9 @@ function assertUniqueKeys(points: CompiledPoint[]): void {
   for (const point of points) {
     const keys = [
       `knowledge point "${point.id}"`,
-      ...INTERFACE_LANGUAGES.map((language) => `${point.subject} name "${point[language].name}"`),
+      ...INTERFACE_LANGUAGES.map(
+        (language) => `${point.subject} ${language}.name "${point[language].name}"`,
+      ),
       ...[...point.families, ...point.questions].map(({ id }) => `id "${id}"`),
     ];
     for (const key of keys) {
