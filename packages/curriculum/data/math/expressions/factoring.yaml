@@ -54,6 +54,7 @@ families:
       - isCount(n)
     check:
       - all(x, 0, 2, a * (x + n) * (x - n) == a * x^2 - c)
+      - n > 0
     bank:
       a: [2, 3, 5, 6, 7, 8]
       n: 1..10

@@ -23,6 +23,7 @@ families:
       gap: abs(minute - hour)
       angle: min(gap, 360 - gap)
     check:
+      - angle >= 0
       - angle <= 180
       - (5.5 * (60 * h + m) - angle) % 360 == 0 || (5.5 * (60 * h + m) + angle) % 360 == 0
     bank:

@@ -60,7 +60,7 @@ families:
         原价是单位“1”，未知，用除法：$<sale>\div<tenths*10>\%=<price>$（元）。
       answer: <price>元
     en:
-      stem: In a sale, a backpack sells for \$<sale|money>, which is $\frac{<tenths>}{10}$ of its original price. What was the original price?
+      stem: In a sale, a backpack sells for \$<sale|money>, which is <tenths>0% of its original price. What was the original price?
       steps: |
         The sale price is the original price times <tenths/10>.
         Undo the multiplication by dividing: $<sale>\div<tenths/10>=<price>$.

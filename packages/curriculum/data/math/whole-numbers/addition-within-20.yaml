@@ -27,8 +27,10 @@ families:
       a: integer 2..9
       b: integer 2..9
     let:
-      gap: 10 - a
-      rest: b - gap
+      big: max(a, b)
+      small: min(a, b)
+      gap: 10 - big
+      rest: small - gap
       total: 10 + rest
     require:
       - rest > 0
@@ -41,15 +43,15 @@ families:
       stem: <where>有<a>只<animals>，又<arrive><b>只。现在一共有多少只<animals>？
       steps: |
         把原有的和又来的合起来，用加法：$<a>+<b>$。
-        <a>和<gap>凑成10，所以把<b>分成<gap>和<rest>。
-        先算 $<a>+<gap>=10$，再算 $10+<rest>=<total>$。
+        <big>和<gap>凑成10，所以把<small>分成<gap>和<rest>。
+        先算 $<big>+<gap>=10$，再算 $10+<rest>=<total>$。
       answer: <total>只
     en:
       stem: There are <a> <animals> <where>. Then <b> more <arrive>. How many <animals> are there now?
       steps: |
         The two groups are put together, so add: $<a>+<b>$.
-        <a> needs <gap> more to make 10, so split <b> into <gap> and <rest>.
-        First $<a>+<gap>=10$, then $10+<rest>=<total>$.
+        <big> needs <gap> more to make 10, so split <small> into <gap> and <rest>.
+        First $<big>+<gap>=10$, then $10+<rest>=<total>$.
       answer: <total> <animals>
 
   - id: break-ten

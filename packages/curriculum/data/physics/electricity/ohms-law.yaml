@@ -24,6 +24,7 @@ families:
     require:
       - u != next
     check:
+      - i * r == u
       - current * u == i * next
     bank:
       r: [5, 10, 15, 20, 25, 30, 40, 50]

@@ -44,7 +44,7 @@ questions:
         行使自由和权利时，不得损害其他公民合法的自由和权利。
       answer: 不对，行使权利不能损害他人的合法权利
     en:
-      stem: Gang plays loud music late at night and says, "In my own home, I am free to." Is he right, and why?
+      stem: Leo plays loud music late at night and says, "In my own home, I am free to." Is he right, and why?
       steps: |
         He may run his own life, but his neighbors also have a right to rest.
         A freedom may not be used in a way that violates the lawful rights of others.
