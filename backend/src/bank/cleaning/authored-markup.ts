@@ -1,3 +1,5 @@
+import { convertHtml } from "./html";
+
 /** In "$5 and $8" or "$5 for $x$ days", the first dollar sign does not open a formula. */
 const MONEY = String.raw`\.?\d[^$\\^_{}]*(?:\$\.?\d|(?:[a-z]{2}|\p{sc=Han})[,.]? \$)`;
 /** The same for "5$ and 8$". */
@@ -16,7 +18,7 @@ const FORMULA_OR_DOLLAR_SIGN = new RegExp(
 
 /** Converts text as people type it to markup: any usual math delimiter, and `$` for money. */
 export function convertAuthoredMarkup(text: string): string {
-  return text.replace(
+  return convertHtml(text).replace(
     FORMULA_OR_DOLLAR_SIGN,
     (_match, display?: string, parenthesized?: string, bracketed?: string, inline?: string) => {
       const tex = display ?? parenthesized ?? bracketed ?? inline;

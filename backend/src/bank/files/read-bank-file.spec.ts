@@ -18,6 +18,7 @@ function readFile(fileName, content) {
 
 async function readAnswerCell(value, numFmt) {
   const workbook = new Workbook();
+  workbook.addWorksheet("Cover").addRow(["Read me first"]);
   const sheet = workbook.addWorksheet("Week 1");
   sheet.addRows([["Fractions"], [], HEADER.split(","), ["Halve 1.", value, "Divide by two."]]);
   sheet.getCell("B4").numFmt = numFmt;
@@ -62,8 +63,13 @@ describe("CSV", () => {
   });
 
   it("names the required columns when there is no header", async () => {
-    const [entry] = await readFile("a.csv", "stem,answer\n1+1,2");
+    const [entry] = await readFile("a.csv", "1+1,2,Add.");
     expect(entry.message).toContain("stem, answer and explanation");
+  });
+
+  it("names a missing column", async () => {
+    const [entry] = await readFile("a.csv", "stem,answer\n1+1,2");
+    expect(entry.message).toBe("the header has no explanation column");
   });
 
   it("refuses a file that is not UTF-8, and says how to save it", async () => {
@@ -86,6 +92,14 @@ describe("fields", () => {
   ])("reads the grade %s", async (label, gradeBand) => {
     const [entry] = await readFile("a.csv", `${HEADER},grade\n1+1,2,Add.,${label}`);
     expect(entry.gradeBand).toBe(gradeBand);
+  });
+
+  it.each([
+    ["<p>x<sup>2</sup> &lt; <b>9</b></p>", "x$^{2}$ < 9"],
+    ["Order a<b>c.", "Order a<b>c."],
+  ])("tells HTML from inequalities in %s", async (stem, expected) => {
+    const [entry] = await readFile("a.jsonl", JSON.stringify({ stem }));
+    expect(entry.stem).toBe(expected);
   });
 
   it("keeps a generated id when the answer is corrected", async () => {

@@ -3,7 +3,7 @@ import path from "node:path";
 import { Readable } from "node:stream";
 import type { ImportEntry } from "../import/import-types";
 import type { FieldDefaults } from "./convert-fields";
-import { parseHeader, readTable, type TableRow } from "./read-table";
+import { parseHeader, readTable, reportMissingHeader, type TableRow } from "./read-table";
 import { checkEncoding, decodeFile } from "./read-text";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -56,7 +56,8 @@ export async function* readCsv(
     }
   }
 
-  yield* readTable(fileName, readRows(), defaults);
+  const hasHeader = yield* readTable(readRows(), defaults);
+  if (!hasHeader) yield reportMissingHeader(fileName);
   if (hasUnclosedQuote) {
     const message = "opens a double quote that is never closed, so the rest of the file is unread";
     yield { location: `${fileName} line ${lineNumber}`, rejection: "invalid", message };

@@ -1,4 +1,9 @@
-import { createEntry, type ImportEntry, RecordError } from "../import/import-types";
+import {
+  createEntry,
+  type ImportEntry,
+  RecordError,
+  type RejectedRecord,
+} from "../import/import-types";
 import {
   convertFields,
   type FieldDefaults,
@@ -20,16 +25,23 @@ export interface TableRow {
 
 type Columns = (Field | undefined)[];
 
-/** Returns each column's field if `cells` is a header row, and null otherwise. */
+/** Returns each column's field if `cells` is a header row, even an incomplete one, or else null. */
 export function parseHeader(cells: Cell[]): Columns | null {
   const columns = cells.map((cell) => (typeof cell === "string" ? findField(cell) : undefined));
-  return REQUIRED_FIELDS.every((field) => columns.includes(field)) ? columns : null;
+  return REQUIRED_FIELDS.filter((field) => columns.includes(field)).length >= 2 ? columns : null;
 }
 
-function checkColumns(columns: Columns, location: string): void {
+function findHeaderFault(columns: Columns): string | null {
+  const missingField = REQUIRED_FIELDS.find((field) => !columns.includes(field));
+  if (missingField) return `the header has no ${missingField} column`;
   const repeatedField = columns.find((field, index) => field && columns.indexOf(field) < index);
-  if (repeatedField)
-    throw new Error(`${location}: two columns hold ${repeatedField}; rename or delete one.`);
+  return repeatedField ? `two columns hold ${repeatedField}; rename or delete one` : null;
+}
+
+export function reportMissingHeader(fileName: string): RejectedRecord {
+  const message =
+    "has no header row with the columns stem, answer and explanation (题目, 答案, 解析)";
+  return { location: fileName, rejection: "invalid", message };
 }
 
 function getFieldValues(cells: Cell[], columns: Columns): FieldValues {
@@ -50,28 +62,30 @@ function getFieldValues(cells: Cell[], columns: Columns): FieldValues {
   return values;
 }
 
-/** Yields the records below the header row, skipping titles, empty rows and repeats of the header. */
+/**
+ * Yields the records below the header row, skipping titles, empty rows and repeats of the header.
+ * Returns whether there was a header row.
+ */
 export async function* readTable(
-  tableName: string,
   rows: Iterable<TableRow> | AsyncIterable<TableRow>,
   defaults: FieldDefaults,
-): AsyncGenerator<ImportEntry> {
+): AsyncGenerator<ImportEntry, boolean> {
   let header: { cells: Cell[]; columns: Columns } | undefined;
   for await (const { location, cells } of rows) {
     if (!header) {
       const columns = parseHeader(cells);
       if (!columns) continue;
-      checkColumns(columns, location);
       header = { cells, columns };
+      const message = findHeaderFault(columns);
+      if (message) {
+        yield { location, rejection: "invalid", message };
+        break;
+      }
     }
     const { columns, cells: headerCells } = header;
     const isEmpty = cells.every((cell) => typeof cell === "string" && !cell.trim());
     if (isEmpty || cells.every((cell, index) => cell === headerCells[index])) continue;
     yield createEntry(location, () => convertFields(getFieldValues(cells, columns), defaults));
   }
-  if (!header) {
-    const message =
-      "has no header row with the columns stem, answer and explanation (题目, 答案, 解析)";
-    yield { location: tableName, rejection: "invalid", message };
-  }
+  return header !== undefined;
 }

@@ -5,7 +5,7 @@ import { BYTES_PER_MB } from "@dogear/contract";
 import { format } from "numfmt";
 import type { ImportEntry } from "../import/import-types";
 import type { FieldDefaults } from "./convert-fields";
-import { type Cell, readTable, type TableRow } from "./read-table";
+import { type Cell, readTable, reportMissingHeader, type TableRow } from "./read-table";
 import { RETYPE_ADVICE } from "./spreadsheet-damage";
 
 /** A workbook keeps all its text in one shared table, so it cannot be read in constant memory. */
@@ -70,9 +70,12 @@ export async function* readXlsx(
   defaults: FieldDefaults,
 ): AsyncGenerator<ImportEntry> {
   const workbook = await openWorkbook(filePath);
-  for (const sheet of workbook.worksheets) {
-    if (sheet.state !== "visible" || sheet.actualRowCount === 0) continue;
-    const tableName = `${path.basename(filePath)} sheet "${sheet.name}"`;
-    yield* readTable(tableName, listRows(sheet, tableName), defaults);
+  const fileName = path.basename(filePath);
+  let tableCount = 0;
+  for (const sheet of workbook.worksheets.filter(({ state }) => state === "visible")) {
+    const rows = listRows(sheet, `${fileName} sheet "${sheet.name}"`);
+    const hasHeader = yield* readTable(rows, defaults);
+    if (hasHeader) tableCount++;
   }
+  if (tableCount === 0) yield reportMissingHeader(fileName);
 }

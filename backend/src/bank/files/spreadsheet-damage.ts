@@ -10,7 +10,7 @@ const DATE = new RegExp(
 const ASKS_FOR_DATE =
   /[几哪某本同这那上下\d一二三四五六七八九十][月号]|哪一?天|日期|时间|节|生日|\b(?:date|when|birthday|wh\w+ day)\b/i;
 const FORMULA_ERROR = /^#(?:NAME\?|VALUE!|REF!|DIV\/0!|NUM!|N\/A|#{3,})$/;
-const ROUNDED_NUMBER = /^\d(?:[.,]\d+)?E\+\d\d$/;
+const ROUNDED_NUMBER = /^\d(?:[.,]\d+)?E\+[1-9]\d$/;
 
 function findDamage(value: string, stem: string): string | null {
   if (FORMULA_ERROR.test(value)) return "a formula error";
