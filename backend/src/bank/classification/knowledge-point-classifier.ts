@@ -3,9 +3,9 @@ import type { CurriculumKnowledgePoint } from "@dogear/curriculum";
 import { TermIndex } from "./term-index";
 
 const MAX_POINT_COUNT = 3;
-const TOPIC_WEIGHT = 3;
+const TOPIC_WEIGHT = 1.5;
 const STEM_WEIGHT = 1;
-const EXPLANATION_WEIGHT = 0.5;
+const EXPLANATION_WEIGHT = 0.8;
 /** The start of a long text names its topic; the rest adds noise and time. */
 const MAX_SCORED_LENGTH = 500;
 /** A point's score is multiplied by this for each grade between its band and the question's. */
@@ -54,7 +54,7 @@ export class KnowledgePointClassifier {
     const terms = this.getTermIndex(question.subject);
     // With no shared term, the nonzero start lets the nearest band decide.
     const scores = terms.points.map(() => Number.EPSILON);
-    terms.addScores(scores, question.topics.join(" "), TOPIC_WEIGHT);
+    for (const topic of question.topics) terms.addScores(scores, topic, TOPIC_WEIGHT);
     terms.addScores(scores, question.stem.slice(0, MAX_SCORED_LENGTH), STEM_WEIGHT);
     terms.addScores(scores, question.explanation.slice(0, MAX_SCORED_LENGTH), EXPLANATION_WEIGHT);
 

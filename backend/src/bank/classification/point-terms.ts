@@ -6,7 +6,7 @@ const NAME_WEIGHT = 1.5;
 const KEYWORD_WEIGHT = 1;
 const NAME_FRAGMENT_WEIGHT = 0.4;
 const KEYWORD_FRAGMENT_WEIGHT = 0.15;
-const SUMMARY_FRAGMENT_WEIGHT = 0.06;
+const SUMMARY_FRAGMENT_WEIGHT = 0.1;
 
 /** Returns how strongly each term, as space-separated tokens, indicates `point`. */
 export function getPointTerms(point: CurriculumKnowledgePoint): Map<string, number> {

@@ -3,7 +3,7 @@ import { getPointTerms } from "./point-terms";
 import { tokenize } from "./tokenize";
 
 /** Drops the words that many summaries share, which cost time and say nothing. */
-const MIN_POSTING_WEIGHT = 0.15;
+const MIN_POSTING_WEIGHT = 0.25;
 
 /** A node of a trie of tokens. Its postings belong to the term that ends at it. */
 interface TermNode {

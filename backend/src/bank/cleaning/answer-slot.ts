@@ -1,6 +1,6 @@
 import { applyReplacements, BLANK, type Replacement } from "./prose";
 
-const HAS_SLOT_OR_QUESTION = /____|（\u3000）|[?？]/;
+const HAS_SLOT_OR_QUESTION = /____|（\u3000）|[?？][^\n]{0,12}$/;
 const UNIT =
   "(?:平方|立方)?[千厘分毫]?米|千?克|分钟|小时|[个人岁天元种次只名本张场道页分秒度吨棵辆块倍位条根份层年颗支件题]";
 

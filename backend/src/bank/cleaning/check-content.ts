@@ -3,7 +3,7 @@ import { splitOptions, splitSegments } from "@dogear/text";
 import { RecordError } from "../import/import-types";
 
 const CONCLUDING_CHOICE =
-  /(?:故选择?|答案[为是选]|[Tt]he answer is)[：: (（]*([A-H])[)）]?[。.．]?$/;
+  /(?:(?:^|[故以应题\n，。])选择?|答案[为是选]|[Tt]he answer is)[：: (（$]*([A-H])[$)）]*[。.]?$/;
 
 type Content = Pick<BankRecord, "stem" | "answer" | "explanation">;
 

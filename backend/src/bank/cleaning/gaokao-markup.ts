@@ -27,6 +27,14 @@ const DELIMITER_REPLACEMENTS: Replacement[] = [
   [/分 ?\$[)）] ?/g, "分）$$"],
 ];
 
+/** Errors that the publisher's text recognition makes throughout the science papers. */
+const MISREAD_REPLACEMENTS: Replacement[] = [
+  [/坚直/g, "竖直"],
+  [/(?<=[棱圆])雉|雉(?=[形体])/g, "锥"],
+  [/(?<![古现近参增后])([代加])人(?![数员口工类们体的])/g, "$1入"],
+  [/(?:\\oint|ð|\\partial)(?=_\{(?:[UR]|\\math\w+\{[UR]\})\})/g, "\\complement"],
+];
+
 const ANSWER_SLOT = /[(（]?(?:\s*\\q?quad)+\s*[)）]\s*$|[(（]\s*[)）]\s*$/;
 
 /** "A. A" to "D. D" after a table whose rows are already the options. */
@@ -53,7 +61,7 @@ function convertFormula(tex: string): string {
 
 function isWrappedLine(line: string, previousLine: string): boolean {
   if (line.includes(CELL_SEPARATOR) || previousLine.includes(CELL_SEPARATOR)) return false;
-  if (/^[，。．、；：？！”）]/.test(line)) return true;
+  if (/^[，。．、；：？！”）]/.test(line) || previousLine.endsWith("故选")) return true;
   if (PARAGRAPH_START.test(line) || SENTENCE_END.test(previousLine)) return false;
   if (/^[①-⑳]/.test(line)) return /[，故]$/.test(previousLine);
   return getColumnWidth(previousLine) >= MIN_WRAPPED_LINE_WIDTH;
@@ -78,7 +86,10 @@ export interface GaokaoMarkupOptions {
 /** Converts a field of GAOKAO-Bench or GAOKAO-MM, which were extracted from PDFs, to markup. */
 export function convertGaokaoMarkup(text: string, options: GaokaoMarkupOptions): string {
   const markup = options.hasMath
-    ? replaceFormulas(applyReplacements(text, DELIMITER_REPLACEMENTS), convertFormula)
+    ? replaceFormulas(
+        applyReplacements(text, [...DELIMITER_REPLACEMENTS, ...MISREAD_REPLACEMENTS]),
+        convertFormula,
+      )
     : escapeDollarSigns(text);
   const cleanedMarkup = transformProse(markup, (prose) => {
     const cleanedProse = applyReplacements(flattenTables(prose), LINE_REPLACEMENTS);

@@ -10,7 +10,7 @@ const COMMON_REPLACEMENTS: Replacement[] = [
 ];
 
 const CHINESE_REPLACEMENTS: Replacement[] = [
-  [/[(（]\s*[)）]/g, "（\u3000）"],
+  [/（?[(（]\s*[)）](?: ?[)）]$)?/gm, "（\u3000）"],
   [/ (?=[,;:?]|\.(?!\d)|’s)/g, ""],
   [/,(?:(?<=[\p{sc=Han}\p{Co}].)|(?= ?(?:\p{sc=Han}|$)))/gmu, "，"],
   [/;(?:(?<=[\p{sc=Han}\p{Co}].)|(?= ?(?:\p{sc=Han}|$)))/gmu, "；"],
@@ -39,7 +39,7 @@ const ENGLISH_REPLACEMENTS: Replacement[] = [
 
 /** Makes spacing and punctuation follow the conventions of the text's language. */
 export function normalizePunctuation(prose: string, isChinese: boolean): string {
-  return applyReplacements(prose, [
+  return applyReplacements(prose.trim(), [
     ...COMMON_REPLACEMENTS,
     ...(isChinese ? CHINESE_REPLACEMENTS : ENGLISH_REPLACEMENTS),
   ]).trim();

@@ -1,5 +1,5 @@
-import { decodeHTMLStrict } from "entities";
 import { delimitBareTex, formatFormula } from "./formulas";
+import { convertHtml } from "./html";
 import { applyReplacements, BLANK, type Replacement, transformProse } from "./prose";
 import { normalizePunctuation } from "./punctuation";
 
@@ -14,8 +14,7 @@ const UNESCAPE_REPLACEMENTS: Replacement[] = [
   [/\\\/|\\hspace\{0pt\}|\\hfill|\\break/g, ""],
   // The tilde of a range such as 1~12 became a space.
   [/(\$\$\d+)\$ \$(?=\d+\$\$)/g, "$1\\sim "],
-  [/<\/p>|< ?br ?\/?>/g, "  "],
-  [/<\/?(?:p|span|div|strong|em|u)(?: [a-z-]+="[^"]*")*>/g, ""],
+  [/< br\/>/g, " "],
 ];
 
 const TEX_REPLACEMENTS: Replacement[] = [
@@ -113,7 +112,7 @@ export function convertTalMarkup(text: string, isChinese: boolean): string {
   const bareNumber = /^\$*(\d+)\$* ?$/.exec(text)?.[1];
   if (bareNumber) return bareNumber;
 
-  const markup = decodeHTMLStrict(applyReplacements(text, UNESCAPE_REPLACEMENTS)).replace(
+  const markup = convertHtml(applyReplacements(text, UNESCAPE_REPLACEMENTS)).replace(
     FORMULA_RUN,
     convertFormulaRun,
   );

@@ -10,7 +10,7 @@ export const POINT_RULES: [pointId: string, stemPattern: RegExp][] = [
   ["math-discount-and-profit", /discount|% off|profit/i],
   ["math-percentages", /%|percent/i],
   ["math-ratios", /\bratio\b/i],
-  ["math-averages", /(?:the|their|his|her) average/i],
+  ["math-averages", /(?:the|their|his|her) average(?! speed)[^.;]*[.?]$/i],
   ["math-age-problems", /how old|years (?:older|younger)|as old as|\bages\b/i],
   [
     "math-speed-distance-time",
@@ -23,7 +23,7 @@ export const POINT_RULES: [pointId: string, stemPattern: RegExp][] = [
   ["math-times-as-many", /(?:times|twice|thrice|half) (?:as|the|more|that|what)\b/i],
   ["math-earning-and-saving", /^(?=.*\$).*\b(?:earn|sav(?:e|ing)|salary|allowance|wage)/i],
   ["math-money-and-shopping", /[$£€]|\b(?:dollars?|cents?)\b/i],
-  ["math-fraction-problems", /\bhalf of\b/i],
+  ["math-fraction-problems", /\bhalf of (?:the|his|her|them|it|what)\b/i],
   [
     "math-comparison-problems",
     /\b(?:more|fewer|less|longer|shorter|taller|heavier|lighter)\b[^.?]{0,30} than\b/i,

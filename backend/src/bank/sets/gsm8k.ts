@@ -9,6 +9,13 @@ import { findWordProblemPointId } from "./gsm8k-topics";
 
 const SPLITS = ["train", "test"];
 
+const TEXT_REPLACEMENTS: Replacement[] = [
+  [/[^\S\n]{2,}|[^\S\n ]/g, " "],
+  [/(?<=^|[\s$(])\.(?=\d)/g, "0."],
+  [/\^2\b/g, "²"],
+  [/\^3\b/g, "³"],
+];
+
 const EXPLANATION_REPLACEMENTS: Replacement[] = [
   [/<<[^<>]*>>/g, ""],
   [/\*|(?<=\d ?)x(?= ?\$?\.?\d)|(?<=[a-z)%] )x(?= \$?\.?\d)/g, "×"],
@@ -21,7 +28,7 @@ const recordSchema = z.object({ question: z.string(), answer: z.string() });
 
 /** GSM8K has no TeX: every dollar sign is money. */
 function convertText(text: string): string {
-  return escapeDollarSigns(text.replace(/[^\S\n]+/g, " ").replace(/(?<=^|[\s$(])\.(?=\d)/g, "0."));
+  return escapeDollarSigns(applyReplacements(text, TEXT_REPLACEMENTS));
 }
 
 export function convertGsm8kRecord(source: z.infer<typeof recordSchema>, id: string): BankRecord {

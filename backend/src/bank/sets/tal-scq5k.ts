@@ -20,8 +20,8 @@ const FILES: [InterfaceLanguage, string][] = [
 const GRADE_BANDS: Record<string, string> = { prime: "P1-P6", mid: "J1-J3", high: "S1-S3" };
 
 const ABILITY_ROUTE = /能力|思想|素养/;
-/** The first levels of a route name a course and a kind of label, not a topic. */
-const ROUTE_PREFIX_LENGTH = 2;
+/** The first levels of a route name a course, a kind of label and a whole branch of math. */
+const ROUTE_PREFIX_LENGTH = 3;
 
 const STEM_REPLACEMENTS: Replacement[] = [
   // Labels that name the contest, lesson, marks or difficulty.
@@ -47,10 +47,11 @@ const recordSchema = z.object({
   knowledge_point_routes: z.array(z.string()),
 });
 
+/** Lists the levels of each route, the most specific first. */
 function listTopics(routes: string[]): string[] {
   return routes
     .filter((route) => !ABILITY_ROUTE.test(route))
-    .map((route) => route.split("->").slice(ROUTE_PREFIX_LENGTH).join(" > "));
+    .flatMap((route) => route.split("->").slice(ROUTE_PREFIX_LENGTH).reverse());
 }
 
 export function convertTalRecord(
