@@ -8,9 +8,9 @@ import { AxiosError, type AxiosResponse } from "axios";
 
 /** The codes of a request that got no response. */
 export type NetworkErrorCode = "NETWORK_UNAVAILABLE" | "NETWORK_TIMEOUT" | "REQUEST_CANCELED";
-export type ApiErrorCode = ErrorCode | NetworkErrorCode;
+export type ApiErrorCode = ErrorCode | NetworkErrorCode | "DEVICE_STORAGE_FULL";
 
-/** The error of every failed request. `message` is for developers; screens word `code`. */
+/** A failed request or save. `message` is for developers; screens word `code`. */
 export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
@@ -30,11 +30,11 @@ export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : "INTERNAL_ERROR";
 }
 
-export function isServerErrorCode(code: unknown): code is ErrorCode {
+function isServerErrorCode(code: unknown): code is ErrorCode {
   return typeof code === "string" && code in ERROR_STATUS_CODES;
 }
 
-/** Tests whether the same request can succeed later with no action by the user. */
+/** Tests whether repeating the same operation later can succeed. */
 export function isTransientErrorCode(code: ApiErrorCode): boolean {
   return !isServerErrorCode(code) || code === "RATE_LIMITED" || ERROR_STATUS_CODES[code] >= 500;
 }

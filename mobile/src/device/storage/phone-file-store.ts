@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { ApiError } from "../../api/api-error";
 import type { FileStore } from "./storage-services";
 
 function getFile(path: string): File {
@@ -12,8 +13,15 @@ function deleteEntry(entry: File | Directory): void {
 export const phoneFileStore: FileStore = {
   async writeFile(path, bytes) {
     const file = getFile(path);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    try {
+      file.create({ intermediates: true, overwrite: true });
+      file.write(bytes);
+    } catch (error) {
+      // iOS reports a full disk only in a localized message.
+      const isDiskFull = Paths.availableDiskSpace < bytes.length;
+      deleteEntry(file);
+      throw isDiskFull ? new ApiError("DEVICE_STORAGE_FULL", String(error)) : error;
+    }
   },
 
   readUri: (uri) => new File(uri).bytes(),

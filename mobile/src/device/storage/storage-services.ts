@@ -17,7 +17,7 @@ export interface SqliteService {
 
 /** Each `path` is relative to the app's document directory, which an iOS update moves. */
 export interface FileStore {
-  /** Creates missing parent directories. */
+  /** Creates missing parent directories. Rejects with DEVICE_STORAGE_FULL on a full disk. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Reads a URI from `getFileUri`, the camera, the picker or the image manipulator. */
   readUri(uri: string): Promise<Uint8Array>;

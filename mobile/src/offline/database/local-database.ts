@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import { getTableName, type Table } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import { EventEmitter } from "eventemitter3";
+import { ApiError } from "../../api/api-error";
 import type { SqliteConnection, SqlValue } from "../../device/storage/storage-services";
 
 /** Drizzle's own `transaction` is omitted: it would let other callers' statements join it. */
@@ -13,6 +14,12 @@ export interface DatabaseAccess {
 }
 
 const WRITTEN_TABLE_PATTERN = /\b(?:into|update|delete from)\s+"(\w+)"/i;
+
+/** expo-sqlite exposes SQLITE_FULL only in the message, and Drizzle wraps it as `cause`. */
+function isDiskFull(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return error.message.includes("database or disk is full") || isDiskFull(error.cause);
+}
 
 function createDrizzle(runStatement: SqliteConnection["runStatement"]): Database {
   return drizzle(
@@ -61,7 +68,7 @@ export class LocalDatabase implements DatabaseAccess {
       } catch (error) {
         // After some errors, such as a full disk, SQLite has already rolled back.
         await this.connection.runScript("rollback").catch(() => undefined);
-        throw error;
+        throw isDiskFull(error) ? new ApiError("DEVICE_STORAGE_FULL", "SQLITE_FULL") : error;
       }
     });
   }

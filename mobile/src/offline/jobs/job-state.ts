@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import { type ApiErrorCode, isServerErrorCode } from "../../api/api-error";
+import type { ApiErrorCode } from "../../api/api-error";
 import type { Scope } from "../scope";
 import { matchJob } from "./job-rows";
 import { type QueuedJob, queuedJobs } from "./jobs.schema";
@@ -26,7 +26,7 @@ function getJobStatus(job: QueuedJob, isRunning: boolean, lacksNetwork: boolean)
   if (lacksNetwork) return "waiting_for_network";
   if (isRunning) return "running";
   if (job.errorCode === null) return "queued";
-  return isServerErrorCode(job.errorCode) ? "retrying" : "waiting_for_network";
+  return job.errorCode.startsWith("NETWORK_") ? "waiting_for_network" : "retrying";
 }
 
 /** `progress` is undefined unless the job is running. */

@@ -120,7 +120,7 @@ export class MediaStore {
       await this.storage.files.writeFile(this.getPath(key), bytes);
       const lastUsedAt = this.scope.clock.getTime();
       const row = { key, byteCount: bytes.length, isUploaded, lastUsedAt };
-      await this.scope.db.insert(mediaFiles).values(row);
+      await this.scope.database.runTransaction((db) => db.insert(mediaFiles).values(row));
     });
   }
 
