@@ -1,6 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import { setUpSimulatedPhones } from "../../../../test/support/simulated-phones";
 import { watchQuery } from "../database/watch-query";
+import { restoreTextVersion } from "./restore-text-version";
 import { mistakeRecords } from "./tables/mistake.schema";
 
 const startPhone = setUpSimulatedPhones();
@@ -76,6 +77,26 @@ test("a failed transaction rolls back its own writes and no concurrent write", a
   await concurrentWrite;
   expect(await scope.records.countRecords("page")).toBe(0);
   expect(await scope.records.countRecords("mistake")).toBe(1);
+});
+
+test("a save on a full disk fails with its own error code", async () => {
+  const { scope } = await startPhone();
+  await scope.db.run(sql`pragma max_page_count = 1`);
+  const save = scope.records.createRecord("mistake", {
+    subject: "math",
+    myNote: "x".repeat(50_000),
+  });
+  await expect(save).rejects.toMatchObject({ code: "DEVICE_STORAGE_FULL" });
+});
+
+test("restoring an earlier version swaps it with the current text", async () => {
+  const { scope, records } = await startPhone();
+  const recordId = await records.createRecord("mistake", { subject: "math", myNote: "current" });
+  await records.createRecord("text_version", { recordId, field: "myNote", text: "earlier" });
+  const [version] = await records.listRecords("text_version");
+  await restoreTextVersion(scope, "mistake", version);
+  expect(await records.getRecord("mistake", recordId)).toMatchObject({ myNote: "earlier" });
+  expect(await records.listRecords("text_version")).toMatchObject([{ text: "current" }]);
 });
 
 describe("a filter on generated columns", () => {

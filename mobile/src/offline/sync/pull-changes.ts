@@ -10,7 +10,7 @@ import { addAllRecordsToOutbox, matchOutboxEntries } from "./outbox";
 import { outbox } from "./outbox.schema";
 
 // An app skips the types that it does not know, so an update that adds one needs a new cursor.
-const storedCursor = new StoredValue<string>(`sync.cursor:${RECORD_TYPES.join(",")}`);
+export const storedCursor = new StoredValue<string>(`sync.cursor:${RECORD_TYPES.join(",")}`);
 
 function toStampedRecord(change: SyncChange): StampedRecord {
   const { type, id, version, deleted, data } = change;
