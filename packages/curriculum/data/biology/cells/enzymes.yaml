@@ -4,7 +4,7 @@ zh:
   idea: 酶是生物催化剂，具有高效性和专一性，需要适宜的温度和pH。ATP是细胞生命活动的直接能源物质。
   example: 唾液淀粉酶在37℃左右分解淀粉最快，却不能分解蛋白质。
   slip: 低温只是抑制酶的活性，高温却会使酶永久失活。
-  keywords: 酶的活性，酶活性，最适温度，专一性，ATP，酶促反应，底物
+  keywords: 酶的活性，酶活性，最适温度，专一性，ATP，酶促反应，底物，酶
 en:
   name: Enzymes and ATP
   idea: Enzymes are biological catalysts, each for a particular reaction and best at a certain temperature and pH. ATP delivers energy within the cell.

@@ -4,7 +4,7 @@ zh:
   idea: 顺浓度梯度的扩散不消耗能量；逆浓度梯度的主动运输需要载体蛋白和能量。水通过渗透作用进出细胞。
   example: 萝卜条放进浓盐水会变软，因为细胞失水。
   slip: 需要载体的不一定是主动运输，协助扩散也需要转运蛋白。
-  keywords: 主动运输，自由扩散，协助扩散，渗透，质壁分离，跨膜运输，载体蛋白，胞吐
+  keywords: 主动运输，自由扩散，协助扩散，渗透，质壁分离，跨膜运输，载体蛋白，胞吐，吸水
 en:
   name: Transport across membranes
   idea: Diffusion runs down a concentration gradient and needs no energy. Active transport runs against it, using carrier proteins and energy.

@@ -4,7 +4,7 @@ zh:
   idea: 二战后，美苏形成两极对峙的冷战格局。欧洲走向联合，亚非拉国家纷纷独立；1991年苏联解体后，多极化和经济全球化继续发展。
   example: 北约和华约先后成立，标志着两极格局形成。
   slip: 冷战指美苏之间没有直接开战，不是说这一时期没有战争。
-  keywords: 冷战，杜鲁门主义，马歇尔计划，北约，两极格局，多极化，欧共体，欧盟，布雷顿森林，全球化，二战后，苏联解体
+  keywords: 冷战，杜鲁门主义，马歇尔计划，北约，两极格局，多极化，欧共体，欧盟，布雷顿森林，全球化，二战后，苏联解体，苏共，赫鲁晓夫
 en:
   name: The Cold War and after
   idea: After 1945 the United States and the Soviet Union led rival blocs, while Europe integrated and colonies won independence. The rivalry ended in 1991.

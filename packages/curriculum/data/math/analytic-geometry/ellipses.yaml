@@ -4,7 +4,7 @@ zh:
   idea: 椭圆上的点到两个焦点的距离之和是 $2a$，且 $a^2=b^2+c^2$，离心率 $e=\frac{c}{a}$ 在0与1之间。
   example: $\frac{x^2}{25}+\frac{y^2}{16}=1$ 中 $a=5$，$c=3$，$e=\frac{3}{5}$。
   slip: 焦点在分母较大的那个变量所对应的轴上，不一定是 $x$ 轴。
-  keywords: 椭圆，长轴，短轴，椭圆的离心率，直线与圆锥曲线
+  keywords: 椭圆，长轴，短轴，椭圆的离心率，直线与圆锥曲线，椭圆的，椭圆上
 en:
   name: Ellipses
   idea: On an ellipse, the distances to the two foci add up to $2a$. Also $a^2=b^2+c^2$, and the eccentricity is $e=\frac{c}{a}$.

@@ -4,7 +4,7 @@ zh:
   idea: 抛物线上的点到焦点和到准线的距离相等。$y^2=2px$（$p>0$）的焦点是 $(\frac{p}{2},0)$，准线是 $x=-\frac{p}{2}$。
   example: $y^2=8x$ 的焦点是 $(2,0)$，准线是 $x=-2$。
   slip: $y=4x^2$ 不是标准方程，要先化成 $x^2=\frac{1}{4}y$ 再求焦点。
-  keywords: 抛物线，准线，抛物线的焦点，焦点弦
+  keywords: 抛物线，准线，抛物线的焦点，焦点弦，在抛物线，抛物线上，抛物线的定义
 en:
   name: Parabolas as conics
   idea: Each point of a parabola is equally far from the focus and the directrix. For $y^2=4ax$, these are $(a,0)$ and $x=-a$.

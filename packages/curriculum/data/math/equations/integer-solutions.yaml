@@ -4,13 +4,13 @@ zh:
   idea: 未知数比方程多时，利用整数、整除和取值范围的限制，缩小范围后逐一检验。
   example: $2x+5y=16$ 中 $y$ 必须是偶数，正整数解只有 $x=3$，$y=2$。
   slip: 看清要求的是正整数解还是非负整数解，0是否可以取。
-  keywords: 不定方程，正整数解，非负整数解，自然数解，其他方程
+  keywords: 不定方程，正整数解，非负整数解，自然数解，其他方程，整数解，非负整数，整数对
 en:
   name: Equations with whole-number solutions
   idea: With more unknowns than equations, use divisibility and size to narrow the cases, then test them.
   example: In $2x+5y=16$, $y$ must be even, so the only positive solution is $x=3$, $y=2$.
   slip: Check whether zero is allowed.
-  keywords: indefinite equation, Diophantine, positive integer solutions, ordered pairs
+  keywords: indefinite equation, Diophantine, positive integer solutions, ordered pairs, integer solutions
 
 questions:
   - id: positive-solutions

@@ -4,7 +4,7 @@ zh:
   idea: 定义域关于原点对称时，$f(-x)=f(x)$ 是偶函数，$f(-x)=-f(x)$ 是奇函数；$f(x+T)=f(x)$ 表示以 $T$ 为周期。
   example: $f(x)=x^3$ 是奇函数，且在实数集上单调递增。
   slip: 判断奇偶性要先看定义域；两个单调区间一般不能用并集符号连接。
-  keywords: 奇函数，偶函数，奇偶性，单调性，增函数，减函数，周期函数，函数的性质，函数的图像与性质，图象大致
+  keywords: 奇函数，偶函数，奇偶性，单调性，增函数，减函数，周期函数，函数的性质，函数的图像与性质，图象大致，单调递增，单调递减
 en:
   name: Monotonic, odd, even and periodic functions
   idea: An even function has $f(-x)=f(x)$, an odd function has $f(-x)=-f(x)$, and a function with period $T$ has $f(x+T)=f(x)$.

@@ -10,7 +10,7 @@ en:
   idea: Elapsed time runs from the start time to the end time. An hour has 60 minutes and a minute has 60 seconds.
   example: From 8:40 to 9:15 is 20 minutes to 9:00 and 15 minutes more, so 35 minutes.
   slip: Time is not in tens. Borrowing one hour gives 60 minutes, not 100.
-  keywords: time problem, time calculation, what time, o'clock, a.m., p.m., elapsed, leap year, minutes later, how many minutes, how long
+  keywords: time problem, time calculation, what time, o'clock, a.m., p.m., elapsed, leap year, minutes later, how many minutes, how long, arrive, clock
 
 families:
   - id: elapsed-minutes

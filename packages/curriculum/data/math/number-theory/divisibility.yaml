@@ -4,7 +4,7 @@ zh:
   idea: 2和5的倍数看个位，4的倍数看末两位，3和9的倍数看各位数字之和。
   example: 738的数字和是 $7+3+8=18$，所以738能被3和9整除。
   slip: 个位是3、6、9的数不一定是3的倍数，如13、26。
-  keywords: 整除，整除特征，能被，3的倍数，9的倍数，5的倍数，倍数的特征
+  keywords: 整除，整除特征，能被，3的倍数，9的倍数，5的倍数，倍数的特征，被整除
 en:
   name: Divisibility rules
   idea: Test the last digit for 2 and 5, the last two digits for 4, and the sum of the digits for 3 and 9.

@@ -4,13 +4,13 @@ zh:
   idea: 几个数公有的因数中最大的是最大公因数，公有的倍数中最小的是最小公倍数。
   example: $12=2\times2\times3$，$18=2\times3\times3$，最大公因数是6，最小公倍数是36。
   slip: “剪成同样长且最长”求最大公因数，“下一次同时”求最小公倍数，不要用反。
-  keywords: 因数与倍数，最大公因数，最小公倍数，最大公约数，公因数，公倍数，约数，因数个数，互质
+  keywords: 因数与倍数，最大公因数，最小公倍数，最大公约数，公因数，公倍数，约数，因数个数，互质，因数，个因数
 en:
   name: Common factors and multiples
   idea: The greatest common factor is the largest number that divides each number. The least common multiple is the smallest that each divides.
   example: $12=2\times2\times3$ and $18=2\times3\times3$, so their greatest common factor is 6 and their least common multiple is 36.
   slip: Cutting into the longest equal pieces needs a common factor; events that coincide again need a common multiple.
-  keywords: factors and multiples, greatest common, least common multiple, lowest common multiple, highest common factor, GCD, LCM, factors, divisors, multiple of
+  keywords: factors and multiples, greatest common, least common multiple, lowest common multiple, highest common factor, GCD, LCM, factors, divisors, multiple of, factor, divisor
 
 families:
   - id: longest-equal-pieces

@@ -10,7 +10,7 @@ en:
   idea: A percentage is a number of hundredths. A percentage change is the change divided by the original amount.
   example: A rise from 40 tons to 50 tons is $(50-40)\div40=25\%$.
   slip: A 10% rise and then a 10% fall do not cancel, because they are taken of different amounts.
-  keywords: percent, percentage, percentage calculation, increased by, decreased by, % of, % more, % less
+  keywords: percent, percentage, percentage calculation, increased by, decreased by, % of, % more, % less, what percent, percent of
 
 families:
   - id: seeds-sprouting

@@ -4,7 +4,7 @@ zh:
   idea: 减去一个数等于加上它的相反数；两数相乘除，同号得正，异号得负。先定符号，再算绝对值。
   example: $-3-(-8)=-3+8=5$；$(-4)\times(-2)=8$。
   slip: “负负得正”只用于乘除：$-3+(-5)=-8$。
-  keywords: 有理数，负数，正负数，有理数的加减，有理数的乘除，有理数混合运算，零下
+  keywords: 有理数，负数，正负数，有理数的加减，有理数的乘除，有理数混合运算，零下，倒数
 en:
   name: Calculating with signed numbers
   idea: Subtracting a number adds its opposite. In a product or quotient, like signs give a positive result and unlike signs a negative one.

@@ -4,13 +4,13 @@ zh:
   idea: 按顺序列举才能不重复、不遗漏。分类完成的事，把各类的方法数相加；分步完成的事，把各步的方法数相乘。
   example: 3件上衣和2条裤子，共有 $3\times2=6$（种）搭配。
   slip: 握手、比赛不分先后，甲对乙和乙对甲是同一次，不能算两次。
-  keywords: 枚举法，加乘原理，乘法原理，加法原理，搭配，多少种，不同的选法，握手，单循环，数图形
+  keywords: 枚举法，加乘原理，乘法原理，加法原理，搭配，多少种，不同的选法，握手，单循环，数图形，种不同，共有种，种方法，种情况，枚举，方案，分法，选法，可以组成，没有重复数字
 en:
   name: Counting choices
   idea: List cases in order so that none is missed or repeated. Add the counts of separate cases; multiply the counts of successive steps.
   example: 3 shirts and 2 pairs of pants make $3\times2=6$ outfits.
   slip: In a handshake or a match, A with B is the same as B with A.
-  keywords: enumeration, law of addition and multiplication, how many ways, how many different, outfits, handshakes, multiplication principle
+  keywords: enumeration, law of addition and multiplication, how many ways, how many different, outfits, handshakes, multiplication principle, ways, combinations, choose, arrangements
 
 families:
   - id: round-robin-games

@@ -4,13 +4,13 @@ zh:
   idea: 先找出几个一组重复出现，再用总数除以每组的个数，看余数确定位置。
   example: 彩灯按红、黄、蓝重复排列，$20=3\times6+2$，所以第20盏是一组里的第2盏，黄色。
   slip: 余数是0时，对应的是一组里的最后一个，不是第一个。
-  keywords: 周期问题，星期几，循环，重复出现，依次排列，一个周期，的顺序排列
+  keywords: 周期问题，星期几，循环，重复出现，依次排列，一个周期，的顺序排列，是星期，星期日，星期一，周期
 en:
   name: Repeating cycles
   idea: Find the length of the repeating block, divide by it, and use the remainder to locate the item.
   example: 'Lights repeat red, yellow, blue. Since $20=3\times6+2$, the 20th is the second in its block: yellow.'
   slip: A remainder of 0 means the last item of the block, not the first.
-  keywords: periodic problems, day of the week, repeating pattern, repeats, cycle, what day
+  keywords: periodic problems, day of the week, repeating pattern, repeats, cycle, what day, Sunday, Monday, Wednesday, Friday, which day, in a row
 
 families:
   - id: red-beads-in-cycle

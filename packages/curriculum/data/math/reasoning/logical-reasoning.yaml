@@ -4,13 +4,13 @@ zh:
   idea: 用列表排除不可能的情况；或者先作一个假设，推出矛盾就说明这个假设不成立。
   example: 甲、乙、丙分获前三名，甲不是第一，乙是第三，那么甲是第二，丙是第一。
   slip: 找到一种符合条件的情况后，还要确认其他情况都不成立。
-  keywords: 逻辑推理，推理，真话，假话，说谎，猜对，名次，排除法，体育比赛，只有一人
+  keywords: 逻辑推理，推理，真话，假话，说谎，猜对，名次，排除法，体育比赛，只有一人，赛一场，矛盾，四人
 en:
   name: Logical reasoning
   idea: Rule out cases in a table, or assume one case and see whether it leads to a contradiction.
   example: Ann, Ben and Cal take the top three places. Ann is not first and Ben is third, so Ann is second and Cal is first.
   slip: After finding a case that fits, make sure that the other cases fail.
-  keywords: logical reasoning, reasoning, telling the truth, lying, liar, statements, who is, must be true
+  keywords: logical reasoning, reasoning, telling the truth, lying, liar, statements, who is, must be true, contradiction
 
 questions:
   - id: who-broke-the-window

@@ -4,13 +4,13 @@ zh:
   idea: 安排事情时，把能同时做的同时做；对策问题从最后一步倒推；求最值时既要说明不能更好，也要给出做法。
   example: 烧水8分钟，洗杯子2分钟，拿茶叶1分钟。烧水时做另外两件事，共需8分钟。
   slip: 找到一种可行的办法，不等于它就是最好的办法。
-  keywords: 操作与策略，统筹，最值问题，必胜，获胜，找次品，烙饼，最少需要，合理安排，最短时间
+  keywords: 操作与策略，统筹，最值问题，必胜，获胜，找次品，烙饼，最少需要，合理安排，最短时间，轮流，空瓶，积最大，天平
 en:
   name: Strategy and optimizing
   idea: Do tasks at the same time where you can, and study a game from its last move. For a best value, show both a way to reach it and why nothing beats it.
   example: "Boiling water takes 8 minutes, washing cups 2 and fetching tea 1. Do the last two while the water boils: 8 minutes in all."
   slip: A plan that works is not always the best plan.
-  keywords: strategies and operations, extreme values, winning strategy, least amount of time, greatest possible, smallest possible, weighings, fun problems
+  keywords: strategies and operations, extreme values, winning strategy, least amount of time, greatest possible, smallest possible, weighings, fun problems, take turns, winner, at most, largest possible
 
 questions:
   - id: find-the-light-coin

@@ -4,7 +4,7 @@ zh:
   idea: 柱体的体积是 $Sh$，锥体是 $\frac{1}{3}Sh$；球的体积是 $\frac{4}{3}\pi R^3$，表面积是 $4\pi R^2$。
   example: 棱长为2的正方体，外接球的直径是体对角线 $2\sqrt{3}$，表面积是 $12\pi$。
   slip: 锥体的高是顶点到底面的垂直距离，不是侧棱或斜高。
-  keywords: 几何体，三视图，三棱锥，四棱锥，棱柱，外接球，球的表面积，球面上，四面体，立体图形，圆台
+  keywords: 几何体，三视图，三棱锥，四棱锥，棱柱，外接球，球的表面积，球面上，四面体，立体图形，圆台，棱长
 en:
   name: Surface areas and volumes of solids
   idea: A prism's volume is $Sh$ and a pyramid's is $\frac{1}{3}Sh$, for base area $S$. A sphere has volume $\frac{4}{3}\pi R^3$ and area $4\pi R^2$.

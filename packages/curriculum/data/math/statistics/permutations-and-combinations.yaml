@@ -4,7 +4,7 @@ zh:
   idea: 选出的元素要排顺序是排列，不计顺序是组合。组合数等于排列数除以所选元素的全排列数。
   example: 从5人中选正、副组长有 $5\times4=20$（种）；只选2名代表有 $20\div2=10$（种）。
   slip: 先判断交换两个元素后是否算不同的结果，再决定用排列还是组合。
-  keywords: 排列与组合，排列组合，排列数，组合数，计数原理，捆绑法，插空法，不同的安排，排法，分配方案
+  keywords: 排列与组合，排列组合，排列数，组合数，计数原理，捆绑法，插空法，不同的安排，排法，分配方案，排成一行，插空，捆绑
 en:
   name: Permutations and combinations
   idea: A permutation counts ordered selections, and a combination unordered ones. Divide the permutations by the orderings of the chosen items to get the combinations.

@@ -4,13 +4,13 @@ zh:
   idea: 复数 $a+bi$ 按多项式的法则运算，再把 $i^2$ 换成 $-1$；做除法时，分子、分母同乘分母的共轭复数。
   example: $(1+2i)(3-i)=3+5i-2i^2=5+5i$。
   slip: $a+bi$ 的虚部是实数 $b$，不是 $bi$。
-  keywords: 复数，虚数单位，共轭复数，纯虚数，实部，虚部，复平面
+  keywords: 复数，虚数单位，共轭复数，纯虚数，实部，虚部，复平面，复数的，虚数
 en:
   name: Complex numbers
   idea: Calculate with $a+bi$ as with polynomials, replacing $i^2$ by $-1$. To divide, multiply top and bottom by the denominator's conjugate.
   example: $(1+2i)(3-i)=3+5i-2i^2=5+5i$.
   slip: The imaginary part of $a+bi$ is the real number $b$, not $bi$.
-  keywords: complex number, imaginary, conjugate, real part, modulus, complex plane
+  keywords: complex number, imaginary, conjugate, real part, modulus, complex plane, i z, z i
 
 families:
   - id: multiply-complex-numbers

@@ -4,7 +4,7 @@ zh:
   idea: 有括号先算括号里的；没有括号先乘除、后加减；同级运算从左往右依次计算。
   example: $60-24\div4\times2=60-6\times2=60-12=48$。
   slip: 乘和除是同一级，不是“先乘后除”；加和减也一样。
-  keywords: 四则混合运算，运算顺序，脱式计算，综合算式，先算乘除，小括号，整数加减，四则运算
+  keywords: 四则混合运算，运算顺序，脱式计算，综合算式，先算乘除，小括号，整数加减，四则运算，算式
 en:
   name: Order of operations
   idea: Work out brackets first, then multiplication and division, then addition and subtraction. Within a level, go from left to right.

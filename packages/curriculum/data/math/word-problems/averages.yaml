@@ -4,7 +4,7 @@ zh:
   idea: 平均数＝总数量÷总份数；反过来，总数量＝平均数×总份数。
   example: 三次成绩是88、92、96分，平均 $(88+92+96)\div3=92$（分）。
   slip: 两组人数不同时，不能把两个平均数相加再除以2。
-  keywords: 平均数问题，平均数，平均成绩，平均分是，平均身高，平均体重，总数量
+  keywords: 平均数问题，平均数，平均成绩，平均分是，平均身高，平均体重，总数量，平均分
 en:
   name: Averages
   idea: The average is the total divided by the number of values. So the total is the average times that number.

@@ -4,13 +4,13 @@ zh:
   idea: 先求间隔数＝总长÷间距。两端都栽，棵数比间隔数多1；两端都不栽，少1；封闭路线上两者相等。
   example: 100米的路一侧每隔5米栽一棵，两端都栽，共 $100\div5+1=21$（棵）。
   slip: 锯成5段只锯4次，从1楼到5楼只走4层，要数的是间隔。
-  keywords: 植树问题，间隔问题，间隔，每隔，两端都，锯木，锯成，爬楼，敲钟，方阵
+  keywords: 植树问题，间隔问题，间隔，每隔，两端都，锯木，锯成，爬楼，敲钟，方阵，楼梯
 en:
   name: Interval problems
   idea: Divide the length by the spacing to count the gaps. A line with both ends used has one more post than gaps; a loop has equally many.
   example: Trees every 5 m along a 100 m road, with one at each end, number $100\div5+1=21$.
   slip: "Count the gaps, not the objects: 5 pieces take only 4 cuts."
-  keywords: interval problems, intervals, planting trees, both ends, fence posts, lamp posts, equally spaced, cuts, floors
+  keywords: interval problems, intervals, planting trees, both ends, fence posts, lamp posts, equally spaced, cuts, floors, floor, stairs, one side of
 
 families:
   - id: trees-along-road

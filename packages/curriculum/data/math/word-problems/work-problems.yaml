@@ -4,7 +4,7 @@ zh:
   idea: 把全部工作看作“1”，几天完成，每天就做几分之一。合作时间＝1÷效率之和。
   example: 甲单独做要10天，乙要15天，合作要 $1\div(\frac{1}{10}+\frac{1}{15})=6$（天）。
   slip: 可以相加的是工作效率，不是天数。
-  keywords: 工程问题，工作效率，单独做，合作，合做，一项工程，注满，水管，牛吃草
+  keywords: 工程问题，工作效率，单独做，合做，一项工程，注满，水管，牛吃草，合作完成，两队合作，单独完成
 en:
   name: Work problems
   idea: Call the whole job 1. Someone who needs $n$ days does $\frac{1}{n}$ of it a day, and rates add when people work together.

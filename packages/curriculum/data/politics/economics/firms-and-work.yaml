@@ -4,7 +4,7 @@ zh:
   idea: 企业靠技术、管理和信誉在竞争中发展，劳动者的权益受劳动合同和法律保护。投资的收益越高，风险通常越大。
   example: 储蓄收益低但较安全，股票可能收益高，也可能亏损。
   slip: 股票代表对公司的所有权，债券代表债权，只有债券约定到期还本付息。
-  keywords: 企业，公司，劳动者，就业，股票，债券，国有经济，非公有制，经营，自主创新，供给侧，理财
+  keywords: 企业，公司，劳动者，就业，股票，债券，国有经济，非公有制，经营，自主创新，供给侧，理财，生产要素
 en:
   name: Firms, work and investment
   idea: Firms compete through technology, management and reputation, and contracts protect their workers. Higher returns usually come with higher risk.

@@ -4,7 +4,7 @@ zh:
   idea: 国家利益是影响国际关系的决定性因素：共同利益是合作的基础，利益对立是冲突的根源。主权国家在法律上一律平等。
   example: 气候变化影响所有国家，所以各国通过《巴黎协定》开展合作。
   slip: 联合国是主权国家组成的国际组织，不是“世界政府”。
-  keywords: 国际关系，国家利益，联合国，外交政策，主权国家，和平与发展，人类命运共同体，国际组织，安理会
+  keywords: 国际关系，国家利益，联合国，外交政策，主权国家，和平与发展，人类命运共同体，国际组织，安理会，共同利益，外交
 en:
   name: International relations
   idea: States cooperate where their interests meet and clash where they differ. In law, all sovereign states are equal.
