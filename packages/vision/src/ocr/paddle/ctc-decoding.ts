@@ -6,14 +6,15 @@ const BLANK_CLASS = 0;
 const MIN_WORD_SPACE_PROBABILITY = 0.02;
 /** Two characters that a weak space may separate. It never splits a number. */
 const WORD_BOUNDARY = /^(?:[a-z\d.,;:?!)%][A-Za-z]|[A-Z][a-z]|[a-z][\d$(])$/;
+/** The round italic x of math fonts narrowly loses to these. A true c gives x under 0.001. */
+const ITALIC_X_MISREADING = /^[acerzα∞]$/;
+const MIN_ITALIC_X_PROBABILITY = 0.12;
 
 /** Consecutive frames with the same most probable class. */
 interface FrameRun {
   classIndex: number;
   startFrame: number;
   endFrame: number;
-  probability: number;
-  spaceProbability: number;
 }
 
 function findBestClass(probabilities: Float32Array): number {
@@ -28,22 +29,23 @@ function findBestClass(probabilities: Float32Array): number {
 function listFrameRuns({ data, dims: [, frameCount, classCount] }: ModelOutput): FrameRun[] {
   const runs: FrameRun[] = [];
   for (let frame = 0; frame < frameCount; frame++) {
-    const probabilities = data.subarray(frame * classCount, (frame + 1) * classCount);
-    const classIndex = findBestClass(probabilities);
-    if (classIndex !== runs[runs.length - 1]?.classIndex)
-      runs.push({
-        classIndex,
-        startFrame: frame,
-        endFrame: frame,
-        probability: 0,
-        spaceProbability: 0,
-      });
-    const run = runs[runs.length - 1];
-    run.endFrame = frame + 1;
-    run.probability = Math.max(run.probability, probabilities[classIndex]);
-    run.spaceProbability = Math.max(run.spaceProbability, probabilities[classCount - 1]);
+    const classIndex = findBestClass(data.subarray(frame * classCount, (frame + 1) * classCount));
+    const lastRun = runs[runs.length - 1];
+    if (classIndex === lastRun?.classIndex) lastRun.endFrame++;
+    else runs.push({ classIndex, startFrame: frame, endFrame: frame + 1 });
   }
   return runs;
+}
+
+function getPeakProbability(
+  { data, dims }: ModelOutput,
+  run: FrameRun,
+  classIndex: number,
+): number {
+  let peak = 0;
+  for (let frame = run.startFrame; frame < run.endFrame; frame++)
+    peak = Math.max(peak, data[frame * dims[2] + classIndex]);
+  return peak;
 }
 
 /** Greedy CTC decoding. The classes are the blank, then `dictionary`, then the space. */
@@ -54,14 +56,34 @@ export function decodeCtc(output: ModelOutput, dictionary: string[]): Recognized
       `The model has ${classCount} classes, but the dictionary implies ${dictionary.length + 2}.`,
     );
   }
-  const getText = (run?: FrameRun) => (run ? (dictionary[run.classIndex - 1] ?? " ") : "");
+  const spaceClass = classCount - 1;
+  const xClass = dictionary.indexOf("x") + 1;
+  const getText = (classIndex = BLANK_CLASS) =>
+    classIndex === BLANK_CLASS ? "" : (dictionary[classIndex - 1] ?? " ");
+
+  const chooseClass = (run: FrameRun, neighborText: string): number => {
+    const isBlank = run.classIndex === BLANK_CLASS;
+    const mayBeItalicX = isBlank
+      ? !/[\dA-Za-zα∞×]/.test(neighborText)
+      : ITALIC_X_MISREADING.test(getText(run.classIndex));
+    if (mayBeItalicX && getPeakProbability(output, run, xClass) >= MIN_ITALIC_X_PROBABILITY)
+      return xClass;
+    const mayBeSpace = isBlank && WORD_BOUNDARY.test(neighborText);
+    if (mayBeSpace && getPeakProbability(output, run, spaceClass) >= MIN_WORD_SPACE_PROBABILITY)
+      return spaceClass;
+    return run.classIndex;
+  };
+
   return listFrameRuns(output).flatMap((run, index, runs) => {
-    const position = (run.startFrame + run.endFrame) / 2 / frameCount;
-    if (run.classIndex !== BLANK_CLASS)
-      return [{ text: getText(run), confidence: run.probability, position }];
-    const isWordSpace =
-      run.spaceProbability >= MIN_WORD_SPACE_PROBABILITY &&
-      WORD_BOUNDARY.test(getText(runs[index - 1]) + getText(runs[index + 1]));
-    return isWordSpace ? [{ text: " ", confidence: run.spaceProbability, position }] : [];
+    const classIndex = chooseClass(
+      run,
+      getText(runs[index - 1]?.classIndex) + getText(runs[index + 1]?.classIndex),
+    );
+    if (classIndex === BLANK_CLASS) return [];
+    return {
+      text: getText(classIndex),
+      confidence: getPeakProbability(output, run, classIndex),
+      position: (run.startFrame + run.endFrame) / 2 / frameCount,
+    };
   });
 }

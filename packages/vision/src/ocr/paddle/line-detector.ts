@@ -8,6 +8,10 @@ import type { ModelRunner } from "./onnx-model";
 
 /** The network's input sides must be multiples of this. */
 const INPUT_STRIDE = 32;
+/** The network misses lines that touch the edge of its input. */
+const MIN_INPUT_MARGIN = 8;
+/** ImageNet's statistics, averaged over the channels. */
+const NORMALIZATION = { mean: 114.5, deviation: 57.6 };
 const MIN_KERNEL_PIXEL_COUNT = 12;
 /** The principal axis of a shorter kernel says nothing about its reading direction. */
 const MIN_DIRECTED_ASPECT_RATIO = 4;
@@ -64,15 +68,19 @@ function unclipRegion(region: Region, unclipRatio: number): Region {
   return { ...region, width: region.width + growth, height: region.height + growth };
 }
 
+function getInputSide(contentSide: number): number {
+  return Math.ceil((contentSide + 2 * MIN_INPUT_MARGIN) / INPUT_STRIDE) * INPUT_STRIDE;
+}
+
 export function createPaddleLineDetector(
   runModel: ModelRunner,
   thresholds: DetectionThresholds,
 ): LineDetector {
   return async (image, area, scale) => {
-    const width = Math.ceil((area.width * scale) / INPUT_STRIDE) * INPUT_STRIDE;
-    const height = Math.ceil((area.height * scale) / INPUT_STRIDE) * INPUT_STRIDE;
+    const width = getInputSide(area.width * scale);
+    const height = getInputSide(area.height * scale);
     const paddedArea = { ...area, width: width / scale, height: height / scale };
-    const { data } = await runModel(sampleRegion(image, paddedArea, width, height));
+    const { data } = await runModel(sampleRegion(image, paddedArea, width, height), NORMALIZATION);
     return fitKernels(findKernels({ data, width, height }, thresholds))
       .map((kernel) => unclipRegion(kernel, thresholds.unclipRatio))
       .map((line) => ({

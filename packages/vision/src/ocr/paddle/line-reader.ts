@@ -5,7 +5,9 @@ import { sampleRegion } from "../sample-region";
 import { clamp } from "../statistics";
 import { decodeCtc } from "./ctc-decoding";
 import type { ModelRunner } from "./onnx-model";
+import { separateQuestionNumber } from "./question-number";
 
+const NORMALIZATION = { mean: 127.5, deviation: 127.5 };
 const INPUT_HEIGHT = 48;
 /** Input columns for each output frame. */
 const FRAME_WIDTH = 8;
@@ -26,8 +28,8 @@ export function createPaddleLineReader(runModel: ModelRunner, dictionary: string
       const width = clamp(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT) * FRAME_WIDTH;
       const input = sampleRegion(image, region, width, INPUT_HEIGHT);
       normalizeContrast(input.data, MAX_CONTRAST_GAIN);
-      const output = await runModel(input);
-      lines.push(decodeCtc(output, dictionary));
+      const output = await runModel(input, NORMALIZATION);
+      lines.push(separateQuestionNumber(decodeCtc(output, dictionary), input));
     }
     return lines;
   };

@@ -5,8 +5,16 @@ export interface ModelOutput {
   dims: readonly number[];
 }
 
-/** Runs a PP-OCR network on `input`, whose data it normalizes in place. */
-export type ModelRunner = (input: PlanarImage) => Promise<ModelOutput>;
+/** The 8-bit levels that a network was trained to receive as 0 and as a difference of 1. */
+export interface Normalization {
+  mean: number;
+  deviation: number;
+}
+
+export type ModelRunner = (
+  input: PlanarImage,
+  normalization: Normalization,
+) => Promise<ModelOutput>;
 
 /** The part of `InferenceSession` that onnxruntime-node and onnxruntime-web share. */
 export interface OnnxSession<Tensor> {
@@ -21,9 +29,11 @@ export function createModelRunner<Tensor>(
   session: OnnxSession<NoInfer<Tensor>>,
   createTensor: (data: Float32Array, dims: number[]) => Tensor,
 ): ModelRunner {
-  return async ({ data, width, height }) => {
-    for (let index = 0; index < data.length; index++) data[index] = data[index] / 127.5 - 1;
-    const input = createTensor(data, [1, 3, height, width]);
+  return async ({ data, width, height }, { mean, deviation }) => {
+    const values = new Float32Array(data.length);
+    for (let index = 0; index < data.length; index++)
+      values[index] = (data[index] - mean) / deviation;
+    const input = createTensor(values, [1, 3, height, width]);
     const outputs = await session.run({ [session.inputNames[0]]: input });
     const output = outputs[session.outputNames[0]];
     return { data: output.data as Float32Array, dims: output.dims };
