@@ -1,7 +1,7 @@
 import type { OcrResponse, SourceLanguage } from "@dogear/contract";
 import type { PixelImage, RecognizedPage } from "@dogear/vision";
 import { LanguageUnavailableError, recognizeText } from "@dogear/vision/multilingual";
-import { recognizePage } from "@dogear/vision/ocr";
+import { recognizePage, THOROUGH_PROFILE } from "@dogear/vision/ocr";
 import { Injectable } from "@nestjs/common";
 import pLimit from "p-limit";
 import { ApiError } from "../common/api-error";
@@ -43,7 +43,9 @@ export class RecognitionService {
   /** Reads running text in one of the eight languages, or in the one that it detects. */
   async recognizeTextPhoto(photo: Buffer, language: SourceLanguage): Promise<OcrResponse> {
     try {
-      return await this.processPhoto(photo, (image) => recognizeText(image, language, this.engine));
+      return await this.processPhoto(photo, (image) =>
+        recognizeText(image, language, this.engine, THOROUGH_PROFILE),
+      );
     } catch (error) {
       if (error instanceof LanguageUnavailableError)
         throw new ApiError("LANGUAGE_UNAVAILABLE", error.message);

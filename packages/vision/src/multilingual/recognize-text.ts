@@ -5,12 +5,14 @@ import type { LineReader } from "../ocr/engine";
 import { formatPageText } from "../ocr/layout/page-text";
 import { locateLines } from "../ocr/locate-lines";
 import { readUpright } from "../ocr/orientation";
+import type { ReadingProfile } from "../ocr/reading-profiles";
 import { readWithPaddle } from "../ocr/recognize-page";
 import type { Region } from "../ocr/region";
-import { getMeanConfidence, readTextLines, type TextLine } from "../ocr/text-line";
+import { getMeanConfidence, readTextLines, readWithRetries, type TextLine } from "../ocr/text-line";
 import { detectLanguage } from "./detect-language";
 import { LanguageUnavailableError, type MultilingualEngine } from "./multilingual-engine";
 
+const MIN_CERTAIN_TESSERACT_CONFIDENCE = 0.82;
 const DOUBTFUL_CONFIDENCE = 0.55;
 const MIN_FALLBACK_CONFIDENCE = 0.8;
 
@@ -51,12 +53,18 @@ async function readInLanguage(
   regions: Region[],
   language: Language,
   engine: MultilingualEngine,
+  profile: ReadingProfile,
 ): Promise<TextLine[]> {
-  if (engine.paddleLanguages.includes(language)) return readWithPaddle(image, regions, engine);
+  if (engine.paddleLanguages.includes(language))
+    return readWithPaddle(image, regions, engine, profile);
   const readLines = engine.tesseractReaders[language];
   if (!readLines) throw new LanguageUnavailableError(language);
   const lines = await readUpright(image, regions, readLines, (uprightRegions) =>
-    readTextLines(image, uprightRegions, readLines),
+    readWithRetries(image, uprightRegions, readLines, (line) =>
+      getMeanConfidence(line.characters) < MIN_CERTAIN_TESSERACT_CONFIDENCE
+        ? profile.getRereadHeightFactors(line)
+        : [],
+    ),
   );
   return rereadDoubtfulLines(image, lines, engine.readLines);
 }
@@ -66,11 +74,12 @@ export async function recognizeText(
   image: PixelImage,
   sourceLanguage: SourceLanguage,
   engine: MultilingualEngine,
+  profile: ReadingProfile,
 ): Promise<OcrResponse> {
-  const regions = await locateLines(image, engine.detectLines);
+  const regions = await locateLines(image, engine.detectLines, profile.detectionPixelCount);
   const lang =
     sourceLanguage === "auto" ? await detectLanguage(image, regions, engine) : sourceLanguage;
-  const page = assemblePage(image, await readInLanguage(image, regions, lang, engine));
+  const page = assemblePage(image, await readInLanguage(image, regions, lang, engine, profile));
   const lines = page.lines.map((line) => ({
     text: line.text,
     confidence: line.confidence,

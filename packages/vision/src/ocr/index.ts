@@ -7,5 +7,6 @@ export * from "./model-files";
 export { createPaddleLineDetector } from "./paddle/line-detector";
 export { createPaddleLineReader } from "./paddle/line-reader";
 export { createModelRunner, type ModelRunner } from "./paddle/onnx-model";
+export * from "./reading-profiles";
 export { recognizePage } from "./recognize-page";
 export type { Region } from "./region";

@@ -3,15 +3,18 @@ import type { LineDetector } from "./engine";
 import type { Region } from "./region";
 import { getWidthWeightedMedian } from "./statistics";
 
-const FIRST_PASS_PIXEL_COUNT = 300_000;
 const MAX_FIRST_PASS_SCALE = 2;
+/** A narrower crop has no longer lines than one of this shape, so it needs fewer pixels. */
+const MAX_FIRST_PASS_ASPECT_RATIO = 2.3;
 /** Bounds the detector's memory. */
-const MAX_PIXEL_COUNT = 1_200_000;
+const MAX_PIXEL_COUNT = 1_000_000;
+const MAX_SCALE = 4;
 const MAX_SIDE = 2_400;
 /** Line heights, in detector pixels, between which the first pass is reliable. */
-const MIN_LINE_HEIGHT = 13;
+const MIN_LINE_HEIGHT = 15;
 const MAX_LINE_HEIGHT = 80;
-const TARGET_LINE_HEIGHT = 28;
+const ENLARGED_LINE_HEIGHT = 24;
+const REDUCED_LINE_HEIGHT = 48;
 /** Bounds the time that one photo can take. */
 const MAX_LINE_COUNT = 1_000;
 
@@ -41,22 +44,33 @@ function getScaleForPixelCount({ width, height }: PixelImage, pixelCount: number
  * Detects lines on a small copy of `image`, and again if the text proves sideways, tiny or huge.
  * The regions share one reading direction, which may be upside down.
  */
-export async function locateLines(image: PixelImage, detectLines: LineDetector): Promise<Region[]> {
+export async function locateLines(
+  image: PixelImage,
+  detectLines: LineDetector,
+  firstPassPixelCount: number,
+): Promise<Region[]> {
   const firstScale = Math.min(
     MAX_FIRST_PASS_SCALE,
-    getScaleForPixelCount(image, FIRST_PASS_PIXEL_COUNT),
+    getScaleForPixelCount(image, firstPassPixelCount),
+    Math.sqrt(firstPassPixelCount * MAX_FIRST_PASS_ASPECT_RATIO) /
+      Math.max(image.width, image.height),
   );
   let regions = await detectLines(image, getImageRegion(image, 0), firstScale);
 
-  const quarterTurnCount = countQuarterTurns(regions);
+  const area = getImageRegion(image, countQuarterTurns(regions));
+  // The detector merges neighboring sideways lines, so their height is only known after turning.
+  if (area.angle !== 0) regions = await detectLines(image, area, firstScale);
+
   const lineHeight = getWidthWeightedMedian(regions, (region) => region.height);
-  const isScaleReliable =
-    lineHeight * firstScale >= MIN_LINE_HEIGHT && lineHeight * firstScale <= MAX_LINE_HEIGHT;
-  if (!isScaleReliable || quarterTurnCount !== 0) {
-    const scale = isScaleReliable
-      ? firstScale
-      : Math.min(TARGET_LINE_HEIGHT / lineHeight, getScaleForPixelCount(image, MAX_PIXEL_COUNT));
-    regions = await detectLines(image, getImageRegion(image, quarterTurnCount), scale);
+  if (lineHeight * firstScale < MIN_LINE_HEIGHT) {
+    const maxScale = getScaleForPixelCount(image, MAX_PIXEL_COUNT);
+    regions = await detectLines(
+      image,
+      area,
+      Math.min(ENLARGED_LINE_HEIGHT / lineHeight, maxScale, MAX_SCALE),
+    );
+  } else if (lineHeight * firstScale > MAX_LINE_HEIGHT) {
+    regions = await detectLines(image, area, REDUCED_LINE_HEIGHT / lineHeight);
   }
   return regions.sort((first, second) => second.width - first.width).slice(0, MAX_LINE_COUNT);
 }

@@ -4,10 +4,11 @@ import type { LineReader } from "./engine";
 import { countQuarterTurns } from "./locate-lines";
 import { flipRegion, getAspectRatio, type Region, sliceRegion } from "./region";
 import { getSum } from "./statistics";
-import { getMeanConfidence, listCharacters, type TextLine } from "./text-line";
+import { getMeanConfidence, type TextLine } from "./text-line";
 
-/** Upside-down text does not read with this mean confidence. */
-const MIN_UPRIGHT_CONFIDENCE = 0.9;
+/** An upside-down line reads with less confidence, or as a few stray characters. */
+const MIN_UPRIGHT_CONFIDENCE = 0.88;
+const MIN_UPRIGHT_WIDTH_SHARE = 0.4;
 const SAMPLE_COUNT = 3;
 const SAMPLE_ASPECT_RATIO = 6;
 /** Digits such as 6, 8 and 9 read well both ways up, so an upright photo needs clear evidence. */
@@ -46,6 +47,17 @@ async function isUpsideDown(
   return flippedScore > score * (countQuarterTurns(regions) === 0 ? UPRIGHT_PREFERENCE : 1);
 }
 
+function isClearlyUpright(lines: TextLine[]): boolean {
+  const getTotalWidth = (someLines: TextLine[]) =>
+    getSum(someLines.map(({ region }) => region.width));
+  const uprightLines = lines.filter(
+    ({ region, characters }) =>
+      getMeanConfidence(characters) >= MIN_UPRIGHT_CONFIDENCE &&
+      characters.length >= 0.7 * getAspectRatio(region),
+  );
+  return getTotalWidth(uprightLines) >= MIN_UPRIGHT_WIDTH_SHARE * getTotalWidth(lines);
+}
+
 /** Calls `readPage` with `regions` the right way up. `readSamples` tells which way that is. */
 export async function readUpright(
   image: PixelImage,
@@ -55,7 +67,7 @@ export async function readUpright(
 ): Promise<TextLine[]> {
   // Horizontal text is nearly always upright, so reading it first usually saves the samples.
   const lines = countQuarterTurns(regions) === 0 ? await readPage(regions) : null;
-  if (lines && getMeanConfidence(listCharacters(lines)) >= MIN_UPRIGHT_CONFIDENCE) return lines;
+  if (lines && isClearlyUpright(lines)) return lines;
   if (await isUpsideDown(image, regions, readSamples)) return readPage(regions.map(flipRegion));
   return lines ?? readPage(regions);
 }

@@ -35,3 +35,32 @@ export function getMeanConfidence(characters: RecognizedCharacter[]): number {
 export function listCharacters(lines: TextLine[]): RecognizedCharacter[] {
   return lines.flatMap(({ characters }) => characters);
 }
+
+/** Reads `regions`, then other crops of those that `getHeightFactors` selects, and keeps the best. */
+export async function readWithRetries(
+  image: PixelImage,
+  regions: Region[],
+  readLines: LineReader,
+  getHeightFactors: (line: TextLine) => number[],
+): Promise<TextLine[]> {
+  const lines = await readTextLines(image, regions, readLines);
+  const retries = lines.flatMap((line) =>
+    getHeightFactors(line).map((factor) => ({
+      line,
+      region: { ...line.region, height: line.region.height * factor },
+    })),
+  );
+  const retriedLines = await readTextLines(
+    image,
+    retries.map(({ region }) => region),
+    readLines,
+  );
+  retries.forEach(({ line }, index) => {
+    const { characters } = retriedLines[index];
+    // A reading can also gain confidence by skipping what is hard to read.
+    const isComplete = characters.length >= 0.85 * line.characters.length;
+    if (isComplete && getMeanConfidence(characters) > getMeanConfidence(line.characters))
+      line.characters = characters;
+  });
+  return lines;
+}
