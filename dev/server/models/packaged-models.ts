@@ -2,6 +2,7 @@ import type { ModelManifest } from "@dogear/vision/ocr";
 import type { PaddleModels } from "@dogear/backend/recognition/models/models-directory";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
+import { fuseOperators } from "./fuse-operators";
 
 const MANIFEST: ModelManifest = {
   name: "PP-OCRv4",
@@ -16,8 +17,8 @@ export async function readPackagedModels(): Promise<PaddleModels> {
   const readAsset = (fileName: string) => readFile(path.join(packageDirectory, "assets", fileName));
   return {
     manifest: MANIFEST,
-    detection: await readAsset("ch_PP-OCRv4_det_infer.onnx"),
-    recognition: await readAsset("ch_PP-OCRv4_rec_infer.onnx"),
+    detection: fuseOperators(await readAsset("ch_PP-OCRv4_det_infer.onnx")),
+    recognition: fuseOperators(await readAsset("ch_PP-OCRv4_rec_infer.onnx")),
     dictionary: (await readAsset("ppocr_keys_v1.txt")).toString().split("\n"),
   };
 }
