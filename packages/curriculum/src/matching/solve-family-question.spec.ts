@@ -72,6 +72,8 @@ test.each([
   ["a space inside a number", formatFarmQuestion("3 5", 94)],
   ["a missing number", formatPenQuestion("")],
   ["a bare decimal point", formatPenQuestion(".5")],
+  ["a mixed number in one character", "Work out 2½+1/3."],
+  ["a repeating decimal", "Convert 0.333… hours to minutes."],
   ["a mixed number", "Convert 2 1/2 hours to minutes."],
   ["a question number that could be a decimal", "1. 5千米等于多少米？"],
   [
