@@ -42,7 +42,7 @@ questions:
       steps: |
         “绿”本是形容词，这里用作动词，意思是“吹绿”。
         与“到”“过”相比，它把看不见的春风变成了看得见的色彩。
-      answer: “绿”字化静为动，形象地写出了春回江南、生机勃勃的景象
+      answer: “绿”字既有色彩又有动感，形象地写出了春回江南、生机勃勃的景象
     en:
       stem: Why is 绿 (green) so admired in Wang Anshi's line 春风又绿江南岸?
       steps: |

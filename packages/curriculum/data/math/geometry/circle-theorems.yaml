@@ -38,6 +38,6 @@ families:
       stem: A circle has radius <r>, and chord AB is at distance <d> from its center. Find the length of AB.
       steps: |
         The perpendicular from the center bisects the chord and makes a right triangle with a radius.
-        Half the chord has the square $<r>^2-<d>^2=<half>$, so it is $<half|root>$.
+        The square of half the chord is $<r>^2-<d>^2=<half>$, so half the chord is $<half|root>$.
         The whole chord is twice that: $<square|root>$.
       answer: $<square|root>$

@@ -24,10 +24,11 @@ families:
       - area == 4 * (p / 2 * q / 2 / 2)
       - 4 * square == p^2 + q^2
     bank:
-      p: 4..24 by 2
-      q: 6..32 by 2
+      p: 2..24 by 2
+      q: 4..32 by 2
     bankFilter:
       - p < q
+      - square <= 225
     zh:
       stem: 菱形的两条对角线长分别是<p>和<q>，求它的面积和边长。
       steps: |

@@ -29,10 +29,11 @@ families:
       de: 2..12
     bankFilter:
       - isInteger(bc)
+      - bc <= 2 * ab
     zh:
-      stem: 在 $\triangle ABC$ 中，点D、E分别在边AB、AC上，DE平行于BC。若 $AD=<ad>$，$DB=<db>$，$DE=<de>$，求BC的长。
+      stem: 在 $\triangle ABC$ 中，点D、E分别在边AB、AC上，$DE\parallel BC$。若 $AD=<ad>$，$DB=<db>$，$DE=<de>$，求BC的长。
       steps: |
-        因为DE平行于BC，同位角相等，所以 $\triangle ADE$ 与 $\triangle ABC$ 相似。
+        因为 $DE\parallel BC$，同位角相等，所以 $\triangle ADE$ 与 $\triangle ABC$ 相似。
         与AD对应的是整条边AB：$AB=<ad>+<db>=<ab>$。
         由 $\frac{DE}{BC}=\frac{AD}{AB}$ 得 $BC=<de>\times<ab>\div<ad>=<bc|frac>$。
       answer: $<bc|frac>$

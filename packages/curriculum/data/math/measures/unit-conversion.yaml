@@ -49,7 +49,7 @@ families:
       stem: Convert <amount> <large>[s] to <small>s.
       steps: |
         Recall that 1 <large> is <factor> <small>s.
-        It takes more of a smaller unit, so multiply: $<amount>\times<factor>=<result>$.
+        A smaller unit fits in more times, so multiply: $<amount>\times<factor>=<result>$.
       answer: <result> <small>[s]
 
   - id: to-larger-unit
@@ -90,5 +90,5 @@ families:
       stem: Convert <amount> <small>[s] to <large>s.
       steps: |
         Recall that 1 <large> is <factor> <small>s.
-        It takes fewer of a larger unit, so divide: $<amount>\div<factor>=<result>$.
+        A larger unit fits in fewer times, so divide: $<amount>\div<factor>=<result>$.
       answer: <result> <large>[s]

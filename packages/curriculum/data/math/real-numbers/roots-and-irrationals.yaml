@@ -24,5 +24,5 @@ questions:
       stem: What are the square roots of $\sqrt{81}$?
       steps: |
         First, $\sqrt{81}=9$, so the question asks for the square roots of 9.
-        Both 3 and $-3$ have the square 9.
+        Squaring either 3 or $-3$ gives 9.
       answer: $\pm3$

@@ -28,7 +28,7 @@ families:
       total: [40, 60, 80, 120, 180, 200, 240, 300]
       part: 6..120
     bankFilter:
-      - isInteger(angle)
+      - angle % 6 == 0
       - angle <= 200
     zh:
       stem: 调查了<total>名学生，其中<part>人步行上学。画扇形统计图时，表示步行的扇形的圆心角是多少度？

@@ -32,6 +32,7 @@ families:
       sample: [50, 60, 80, 90, 100, 120]
     bankFilter:
       - group * 2 < total
+      - group * 4 >= total
     zh:
       stem: 某校有学生<total>人，其中高一学生<group>人。按年级用分层抽样的方法抽取<sample>人，应抽取高一学生多少人？
       steps: |

@@ -30,6 +30,7 @@ families:
       load: 2..29 by 0.5
     bankFilter:
       - decimals(i) <= 2
+      - decimals(u) <= 2
     zh:
       stem: 电源的电动势为<emf> V，内阻为<r> Ω，外接<load> Ω的电阻。求电路中的电流和路端电压。
       steps: |

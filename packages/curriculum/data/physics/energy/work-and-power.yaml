@@ -69,6 +69,7 @@ families:
       load: force * n * rate / 100
     bankFilter:
       - isInteger(load)
+      - load >= 1.4 * force
     zh:
       stem: 用滑轮组把重<load> N的物体匀速提升<h> m，拉力为<force> N，绳端移动了<s> m。求滑轮组的机械效率。
       steps: |
