@@ -5,7 +5,9 @@ import { getWord, joinTokens, type Token, type TokenizedText } from "./tokens";
 const ORDINARY_WORD =
   /^(?:[A-Za-z][a-z]{2,}|[Ii][fnst]?|[Aa][nst]|[Oo][fn]|[HW]e|[DST]o|[BM]y|M[rs])$/;
 const SAME_SHAPE_IN_BOTH_CASES = /[cijkopsuvwxyz]/i;
-const THOUSANDS_SEPARATOR = /^[, ]\d{3}(?!\d)/;
+/** Recognition has no character for it. */
+const VECTOR_ARROW = "\u20d7";
+const THOUSANDS_SEPARATOR = /^[, ]\d{3}(?![\d/])/;
 
 /** A dollar sign may be left out, and so may the separator in `1,000`. */
 function isOptionalToken({ foldedText }: TokenizedText, { character, kind, offset }: Token) {
@@ -32,13 +34,18 @@ function isEquivalentVariant(edit: Edit, { stem, query }: Comparison): boolean {
 export function isEquivalentNotation(edit: Edit, comparison: Comparison): boolean {
   if (edit.kind === "variant") return isEquivalentVariant(edit, comparison);
   const { stem, query } = comparison;
-  const stemText = joinTokens(edit.stemTokens.filter((token) => !isOptionalToken(stem, token)));
+  const readableTokens = edit.stemTokens.filter(
+    ({ character }) => !query.isPhoto || character !== VECTOR_ARROW,
+  );
+  const stemText = joinTokens(readableTokens.filter((token) => !isOptionalToken(stem, token)));
   const queryText = joinTokens(edit.queryTokens.filter((token) => !isOptionalToken(query, token)));
   // The same punctuation can be masked on one side only, when the spacing around it differs.
   const [stemGap, queryGap] = [edit.stemText, edit.queryText].map((text) =>
     text.replace(/\s/g, ""),
   );
   if (stemGap === queryGap && /^[,;:'!()-]+$/.test(stemGap)) return true;
+  // `48÷6` asks what `48÷6=` does.
+  if (stemText + queryText === "=") return edit.stemRange.end === comparison.bodyTokenCount;
   if (stemText === "÷" && queryText === "/") {
     return !stem.keys.includes("/") && !query.keys.includes("÷");
   }

@@ -1,19 +1,19 @@
 import type { Comparison } from "./comparison";
 import { MIN_LEGIBLE_CONFIDENCE } from "./confidence";
 import { hasDecidingWord } from "./deciding-words";
-import { type Edit, getEditedWords } from "./edits";
+import type { Edit } from "./edits";
 import { isLookalike } from "./lookalikes";
+import { isMisspelledWord } from "./misspellings";
 import { joinTokens, type Token } from "./tokens";
 
 /** Recognition often drops these, and the text around them means the same without them. */
 const REDUNDANT_SIGN = /^[£€¥∠⊙△]$/;
-const MIN_WORD_LENGTH = 4;
 
 function removeSeparators<T extends Token>(tokens: T[]): T[] {
   return tokens.filter((token) => token.kind !== "separator");
 }
 
-function hasOnlyLookalikes(edit: Edit, { stem }: Comparison): boolean {
+function hasOnlyLookalikes(edit: Edit, comparison: Comparison): boolean {
   const [stemTokens, readings] = [
     removeSeparators(edit.stemTokens),
     removeSeparators(edit.queryTokens),
@@ -21,7 +21,7 @@ function hasOnlyLookalikes(edit: Edit, { stem }: Comparison): boolean {
   return (
     stemTokens.length > 0 &&
     stemTokens.length === readings.length &&
-    stemTokens.every((token, index) => isLookalike(stem, token, readings[index]))
+    stemTokens.every((token, index) => isLookalike(comparison, token, readings[index]))
   );
 }
 
@@ -60,24 +60,13 @@ function isSpeck({ kind, stemTokens, queryTokens, tokensBefore, tokensAfter }: E
   );
 }
 
-/** One letter dropped from a word, or read unclearly. Endings, which inflect, must agree. */
-function isMisspelledWord(edit: Edit, comparison: Comparison): boolean {
-  const { stemTokens, queryTokens, tokensAfter } = edit;
-  if (stemTokens.length !== 1 || !/^[a-z]?$/i.test(joinTokens(queryTokens))) return false;
-  if (queryTokens.some((token) => token.confidence >= MIN_LEGIBLE_CONFIDENCE)) return false;
-
-  const [{ character, offset }] = stemTokens;
-  const { foldedText } = comparison.stem;
-  const isInterior = /^[A-Za-z][a-z]{2}$/.test(foldedText.slice(offset - 1, offset + 2));
-  // A name without its capital, such as `hinese`, cannot be what is printed.
-  const isCapital = /^[A-Z][a-z]{2}/.test(
-    character + foldedText[offset + 1] + joinTokens(tokensAfter),
-  );
-  const words = getEditedWords(edit, comparison);
+/** A question number whose period was lost. No stem begins with the unit of a missing number. */
+function isBareQuestionNumber({ stemRange, queryTokens, tokensAfter }: Edit): boolean {
   return (
-    (isInterior || isCapital) &&
-    words[0].replace(/[^a-z]/gi, "").length >= MIN_WORD_LENGTH &&
-    !words.some(hasDecidingWord)
+    stemRange.end === 0 &&
+    /^\d{1,2}$/.test(joinTokens(queryTokens)) &&
+    tokensAfter[0].kind === "ideograph" &&
+    queryTokens[0].lineIndex === tokensAfter[0].lineIndex
   );
 }
 
@@ -89,6 +78,7 @@ export function isHarmlessMisreading(edit: Edit, comparison: Comparison): boolea
     isDroppedRedundantSign(edit) ||
     isStrayPunctuation(edit) ||
     isSpeck(edit) ||
+    isBareQuestionNumber(edit) ||
     isMisspelledWord(edit, comparison)
   );
 }

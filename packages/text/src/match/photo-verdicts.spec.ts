@@ -13,6 +13,7 @@ test.each([
   ["a plus read as 十", TRAIN_TEXT.replace("+", "十"), undefined],
   ["a zero read as O", TRAIN_TEXT.replace("120", "12O"), undefined],
   ["a letter dropped inside a word", TRAIN_TEXT.replace("know", "kow"), undefined],
+  ["a struck-through letter", TRAIN_TEXT.replace("speed", "spced"), undefined],
   ["an italic x read as c", TRAIN_TEXT.replace("x+", "c+"), "c+"],
 ])("a photo with %s is the same", (_name, text, blurredText) => {
   expect(assessPhoto(text, TRAIN, blurredText).verdict).toBe("same");
@@ -42,9 +43,25 @@ test.each([
   });
 });
 
-test("a dropped letter that makes another deciding word is not excused", () => {
-  expect(assessPhoto(TRAIN_TEXT.replace("least", "last"), TRAIN).verdict).not.toBe("same");
+test.each([
+  ["least", "last"],
+  ["neither", "either"],
+  ["tenths", "tents"],
+  ["methane", "ethane"],
+  ["mmol", "mol"],
+  ["plays", "play"],
+  ["sulfate", "sulfite"],
+])("%s read as %s is not excused as a misspelling", (word, reading) => {
+  const createText = (term: string) => `Explain what ${term} means in this sentence.`;
+  expect(assessPhoto(createText(reading), createText(word)).verdict).not.toBe("same");
 });
+
+test.each(["11", "11.【例题】", "11.（2021·北京）（5分）"])(
+  "the label %s is not part of the question",
+  (label) => {
+    expect(assessPhoto(label + GARDEN, GARDEN).verdict).toBe("same");
+  },
+);
 
 test("a clearly read c is not taken for an x", () => {
   const stem = "Given that $x=2$ and $c=3$, work out $x+1$.";
@@ -75,8 +92,8 @@ test("a neighbor is not the same, even when the central question is absent", () 
   expect(assessPhoto(text, GARDEN).verdict).toBe("unsure");
 });
 
-test("a decimal is not taken for a question number", () => {
-  expect(assessPhoto("3.5+27×4-16=", "$5+27\\times4-16=$").verdict).not.toBe("same");
+test.each(["3.5", "3. 5"])("the decimal %s is not taken for a question number", (decimal) => {
+  expect(assessPhoto(`${decimal}+27×4-16=`, "$5+27\\times4-16=$").verdict).not.toBe("same");
 });
 
 test("a reading is not the same when a twin has a point that recognition could have lost", () => {

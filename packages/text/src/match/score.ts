@@ -1,4 +1,3 @@
-import { splitOptions } from "../options";
 import type { Comparison } from "./comparison";
 import type { Edit } from "./edits";
 import type { QueryToken } from "./query";
@@ -39,7 +38,7 @@ function listContextTokens({ stem, block }: Comparison): QueryToken[] {
  * discounted, the share of the query that is an excerpt of the stem.
  */
 export function getScore(comparison: Comparison): number {
-  const { stemSource, stem, block, edits, matchedWeight } = comparison;
+  const { stem, bodyTokenCount, block, edits, matchedWeight } = comparison;
   const illegibleWeight = edits.reduce((sum, edit) => sum + getIllegibleWeight(edit), 0);
   const foundWeight =
     matchedWeight + Math.min(illegibleWeight, MAX_ILLEGIBLE_RATIO * matchedWeight);
@@ -48,8 +47,7 @@ export function getScore(comparison: Comparison): number {
   const contextWeight = Math.min(MIN_SPECIFIC_WEIGHT, sumWeights(listContextTokens(comparison)));
   const stemShare = getShareOf(sumWeights(stem.tokens), contextWeight);
 
-  const bodyEnd = splitOptions(stemSource).body.length;
-  const bodyWeight = sumWeights(stem.tokens.filter((token) => token.start < bodyEnd));
+  const bodyWeight = sumWeights(stem.tokens.slice(0, bodyTokenCount));
   const excerptShare = getShareOf(
     sumWeights(block.tokens),
     Math.min(bodyWeight, MIN_EXCERPT_WEIGHT),

@@ -18,6 +18,7 @@ test.each([
     "A bike costs \\$1,200 and a bell \\$5. What is the total?",
   ],
   [`12. (3 marks) ${APPLES}`, APPLES],
+  ["48÷6+17", "$48\\div6+17=$（ ）"],
   [CHOICE, CHOICE],
   ["Which of these numbers is the largest prime? (A) 7 (B) 11 (C) 15", CHOICE],
 ])("%j is the same as %j", (text, stem) => {
@@ -102,6 +103,7 @@ test.each([
     "wording_differs",
   ],
   ["a reference to a figure", `如图，${RECTANGLE}`, `如图，${RECTANGLE}`, "figure"],
+  ["a measurement without data", "这个粮仓的容积是多少？", "这个粮仓的容积是多少？", "figure"],
   ["a reference to a diagram", "Find x in the diagram.", "Find $x$ in the diagram.", "figure"],
 ])("%s makes a match unsure", (_name, text, stem, reason) => {
   expect(rankStems({ text }, [stem])).toMatchObject([{ verdict: "unsure", reason }]);

@@ -1,0 +1,38 @@
+import type { Comparison } from "./comparison";
+import { MIN_LEGIBLE_CONFIDENCE } from "./confidence";
+import { hasDecidingWord } from "./deciding-words";
+import { type Edit, getEditedWords } from "./edits";
+import { findWordEnd, findWordStart, joinTokens } from "./tokens";
+
+const ORDINARY_WORD = /^(?:[A-Za-z][a-z]{3,}|I[fnt])$/;
+/** A printed letter followed by what a pen stroke or a blur turns it into. */
+const LETTER_CONFUSIONS = ["ce", "ec", "nh", "hn", "lt", "il"];
+/** These can be a whole prefix, as in asexual, methane and kcal. */
+const PREFIX_LETTER = /^[amk]/;
+
+function isPlausibleMisreading({ stemTokens, queryTokens }: Edit): boolean {
+  const [printed, reading] = [joinTokens(stemTokens), joinTokens(queryTokens)];
+  if (!/^[a-z]{1,2}$/i.test(printed) || !/^[a-z]{0,2}$/i.test(reading)) return false;
+  if (reading === "") return printed.length === 1;
+  return (
+    LETTER_CONFUSIONS.includes(printed + reading) ||
+    queryTokens.every((token) => token.confidence < MIN_LEGIBLE_CONFIDENCE)
+  );
+}
+
+/** A letter lost or misread in a word that decides nothing. Endings, which inflect, must agree. */
+export function isMisspelledWord(edit: Edit, comparison: Comparison): boolean {
+  if (!isPlausibleMisreading(edit)) return false;
+  const { foldedText } = comparison.stem;
+  const [{ offset }] = edit.stemTokens;
+  const [wordStart, wordEnd] = [findWordStart(foldedText, offset), findWordEnd(foldedText, offset)];
+  const word = foldedText.slice(wordStart, wordEnd);
+  const changesAffix =
+    offset + edit.stemTokens.length >= wordEnd ||
+    (offset === wordStart && PREFIX_LETTER.test(word));
+  return (
+    ORDINARY_WORD.test(word) &&
+    !changesAffix &&
+    !getEditedWords(edit, comparison).some(hasDecidingWord)
+  );
+}
