@@ -1,5 +1,8 @@
 import { showToast } from "@dogear/mobile/src/components/Toast";
+import type { AppServices } from "@dogear/mobile/src/services/app-services";
 import { startApp } from "@dogear/mobile/start-app";
+import { devAccountServices } from "../accounts/dev-account-services";
+import { DevOverlay } from "../accounts/DevOverlay";
 import { DEV_API_PORT } from "../api-port";
 import { createBrowserStorageServices } from "../storage/browser-storage-services";
 import { registerFallbackFonts } from "./fallback-fonts";
@@ -8,10 +11,12 @@ export function startBrowserApp(): void {
   // Tests run one build against APIs on different ports.
   const apiPort = Number(new URLSearchParams(location.search).get("apiPort") ?? DEV_API_PORT);
   registerFallbackFonts();
-  startApp({
+  const services: AppServices = {
+    ...devAccountServices,
     apiUrl: `http://${location.hostname}:${apiPort}`,
     storage: createBrowserStorageServices(),
     openAppSettings: async () =>
       showToast({ message: "Allow the camera in this site's settings, beside the address bar." }),
-  });
+  };
+  startApp(services, DevOverlay);
 }

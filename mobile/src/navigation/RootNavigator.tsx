@@ -4,9 +4,11 @@ import type { ComponentType } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import { accountScreens } from "../screens/account/routes";
+import { useEntitlementListener } from "../screens/membership/useEntitlementListener";
 import { useTheme } from "../theme";
 import { TabNavigator } from "./TabNavigator";
 import type { RootParamList, ScreenProps } from "./types";
+import { useSignOutCount } from "./useSignOutCount";
 
 type RouteName = keyof RootParamList;
 
@@ -18,12 +20,19 @@ const screenGetters: { [Name in RouteName]: () => ComponentType<ScreenProps<Name
   ...accountScreens,
 };
 
+const SIGNED_OUT_STATE = { routes: [{ name: "Tabs", params: { screen: "Account" } }] };
+
 export function RootNavigator() {
+  useEntitlementListener();
+  const signOutCount = useSignOutCount();
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
+      // Remounting discards every screen and its state, so nothing of the account stays visible.
+      key={signOutCount}
+      initialState={signOutCount > 0 ? SIGNED_OUT_STATE : undefined}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ enabled: false }}
     >

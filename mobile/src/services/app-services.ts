@@ -1,8 +1,9 @@
 import { createContext, useContext } from "react";
 import type { StorageServices } from "../device/storage/storage-services";
+import type { AccountServices } from "./accounts/account-services";
 
 /** What an entry point supplies. A feature whose service is absent is not offered. */
-export interface AppServices {
+export interface AppServices extends AccountServices {
   apiUrl: string;
   storage: StorageServices;
   openAppSettings: () => Promise<void>;

@@ -1,4 +1,5 @@
 import { openPhoneAppSettings } from "../device/app-settings";
+import { phoneIdentityService } from "../device/identity/phone-identity-service";
 import { createPhoneStorageServices } from "../device/storage/phone-storage-services";
 import type { AppServices } from "./app-services";
 
@@ -6,6 +7,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
   return {
     apiUrl,
     storage: createPhoneStorageServices(),
+    identity: phoneIdentityService,
     openAppSettings: openPhoneAppSettings,
   };
 }
