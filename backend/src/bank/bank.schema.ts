@@ -49,11 +49,17 @@ export const bankQuestions = pgTable(
 );
 
 /** The ids of duplicates that were merged into another question. */
-export const bankQuestionAliases = pgTable("bank_question_aliases", {
-  id: text().primaryKey(),
-  questionId: text().notNull(),
-  sourceName: text().notNull(),
-});
+export const bankQuestionAliases = pgTable(
+  "bank_question_aliases",
+  {
+    id: text().primaryKey(),
+    questionId: text().notNull(),
+    sourceName: text().notNull(),
+    sourceLicense: text(),
+    fingerprint: bigint({ mode: "bigint" }).notNull(),
+  },
+  (table) => [index("bank_question_aliases_question_index").on(table.questionId)],
+);
 
 /**
  * The inverted index, read by index-only scans of its primary key. Like `bankQuestionPoints`, it has

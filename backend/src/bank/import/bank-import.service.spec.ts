@@ -134,6 +134,21 @@ describe("duplicates", () => {
     expect(await importStems(stems)).toMatchObject({ added: 2 });
   });
 
+  it("keeps the duplicates' content when the first question is rewritten", async () => {
+    const stem = "Share twelve plums among three bowls.";
+    await importStems({ original: stem, copy: stem });
+    await importStems({ lateCopy: stem, original: "Something else entirely." });
+    expect((await getQuestion("copy")).stem).toBe(stem);
+    expect((await getQuestion("lateCopy")).stem).toBe(stem);
+  });
+
+  it("merges duplicates again after both get the same edit", async () => {
+    await importStems({ left: "A stem with a typoo.", right: "A stem with a typoo." });
+    await importStems({ left: "A stem with a typo." });
+    await importStems({ right: "A stem with a typo." });
+    expect((await getQuestion("right")).id).toBe("left");
+  });
+
   it("keeps equal stems apart when their answers differ", async () => {
     const records = ["5", "6"].map((answer) =>
       createRecord({ id: answer, stem: "看图列式", answer }),

@@ -3,7 +3,7 @@ export const BEGIN_EXCLUSIVELY =
   "begin; select pg_advisory_xact_lock(hashtext('dogear_bank_import'))";
 
 export const SELECT_STORED_QUESTIONS = `
-  select requested.id, alias.id is not null as "isAlias", fingerprint,
+  select requested.id, alias.id is not null as "isAlias", question.fingerprint,
     coalesce(alias.source_name, question.source_name) as "sourceName",
     normalized_stem as "normalizedStem", content_hash as "contentHash",
     is_withdrawn as "isWithdrawn"
@@ -20,9 +20,7 @@ const UNLINK_QUESTIONS = `
   select key, normalized_stem as "normalizedStem" from questions`;
 
 export const DELETE_QUESTIONS = `
-  with aliases as (
-    delete from bank_question_aliases where id = any($1)
-  ), questions as (
+  with questions as (
     delete from bank_questions where id = any($1) returning *
   ), ${UNLINK_QUESTIONS}`;
 
@@ -60,6 +58,28 @@ export const INSERT_QUESTIONS = `
   )
   select id, key from questions`;
 
+export const DELETE_ALIASES = "delete from bank_question_aliases where id = any($1)";
+
 export const INSERT_ALIASES = `
-  insert into bank_question_aliases (id, question_id, source_name)
-  select * from json_to_recordset($1) alias(id text, "questionId" text, "sourceName" text)`;
+  insert into bank_question_aliases (id, question_id, source_name, source_license, fingerprint)
+  select * from json_to_recordset($1) alias(
+    id text, "questionId" text, "sourceName" text, "sourceLicense" text, fingerprint bigint
+  )`;
+
+/** Before a question is rewritten, one of its duplicates takes over the row, so it loses nothing. */
+export const PROMOTE_ALIASES = `
+  with promoted as (
+    select distinct on (alias.question_id) alias.* from bank_question_aliases alias
+    join bank_questions question
+      on question.id = alias.question_id and question.fingerprint = alias.fingerprint
+    where alias.question_id = any($1)
+  ), renamed_questions as (
+    update bank_questions question
+    set id = promoted.id, source_name = promoted.source_name, source_license = promoted.source_license
+    from promoted where question.id = promoted.question_id
+  ), other_aliases as (
+    update bank_question_aliases alias set question_id = promoted.id from promoted
+    where (alias.question_id, alias.fingerprint) = (promoted.question_id, promoted.fingerprint)
+      and alias.id <> promoted.id
+  )
+  delete from bank_question_aliases where id in (select id from promoted)`;

@@ -3,19 +3,15 @@ import { getStemHashes } from "../search-index/index-hashes";
 import { deleteShingles, insertShingles } from "../search-index/shingle-writer";
 import {
   BEGIN_EXCLUSIVELY,
+  DELETE_ALIASES,
   DELETE_QUESTIONS,
   INSERT_ALIASES,
   INSERT_QUESTIONS,
+  PROMOTE_ALIASES,
   SELECT_STORED_QUESTIONS,
   WITHDRAW_QUESTIONS,
 } from "./batch-statements";
-import {
-  type Alias,
-  type BatchContext,
-  type BatchPlan,
-  planBatch,
-  type StoredQuestion,
-} from "./plan-batch";
+import { type BatchContext, type BatchPlan, planBatch, type StoredQuestion } from "./plan-batch";
 import type { PreparedQuestion } from "./prepare-question";
 
 /** Writes the batches of one import, each in a transaction, over a connection of its own. */
@@ -40,9 +36,9 @@ export class BatchWriter {
     await this.client.query(BEGIN_EXCLUSIVELY);
     const context = await this.loadContext(questions);
     const plan = planBatch(questions, context);
-    await this.removeFromIndex(DELETE_QUESTIONS, plan.staleIds);
+    await this.updateAliases(plan);
+    await this.removeFromIndex(DELETE_QUESTIONS, plan.staleQuestionIds);
     await this.insertQuestions(plan.questions);
-    await this.insertAliases(plan.aliases);
     await this.saveImportedRecords(context.importedFingerprintById);
     await this.client.query("commit");
     return plan.results;
@@ -111,8 +107,10 @@ export class BatchWriter {
     );
   }
 
-  private async insertAliases(aliases: Alias[]): Promise<void> {
-    await this.client.query(INSERT_ALIASES, [JSON.stringify(aliases)]);
+  private async updateAliases(plan: BatchPlan): Promise<void> {
+    await this.client.query(DELETE_ALIASES, [plan.staleAliasIds]);
+    await this.client.query(INSERT_ALIASES, [JSON.stringify(plan.aliases)]);
+    await this.client.query(PROMOTE_ALIASES, [plan.rewrittenIds]);
   }
 
   /** Repeated ids are tracked in the database, so that memory does not grow with the file. */

@@ -90,7 +90,7 @@ function reportResult(target: string, counts: ImportCounts | null): boolean {
   return counts.read > 0 && counts.invalid === 0;
 }
 
-/** Runs `bank:import` and returns its exit code. `prepareDatabase` returns a migrated database's URL. */
+/** Returns the exit code. `prepareDatabase` returns the URL of a migrated database. */
 export async function runImportCommand(
   args: string[],
   environment: Environment,

@@ -21,15 +21,18 @@ export interface BatchContext {
   importedFingerprintById: Map<string, string>;
 }
 
-export interface Alias {
-  id: string;
+export interface Alias extends Pick<
+  QuestionRow,
+  "id" | "sourceName" | "sourceLicense" | "fingerprint"
+> {
   questionId: string;
-  sourceName: string;
 }
 
 export interface BatchPlan {
-  /** Ids whose question or alias is replaced. */
-  staleIds: string[];
+  staleAliasIds: string[];
+  staleQuestionIds: string[];
+  /** The stale questions whose fingerprint changes, so that their duplicates no longer match. */
+  rewrittenIds: string[];
   questions: PreparedQuestion[];
   aliases: Alias[];
   results: (ImportOutcome | RejectedRecord)[];
@@ -59,36 +62,55 @@ function findIdConflict(row: QuestionRow, context: BatchContext): string | null 
   return null;
 }
 
+function planRemoval(
+  stored: StoredQuestion,
+  newFingerprint: string,
+  context: BatchContext,
+  plan: BatchPlan,
+): void {
+  if (stored.isAlias) {
+    plan.staleAliasIds.push(stored.id);
+    return;
+  }
+  plan.staleQuestionIds.push(stored.id);
+  context.idByFingerprint.delete(stored.fingerprint);
+  if (stored.fingerprint !== newFingerprint) plan.rewrittenIds.push(stored.id);
+}
+
 function planQuestion(
   question: PreparedQuestion,
   context: BatchContext,
   plan: BatchPlan,
 ): ImportOutcome {
-  const { id, fingerprint, contentHash, sourceName } = question.row;
+  const { id, fingerprint, contentHash, sourceName, sourceLicense } = question.row;
   const { storedById, idByFingerprint, importedFingerprintById } = context;
   if (importedFingerprintById.has(id)) return "merged";
   importedFingerprintById.set(id, fingerprint);
 
   const stored = storedById.get(id);
   if (stored?.contentHash === contentHash && !stored.isWithdrawn) return "unchanged";
-  if (stored) plan.staleIds.push(id);
+  if (stored) planRemoval(stored, fingerprint, context, plan);
 
-  // A stored question never becomes an alias, because other aliases may refer to it.
-  const isUpdate = stored !== undefined && !stored.isAlias;
-  const originalId = idByFingerprint.get(fingerprint);
-  if (originalId && !isUpdate) {
-    plan.aliases.push({ id, questionId: originalId, sourceName });
+  const questionId = idByFingerprint.get(fingerprint);
+  if (questionId) {
+    plan.aliases.push({ id, questionId, sourceName, sourceLicense, fingerprint });
     return "merged";
   }
-  if (isUpdate) idByFingerprint.delete(stored.fingerprint);
   idByFingerprint.set(fingerprint, id);
   plan.questions.push(question);
-  return isUpdate ? "updated" : "added";
+  return stored && !stored.isAlias ? "updated" : "added";
 }
 
 /** Decides what to write for `questions`, in their order. Updates `context` as it goes. */
 export function planBatch(questions: PreparedQuestion[], context: BatchContext): BatchPlan {
-  const plan: BatchPlan = { staleIds: [], questions: [], aliases: [], results: [] };
+  const plan: BatchPlan = {
+    staleAliasIds: [],
+    staleQuestionIds: [],
+    rewrittenIds: [],
+    questions: [],
+    aliases: [],
+    results: [],
+  };
   for (const question of questions) {
     const message = findIdConflict(question.row, context);
     plan.results.push(
