@@ -1,3 +1,4 @@
+import { delimitBareTex } from "./formulas";
 import { convertHtml } from "./html";
 
 /** In "$5 and $8" or "$5 for $x$ days", the first dollar sign does not open a formula. */
@@ -16,13 +17,14 @@ const FORMULA_OR_DOLLAR_SIGN = new RegExp(
   "gsu",
 );
 
-/** Converts text as people type it to markup: any usual math delimiter, and `$` for money. */
+/** Converts text as people type it to markup: any math delimiter or none, and `$` for money. */
 export function convertAuthoredMarkup(text: string): string {
-  return convertHtml(text).replace(
+  const markup = convertHtml(text).replace(
     FORMULA_OR_DOLLAR_SIGN,
     (_match, display?: string, parenthesized?: string, bracketed?: string, inline?: string) => {
       const tex = display ?? parenthesized ?? bracketed ?? inline;
       return tex === undefined ? "\\$" : `$${tex}$`;
     },
   );
+  return delimitBareTex(markup);
 }

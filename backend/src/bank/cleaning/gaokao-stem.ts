@@ -9,12 +9,16 @@ const NUMBERING_REPLACEMENTS: Replacement[] = [
   [/^\s*（[一二三]）\p{sc=Han}{2,8}阅读?(?:（[^（）]*）|，|\s)/u, ""],
   [/^\s*(?:\d{1,2} ?[.．](?!\d)|（[一二三]）|[A-E] *\n)/, ""],
   [/[(（〔]\s*(?:本小?题满分)? ?\d+\s*分\s*[)）〕]/g, ""],
+  // The name of an elective module.
   [/^\s*[【[][^】\]\n]*\p{sc=Han}[^】\]\n]*[】\]]/u, ""],
 ];
 
 const SPACING_REPLACEMENTS: Replacement[] = [
+  // A long gap is a blank, except between the items of an option.
   [/ {5,}(?<=\S +)(?<!^[A-G]\. .*|材料. +)(?=[^\s①-⑳])/gm, ` ${BLANK} `],
+  // A numbered blank of a cloze passage.
   [/_{3,} ?(\d{1,2}) ?_{3,}| {2,}(?<=[^\s.．] +)(\d\d) {2,}/g, " __$1$2__ "],
+  // Numbered statements and parts start a line.
   [/ {2,}(?=[①-⑳])(?<!^[A-G]\. .*)/gm, "\n"],
   [/ +(?=\d+．(?!\d)|（\d）)(?<=[\p{sc=Han}。？）①-⑳] +)/gu, "\n"],
 ];

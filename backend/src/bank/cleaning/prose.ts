@@ -52,5 +52,5 @@ export function hasChinese(text: string): boolean {
 
 /** Returns the width of `text` in columns, of which a full-width character takes two. */
 export function getColumnWidth(text: string): number {
-  return text.length + (text.match(/[\u2e80-\uffef]/g)?.length ?? 0);
+  return 2 * text.length - text.replace(/[\u2e80-\uffef]+/g, "").length;
 }

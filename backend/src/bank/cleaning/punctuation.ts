@@ -3,7 +3,8 @@ import { applyReplacements, BLANK, type Replacement } from "./prose";
 const COMMON_REPLACEMENTS: Replacement[] = [
   [/[\u200b\ufeff]/g, ""],
   [/[^\S\n\u3000]{2,}|[^\S\n\u3000 ]/g, " "],
-  [/(\b[a-zA-Z][a-z]+)(\p{Co})/gu, "$1 $2"],
+  // A space separates a formula from an English word, but not from an ordinal ending.
+  [/\p{Co}(?<=[a-zA-Z][a-z].)/gu, " $&"],
   [/(\p{Co})(?!st|[nr]d|th\b)([a-z]{2})/gu, "$1 $2"],
   [/[_＿]{3,}(?: _+)*/g, BLANK],
   [/\s*\n\s*/g, "\n"],
@@ -12,12 +13,14 @@ const COMMON_REPLACEMENTS: Replacement[] = [
 const CHINESE_REPLACEMENTS: Replacement[] = [
   [/（?[(（]\s*[)）](?: ?[)）]$)?/gm, "（\u3000）"],
   [/ (?=[,;:?]|\.(?!\d)|’s)/g, ""],
+  // Punctuation beside Chinese is full-width.
   [/,(?:(?<=[\p{sc=Han}\p{Co}].)|(?= ?(?:\p{sc=Han}|$)))/gmu, "，"],
   [/;(?:(?<=[\p{sc=Han}\p{Co}].)|(?= ?(?:\p{sc=Han}|$)))/gmu, "；"],
   [/:(?<=\p{sc=Han}.)/gu, "："],
   [/\?(?<=\p{sc=Han}.)/gu, "？"],
   [/[.．](?<=[\p{sc=Han}\p{Co}）].)(?!\.)|．$/gmu, "。"],
   [/\.$(?<=\p{sc=Han}.{0,12}[^.\n].)|．(?<=\p{sc=Han}[^\n。]*[\d%”].)(?=\p{sc=Han})/gmu, "。"],
+  // Chinese takes no spaces, except beside an English word, a list marker or a table rule.
   [/ (?:(?<=[，。；：、？！（）《》【】“～].)|(?=[，。；：、？！（）《》【】”]))/g, ""],
   [/ (?:(?<=\p{sc=Han}.)(?!\w[a-z]{2}|\|)|(?=\p{sc=Han})(?<![a-z]{2}.|\w[.)].|\|.))/gu, ""],
   [/([？。])。/g, "$1"],

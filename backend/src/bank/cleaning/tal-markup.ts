@@ -11,6 +11,9 @@ const UNESCAPE_REPLACEMENTS: Replacement[] = [
   [/\\textquotesingle(?:\{\}| )?/g, "'"],
   [/\\textbackslash\\(?=[%#&_])/g, "\\"],
   [/\\textbackslash(?:\{\}| )?/g, "\\"],
+  // Dashes come first, because two minus signs were written as -\/-.
+  [/---/g, "—"],
+  [/--/g, "–"],
   [/\\\/|\\hspace\{0pt\}|\\hfill|\\break/g, ""],
   // The tilde of a range such as 1~12 became a space.
   [/(\$\$\d+)\$ \$(?=\d+\$\$)/g, "$1\\sim "],
@@ -18,16 +21,19 @@ const UNESCAPE_REPLACEMENTS: Replacement[] = [
 ];
 
 const TEX_REPLACEMENTS: Replacement[] = [
+  // A third opening dollar sign is money before a digit, and a typo otherwise.
   [/^\$(?=\d)/, "\\$$"],
   [/^\$/, ""],
   [/\\textasciitilde(?:\{\})?/g, "~"],
+  // Superscript and subscript signs were escaped. Several underscores are a blank.
   [/\^\{\}(?!\s*(?:[}_^=+]|$))/g, "^"],
   [/\\\^(?=\{)|\\textsuperscript/g, "^"],
   [/(?<!\\_)\\_(?!\\_|\s*$)/g, "_"],
+  // The rest are what the conversion left of other commands.
   [/\\left +\{/g, "\\left\\{"],
   [/\\right +\}/g, "\\right\\}"],
   [/\\begin\{matrix\}\s*\\end\{matrix\}/g, ""],
-  [/--/g, "-"],
+  [/[–—]/g, "-"],
   [/ ! !|\\(?=~)|(?<=\\left|\\right)~+/g, ""],
   [/\\o\\times/g, "\\otimes"],
 ];
@@ -39,14 +45,18 @@ const ENVIRONMENT_REPLACEMENTS: Replacement[] = [
   [/(?<!\\)\\(?=[a-z](?![a-z])|\d)/g, " \\\\ "],
 ];
 
+const EMPHASIS = /\\(?:textbf|emph|uline)\{([^{}]*)\}/g;
+
 const PROSE_REPLACEMENTS: Replacement[] = [
   [/\\uline\{[~ ?]*\}/g, BLANK],
-  [/\\(?:textbf|emph|uline)\{([^{}]*)\}/g, "$1"],
-  [/\\(?:textbf|emph|uline)\{([^{}]*)\}/g, "$1"],
+  // Emphasis nests two deep.
+  [EMPHASIS, "$1"],
+  [EMPHASIS, "$1"],
   [/\\textsuperscript\{ ?(st|nd|rd|th|)[~ ]*\}/g, "$1"],
   [/\\textsuperscript\{([^{}]*)\}/g, "$$^{$1}$$"],
   [/\\textsubscript\{([^{}]*)\}/g, "$$_{$1}$$"],
   [/([(（])[~ ]+(?=[)）])/g, "$1"],
+  // Two spaces stand for a paragraph break.
   [/\\\\| {2,}/g, "\n"],
   [/~|\\,/g, " "],
   [/\\textasciitilde(?:\{\})?/g, "~"],
@@ -56,14 +66,14 @@ const PROSE_REPLACEMENTS: Replacement[] = [
   [/''/g, "”"],
   [/`/g, "‘"],
   [/\^\{\}/g, "^"],
-  [/-+ ?>/g, "→"],
-  [/---/g, "—"],
-  [/--/g, "–"],
+  [/[-–]+ ?>/g, "→"],
 ];
 
 const FORMULA = String.raw`\$\$((?:\$(?=\d|\\\w))?(?:\\[^]|[^$\\])*)\$\$|\$((?:\\[^]|[^$\\])+)\$`;
 const FORMULA_RUN = new RegExp(String.raw`(?<!\\)(?:${FORMULA})+`, "g");
 const SINGLE_FORMULA = new RegExp(FORMULA, "g");
+/** Most options and formulas are one number, which needs none of the repairs. */
+const BARE_NUMBER = /^(\${0,2})(\d+)\1 ?$/;
 const TAKES_ARGUMENT = /(?:[_^}]|\\(?:text\w*|math\w+|d?frac|sqrt|over\w+|rm|operatorname)) +$/;
 
 function isSetBracePair(tex: string, openIndex: number, closeIndex: number): boolean {
@@ -102,16 +112,14 @@ function repairTex(tex: string): string {
 
 /** Adjacent formulas become one, since a mixed number or a bracket can span them. */
 function convertFormulaRun(run: string): string {
+  if (BARE_NUMBER.test(run)) return run.replace(BARE_NUMBER, "$2");
   const formulas = Array.from(run.matchAll(SINGLE_FORMULA), (match) => match[1] ?? match[2]);
   return formatFormula(formulas.map(repairTex).join(" "));
 }
 
 /** Converts a field of TAL-SCQ5K to the bank's markup. */
 export function convertTalMarkup(text: string, isChinese: boolean): string {
-  // Most options are one number, which needs none of the repairs.
-  const bareNumber = /^\$*(\d+)\$* ?$/.exec(text)?.[1];
-  if (bareNumber) return bareNumber;
-
+  if (BARE_NUMBER.test(text)) return text.replace(BARE_NUMBER, "$2");
   const markup = convertHtml(applyReplacements(text, UNESCAPE_REPLACEMENTS)).replace(
     FORMULA_RUN,
     convertFormulaRun,

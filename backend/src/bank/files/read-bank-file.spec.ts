@@ -30,7 +30,7 @@ describe("CSV", () => {
   it.each([
     ["a BOM and CRLF", `\ufeff${HEADER}\r\n"1,5+1",2.5,Add.\r\n`],
     ["semicolons", "stem;answer;explanation\n1,5+1;2.5;Add."],
-    ["tabs", "stem\tanswer\texplanation\n1,5+1\t2.5\tAdd."],
+    ["tabs", "stem\tid\tanswer\texplanation\n1,5+1\t\t2.5\tAdd."],
     ["a title and empty rows", `Week 1; fractions,,\n\n${HEADER}\n,,\n"1,5+1",2.5,Add.\n\n`],
     ["respelled headers", ` STEM ,Correct_Answer,Explanation (required)\n"1,5+1", 2.5 ,Add.`],
     ["Chinese headers", `备注,解析,答案,题目\n无,Add.,2.5,"1,5+1"`],
@@ -110,6 +110,7 @@ describe("fields", () => {
   it.each([
     ["Pens cost $5 and books $8.", "Pens cost \\$5 and books \\$8."],
     ["Pay $5 for $x$ days.", "Pay \\$5 for $x$ days."],
+    ["(1)求\\overrightarrow{AF}=____。", "(1)求$\\overrightarrow{AF}=$____。"],
     ["Pay 5$ or 8$.", "Pay 5\\$ or 8\\$."],
     ["Solve $2x=4$ and $3y=6$ for \\$1.", "Solve $2x=4$ and $3y=6$ for \\$1."],
     ["Use \\(a\\) and $$b$$.", "Use $a$ and $b$."],

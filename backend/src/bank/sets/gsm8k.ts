@@ -18,6 +18,7 @@ const TEXT_REPLACEMENTS: Replacement[] = [
 
 const EXPLANATION_REPLACEMENTS: Replacement[] = [
   [/<<[^<>]*>>/g, ""],
+  // Keyboard operators become the signs that schools use. An x without a number after it is a variable.
   [/\*|(?<=\d ?)x(?= ?\$?\.?\d)|(?<=[a-z)%] )x(?= \$?\.?\d)/g, "×"],
   [/(?<=\S) \/ (?=\$?\.?\d)/g, " ÷ "],
   [/(?<=[\d)%])-(?=[$(]?\.?\d[\d.,$()%×+/ -]*=)/g, " - "],

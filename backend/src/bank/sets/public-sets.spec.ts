@@ -28,6 +28,7 @@ describe("TAL-SCQ5K", () => {
   it.each([
     ["escapes", tex`$$a\textless{}\textbar b\textbar$$？`, "$a<|b|$？"],
     ["blanks", tex`和是~\uline{~~~~}~．`, "和是____。"],
+    ["two minus signs", tex`$$2-\/-1$$？`, "$2--1$？"],
     ["a dropped blank", "篮子里还有个．", "篮子里还有____个。"],
     ["HTML", "<p>$$1&lt;x$$？</p>", "$1<x$？"],
     ["a source label", "【例$$4$$】共$$12$$人？", "共12人？"],
