@@ -46,7 +46,9 @@ CREATE TABLE "bank_knowledge_points" (
 CREATE TABLE "bank_question_aliases" (
 	"id" text PRIMARY KEY NOT NULL,
 	"question_id" text NOT NULL,
-	"source_name" text NOT NULL
+	"source_name" text NOT NULL,
+	"source_license" text,
+	"fingerprint" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "bank_question_points" (
@@ -191,6 +193,7 @@ CREATE INDEX "phone_codes_device_hash_index" ON "phone_codes" USING btree ("devi
 CREATE INDEX "phone_codes_address_hash_index" ON "phone_codes" USING btree ("address_hash");--> statement-breakpoint
 CREATE INDEX "phone_codes_created_at_index" ON "phone_codes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bank_question_aliases_question_index" ON "bank_question_aliases" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "bank_question_points_similarity_index" ON "bank_question_points" USING btree ("point_id","similarity_key","question_key");--> statement-breakpoint
 CREATE INDEX "bank_questions_fingerprint_index" ON "bank_questions" USING btree ("fingerprint");--> statement-breakpoint
 CREATE INDEX "bank_questions_similarity_index" ON "bank_questions" USING btree ("language","subject","similarity_key","key") WHERE not is_withdrawn;--> statement-breakpoint
