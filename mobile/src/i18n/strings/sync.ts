@@ -46,8 +46,15 @@ export const syncStrings = defineStrings({
       explanation:
         "This was edited on two phones, so we kept both texts. If you restore one, the current text is kept here instead.",
       restore: "Restore",
-      restoreLabel: "Restore the version from {{time}}",
+      actionLabel: "{{action}}: version from {{time}}",
       restored: "Earlier version restored",
+    },
+    deletedTexts: {
+      title: "Text from deleted items",
+      explanation:
+        "These were edited on one phone and deleted on another. Copy anything you still need.",
+      clear: "Clear this list",
+      cleared: "List cleared",
     },
   },
   zh: {
@@ -89,8 +96,14 @@ export const syncStrings = defineStrings({
       open_other: "{{count}} 个历史版本",
       explanation: "这段内容在两台手机上都修改过，两份文字都已保留。恢复后，当前文字会改存在这里。",
       restore: "恢复",
-      restoreLabel: "恢复 {{time}} 的版本",
+      actionLabel: "{{action}}：{{time}} 的版本",
       restored: "已恢复历史版本",
+    },
+    deletedTexts: {
+      title: "已删除内容中的文字",
+      explanation: "这些内容在一台手机上修改过，又在另一台上被删除。还需要的文字可以复制下来。",
+      clear: "清空列表",
+      cleared: "已清空",
     },
   },
 });

@@ -1,5 +1,5 @@
 const INITIAL_BACKOFF_MS = 1_000;
-const MAX_BACKOFF_MS = 5 * 60_000;
+const MAX_BACKOFF_MS = 60_000;
 
 export type JobOutcome =
   { status: "none" } | { status: "finished" } | { status: "retry"; retryAfterSeconds?: number };

@@ -50,7 +50,6 @@ export function EarlierVersions<Type extends RecordType>({
     recordId,
   );
   const restoration = useMutation({
-    networkMode: "always",
     mutationFn: (version: LocalRecord<"text_version">) =>
       restoreTextVersion(scope, type, version, createPatch),
     onSuccess: (record) => {
@@ -84,7 +83,8 @@ export function EarlierVersions<Type extends RecordType>({
             key={version.id}
             version={version}
             fieldLabel={fieldLabels?.[version.field]}
-            onRestore={() => restoration.mutate(version)}
+            actionLabel={t("versions.restore")}
+            onAction={() => restoration.mutate(version)}
           />
         ))}
       </Sheet>

@@ -9,10 +9,16 @@ import type { LocalRecord } from "../../offline/records/local-record";
 interface TextVersionCardProps {
   version: LocalRecord<"text_version">;
   fieldLabel?: string;
-  onRestore: () => void;
+  actionLabel: string;
+  onAction: () => void;
 }
 
-export function TextVersionCard({ version, fieldLabel, onRestore }: TextVersionCardProps) {
+export function TextVersionCard({
+  version,
+  fieldLabel,
+  actionLabel,
+  onAction,
+}: TextVersionCardProps) {
   const { t } = useTranslation("sync");
   const time = formatRecentTime(version.createdAt);
   return (
@@ -27,9 +33,9 @@ export function TextVersionCard({ version, fieldLabel, onRestore }: TextVersionC
         <Button
           variant="outlined"
           shape="pill"
-          label={t("versions.restore")}
-          accessibilityLabel={t("versions.restoreLabel", { time })}
-          onPress={onRestore}
+          label={actionLabel}
+          accessibilityLabel={t("versions.actionLabel", { action: actionLabel, time })}
+          onPress={onAction}
         />
       </Row>
       <AppText selectable>{version.text}</AppText>
