@@ -1,28 +1,17 @@
 import { SignInService } from "@dogear/backend/auth/sign-in.service";
 import { DatabaseService } from "@dogear/backend/database/database.service";
 import { mediaFiles } from "@dogear/backend/media/media.schema";
-import {
-  type RecordType,
-  type SyncChange,
-  type SyncPullResponse,
-  TRIAL_DAYS,
-} from "@dogear/contract";
+import { type SyncChange, type SyncPullResponse, TRIAL_DAYS } from "@dogear/contract";
 import type { DevServer } from "@dogear/dev-server/start-dev-server";
 import { randomUUID } from "node:crypto";
 import { createUserClient } from "../support/test-accounts";
 
+// Playwright tests import these from sync-data, because they cannot load Nest's decorators.
+export * from "./sync-data";
+
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 export const YEAR_MS = 365 * DAY_MS;
-
-/** Returns a unique file that has a PDF's signature. */
-export function createPdf(byteCount = 100) {
-  return Buffer.concat([Buffer.from(`%PDF-1.7 ${randomUUID()}`)], byteCount);
-}
-
-export function createChange(type: RecordType, data: object, updatedAt = new Date()) {
-  return { type, id: randomUUID(), updatedAt: updatedAt.toISOString(), data };
-}
 
 /** Creates a user, with a plain HTTP client for the sync and media routes. */
 export async function createApiUser(server: DevServer) {
