@@ -55,7 +55,10 @@ export function ToastHost() {
     toast.action?.onPress();
   };
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <View role="status" style={styles.toast}>
         <View style={styles.text}>
           <AppText variant="captionStrong">{toast.message}</AppText>
@@ -79,7 +82,6 @@ const useStyles = createUseStyles(({ colors, elevation }) => ({
     left: spacing.lg,
     right: spacing.lg,
     alignItems: "center",
-    pointerEvents: "box-none",
   },
   toast: {
     ...elevation.cardPressed,

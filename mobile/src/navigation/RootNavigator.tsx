@@ -4,6 +4,13 @@ import type { ComponentType } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import { accountScreens } from "../screens/account/routes";
+import { exportScreens } from "../screens/export/routes";
+import { mistakesScreens } from "../screens/mistakes/routes";
+import { notesScreens } from "../screens/notes/routes";
+import { pickScreens } from "../screens/pick/routes";
+import { scannerScreens } from "../screens/scanner/routes";
+import { searchScreens } from "../screens/search/routes";
+import { translateScreens } from "../screens/translate/routes";
 import { useEntitlementListener } from "../screens/membership/useEntitlementListener";
 import { useTheme } from "../theme";
 import { TabNavigator } from "./TabNavigator";
@@ -18,6 +25,13 @@ const Stack = createNativeStackNavigator<RootParamList>();
 const screenGetters: { [Name in RouteName]: () => ComponentType<ScreenProps<Name>> } = {
   Tabs: () => TabNavigator,
   ...accountScreens,
+  ...exportScreens,
+  ...mistakesScreens,
+  ...notesScreens,
+  ...pickScreens,
+  ...scannerScreens,
+  ...searchScreens,
+  ...translateScreens,
 };
 
 const SIGNED_OUT_STATE = { routes: [{ name: "Tabs", params: { screen: "Account" } }] };

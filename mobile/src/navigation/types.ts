@@ -4,6 +4,13 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 import type { AccountParamList } from "../screens/account/routes";
+import type { ExportParamList } from "../screens/export/routes";
+import type { MistakesParamList } from "../screens/mistakes/routes";
+import type { NotesParamList } from "../screens/notes/routes";
+import type { PickParamList } from "../screens/pick/routes";
+import type { ScannerParamList } from "../screens/scanner/routes";
+import type { SearchParamList } from "../screens/search/routes";
+import type { TranslateParamList } from "../screens/translate/routes";
 
 export type TabParamList = Record<
   "Home" | "Mistakes" | "Library" | "Favorites" | "Account",
@@ -12,7 +19,14 @@ export type TabParamList = Record<
 
 export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-} & AccountParamList;
+} & AccountParamList &
+  ExportParamList &
+  MistakesParamList &
+  NotesParamList &
+  PickParamList &
+  ScannerParamList &
+  SearchParamList &
+  TranslateParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootParamList>;
 

@@ -1,4 +1,5 @@
 export * from "./account";
+export * from "./answer";
 export * from "./bank";
 export * from "./errors";
 export * from "./generation";

@@ -1,12 +1,20 @@
-import { useTranslation } from "react-i18next";
-import { PageTitle } from "../../components/PageTitle";
 import { Screen } from "../../components/Screen";
+import { DueTodayCard } from "../review/DueTodayCard";
+import { SyncIndicator } from "../sync/SyncIndicator";
+import { Greeting } from "./Greeting";
+import { RecentSearches } from "./RecentSearches";
+import { SnapCard } from "./SnapCard";
+import { ToolTiles } from "./ToolTiles";
 
 export function HomeScreen() {
-  const { t } = useTranslation();
   return (
     <Screen>
-      <PageTitle title={t("tabs.Home")} />
+      <Greeting />
+      <SnapCard />
+      <DueTodayCard />
+      <ToolTiles />
+      <RecentSearches />
+      <SyncIndicator />
     </Screen>
   );
 }

@@ -1,6 +1,9 @@
 import { z } from "zod";
-import { mediaKeySchema } from "./fields";
+import type { SearchResponse } from "../search";
+import { createSnapshotSchema, mediaKeySchema } from "./fields";
 import { defineRecord } from "./record-definition";
+
+export type SearchResult = Pick<SearchResponse, "matches" | "solution">;
 
 export const searchRecord = defineRecord(
   z.object({
@@ -10,6 +13,8 @@ export const searchRecord = defineRecord(
     matchedQuestionIds: z.array(z.string()).default([]),
     aiExplanation: z.string().nullish(),
     fullPhotoKey: mediaKeySchema,
+    /** Absent until the server has answered. */
+    result: createSnapshotSchema<SearchResult>().nullish(),
   }),
   { mediaFields: { photoKey: "thumbnail", fullPhotoKey: "local" }, storageKind: "history" },
 );

@@ -1,2 +1,3 @@
 export * from "./paragraphs";
 export * from "./words";
+export * from "./stem-preview";

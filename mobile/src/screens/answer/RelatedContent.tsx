@@ -1,0 +1,45 @@
+import type { QuestionDetail } from "@dogear/contract";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import { useTranslation } from "react-i18next";
+import { Chip } from "../../components/Chip";
+import { SectionHeader } from "../../components/SectionHeader";
+import { Column, Row } from "../../components/Stack";
+import { useRootNavigation } from "../../navigation/useRootNavigation";
+import { QuestionRow } from "./QuestionRow";
+
+/** What to study next: a question's knowledge points and similar questions. */
+export function RelatedContent({
+  detail: { knowledgePoints, similar },
+}: {
+  detail: QuestionDetail;
+}) {
+  const { t } = useTranslation("search");
+  const navigation = useRootNavigation();
+  return (
+    <>
+      {knowledgePoints.length > 0 && (
+        <Column gap="sm">
+          <SectionHeader title={t("knowledgePoints")} />
+          <Row wrap testID="knowledge-points">
+            {knowledgePoints.map((knowledgePoint) => (
+              <Chip
+                key={knowledgePoint.id}
+                icon={GraduationCap}
+                label={knowledgePoint.name}
+                onPress={() => navigation.push("KnowledgePoint", { knowledgePoint })}
+              />
+            ))}
+          </Row>
+        </Column>
+      )}
+      {similar.length > 0 && (
+        <Column gap="sm">
+          <SectionHeader title={t("similarQuestions")} />
+          {similar.map((question) => (
+            <QuestionRow key={question.id} question={question} />
+          ))}
+        </Column>
+      )}
+    </>
+  );
+}

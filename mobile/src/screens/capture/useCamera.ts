@@ -1,0 +1,54 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type CameraView, type CameraViewProps, useCameraPermissions } from "expo-camera";
+import { useEffect, useRef, useState } from "react";
+import { AppState } from "react-native";
+import { playCaptureHaptic } from "../../device/haptics";
+import type { Photo } from "../../services/photos/photo";
+
+/** Keeps a full-size photo of an ordinary phone under MAX_PHOTO_BYTES. */
+const CAPTURE_QUALITY = 0.8;
+
+export type CameraStatus = "requesting" | "denied" | "unavailable" | "starting" | "ready";
+export type Camera = ReturnType<typeof useCamera>;
+
+/** Asks for the camera permission and holds the state of one CameraView. */
+export function useCamera() {
+  const ref = useRef<CameraView>(null);
+  const isFocused = useIsFocused();
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const [viewStatus, setViewStatus] = useState<CameraStatus>("starting");
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  // The user may return from the system's settings with the permission granted.
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") void refreshPermission();
+    });
+    return () => subscription.remove();
+  }, [refreshPermission]);
+
+  const takePhoto = async (): Promise<Photo> => {
+    if (!ref.current) throw new Error("takePhoto requires a mounted CameraView.");
+    playCaptureHaptic();
+    return ref.current.takePictureAsync({ quality: CAPTURE_QUALITY, imageType: "jpg" });
+  };
+
+  const viewProps: CameraViewProps = {
+    active: isFocused,
+    enableTorch: isTorchOn,
+    animateShutter: false,
+    onCameraReady: () => setViewStatus("ready"),
+    onMountError: () => setViewStatus("unavailable"),
+  };
+
+  const statusWithoutPermission: CameraStatus = permission ? "denied" : "requesting";
+  const status = permission?.granted ? viewStatus : statusWithoutPermission;
+  return {
+    ref,
+    status,
+    viewProps,
+    isTorchOn,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
+    takePhoto,
+  };
+}

@@ -1,0 +1,5 @@
+import type { SearchRecord } from "../../services/search/searches";
+
+export function ExplanationOffer(_props: { search: SearchRecord }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type ExportParamList = Record<never, undefined>;
+
+export const exportScreens = {};

@@ -1,0 +1,3 @@
+export type MistakesParamList = Record<never, undefined>;
+
+export const mistakesScreens = {};

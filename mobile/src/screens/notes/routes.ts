@@ -1,0 +1,3 @@
+export type NotesParamList = Record<never, undefined>;
+
+export const notesScreens = {};

@@ -1,0 +1,3 @@
+export type PickParamList = Record<never, undefined>;
+
+export const pickScreens = {};

@@ -1,0 +1,5 @@
+export type ScannerParamList = {
+  Scan: { mode: "pages" | "ebook" | "notes" | "translate" };
+};
+
+export const scannerScreens = { Scan: () => () => null };

@@ -1,0 +1,3 @@
+export type TranslateParamList = Record<never, undefined>;
+
+export const translateScreens = {};

@@ -1,0 +1,39 @@
+import { eq } from "drizzle-orm";
+import { z } from "zod";
+import { fetchFigure } from "../../api/bank";
+import { createJobHandler, defineJob } from "../../offline/jobs/job-type";
+import type { Scope } from "../../offline/scope";
+import { storedFigures } from "./figures.schema";
+
+/** Returns the media key of a bank figure, downloading it on first use. */
+export async function loadFigureKey(scope: Scope, imageUrl: string): Promise<string> {
+  const [storedFigure] = await scope.db
+    .select()
+    .from(storedFigures)
+    .where(eq(storedFigures.imageUrl, imageUrl));
+  if (storedFigure) return storedFigure.mediaKey;
+
+  const mediaKey = await scope.media.saveBytes(await fetchFigure(scope.api, imageUrl));
+  await scope.media.retainFile(`figure:${imageUrl}`, mediaKey);
+  await scope.db.insert(storedFigures).values({ imageUrl, mediaKey }).onConflictDoNothing();
+  return mediaKey;
+}
+
+const downloadFigureJob = defineJob({
+  name: "download-figure",
+  lane: "figures",
+  needsNetwork: true,
+  payloadSchema: z.object({}),
+});
+
+export const downloadFigureHandler = createJobHandler(
+  downloadFigureJob,
+  async (_payload, { scope, key }) => {
+    await loadFigureKey(scope, key);
+  },
+);
+
+/** Queues the download of figures that must later be shown offline. */
+export async function prefetchFigures(scope: Scope, imageUrls: string[]): Promise<void> {
+  for (const imageUrl of imageUrls) await scope.jobs.enqueueJob(downloadFigureJob, imageUrl, {});
+}

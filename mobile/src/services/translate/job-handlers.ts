@@ -1,0 +1,6 @@
+import type { JobHandler } from "../../offline/jobs/job-type";
+import type { AppServices } from "../app-services";
+
+export function listTranslateJobHandlers(_services: AppServices): JobHandler[] {
+  return [];
+}
