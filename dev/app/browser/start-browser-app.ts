@@ -5,6 +5,7 @@ import { devAccountServices } from "../accounts/dev-account-services";
 import { DevOverlay } from "../accounts/DevOverlay";
 import { DEV_API_PORT } from "../api-port";
 import { createBrowserStorageServices } from "../storage/browser-storage-services";
+import { browserSharingService } from "./browser-sharing-service";
 import { registerFallbackFonts } from "./fallback-fonts";
 
 export function startBrowserApp(): void {
@@ -15,6 +16,7 @@ export function startBrowserApp(): void {
     ...devAccountServices,
     apiUrl: `http://${location.hostname}:${apiPort}`,
     storage: createBrowserStorageServices(),
+    sharing: browserSharingService,
     openAppSettings: async () =>
       showToast({ message: "Allow the camera in this site's settings, beside the address bar." }),
   };

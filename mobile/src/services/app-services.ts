@@ -1,4 +1,5 @@
 import { createContext, useContext } from "react";
+import type { SharingService } from "../device/sharing/sharing-service";
 import type { StorageServices } from "../device/storage/storage-services";
 import type { AccountServices } from "./accounts/account-services";
 
@@ -6,6 +7,7 @@ import type { AccountServices } from "./accounts/account-services";
 export interface AppServices extends AccountServices {
   apiUrl: string;
   storage: StorageServices;
+  sharing: SharingService;
   openAppSettings: () => Promise<void>;
 }
 

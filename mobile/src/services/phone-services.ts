@@ -1,5 +1,6 @@
 import { openPhoneAppSettings } from "../device/app-settings";
 import { phoneIdentityService } from "../device/identity/phone-identity-service";
+import { phoneSharingService } from "../device/sharing/phone-sharing-service";
 import { createPhoneStorageServices } from "../device/storage/phone-storage-services";
 import type { AppServices } from "./app-services";
 
@@ -8,6 +9,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     apiUrl,
     storage: createPhoneStorageServices(),
     identity: phoneIdentityService,
+    sharing: phoneSharingService,
     openAppSettings: openPhoneAppSettings,
   };
 }
