@@ -164,4 +164,8 @@ CREATE TABLE `outbox` (
 	PRIMARY KEY(`id`, `type`)
 );
 --> statement-breakpoint
-CREATE INDEX `outbox_status` ON `outbox` (`status`,`send_order`);
+CREATE INDEX `outbox_status` ON `outbox` (`status`,`send_order`);--> statement-breakpoint
+CREATE TABLE `stored_figures` (
+	`image_url` text PRIMARY KEY NOT NULL,
+	`media_key` text NOT NULL
+);
