@@ -75,7 +75,8 @@ const AFTER_LEADING_PHRASE = `(?:(?<![a-z])|(?![a-z]))(?:${SEPARATORS}|[.．](?!
 
 const PATTERNS = PHRASES.flatMap((phrase) =>
   [
-    `^(?:${phrase.source})${AFTER_LEADING_PHRASE}`,
+    // An instruction beside the brace of a system is read between its two equations.
+    `(?<=^|\\n)(?:[(（]?\\d+[)）.]\\s*)?(?:${phrase.source})${AFTER_LEADING_PHRASE}`,
     `(?:(?<![a-z])|(?![a-z]))(?:${phrase.source})[?？]?$`,
     // Recognition often loses the spaces between words.
   ].map((source) => ({ phrase, pattern: new RegExp(source.replaceAll(" ", "\\s*"), "i") })),

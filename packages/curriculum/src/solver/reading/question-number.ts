@@ -12,8 +12,8 @@ const QUESTION_NUMBER = new RegExp(
     // A period directly before a digit is a decimal point.
     `${NUMBER}[.．](?![0-9０-９])`,
     `${NUMBER}(?=\\s+(?:[A-Z][a-z]{2}|[(（][a-h][)）]))`,
-    // `(3) + 4` and `(3)-(-2)` are calculations, but `(3) -2+5` starts with a question number.
-    `[(（](?:${NUMBER}|[a-h]|i{1,3}|iv|v)[)）](?![-−－]|\\s*[+＋]|\\s*[-−－]\\s)[.．、]?`,
+    // `(3) + 4` and `(3) - (-2)` are calculations, but `(3) -2+5` starts with a question number.
+    `[(（](?:${NUMBER}|[a-h]|i{1,3}|iv|v)[)）](?![-−－][(（]|\\s*[+＋]|\\s+[-−－]\\s)[.．、]?`,
     `[a-h](?:[)）]|\\.\\s)`,
   ].join("|")})\\s*`,
   "u",
@@ -22,9 +22,12 @@ const QUESTION_NUMBER = new RegExp(
 /** A full-width period ends a question number, but an input method also types it in decimals. */
 const NUMBER_OR_DECIMAL = /^\d{1,2}．\d/;
 
+const NUMBER_OR_MINUEND = /^[(（]\d{1,2}[)）][-−－][(（]/;
+
 /** Removes leading question numbers, such as `3.`, `(2)` and `3. (a)`. */
 export function removeQuestionNumbers(text: string): string {
   const remainder = text.trim().replace(QUESTION_NUMBER, "").replace(QUESTION_NUMBER, "");
   assertSupported(!NUMBER_OR_DECIMAL.test(remainder), "A question number could be a decimal.");
+  assertSupported(!NUMBER_OR_MINUEND.test(remainder), "A question number could be a minuend.");
   return remainder;
 }
