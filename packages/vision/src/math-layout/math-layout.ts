@@ -1,58 +1,37 @@
 import type { PixelImage } from "../image";
-import { type Region, rotatePoint } from "../ocr/region";
-import { getWidthWeightedMedian } from "../ocr/statistics";
-import { type Box, findGlyphBoxes } from "./glyph-boxes";
-import { matchExponent, matchFraction, matchRadical } from "./math-shapes";
+import type { Region } from "../ocr/region";
+import { clamp, getWidthWeightedMedian } from "../ocr/statistics";
+import { findGlyphs, type Glyph } from "./glyphs";
+import { groupGlyphs, type Mark } from "./marks";
 
-export type FractionShape = Record<"whole" | "numerator" | "denominator", Region>;
-export type ExponentShape = Record<"base" | "exponent", Region>;
-export type RadicalShape = Record<"whole" | "radicand", Region>;
-
-/** Where the ink has the shape of two-dimensional notation, which a line reader flattens or drops. */
+/** The ink of a page, grouped into the two-dimensional notation that a line reader flattens or drops. */
 export interface MathLayout {
-  fractions: FractionShape[];
-  exponents: ExponentShape[];
-  radicals: RadicalShape[];
+  /** The reading direction, which defines the frame of every box. */
+  angle: number;
+  lineHeight: number;
+  /** Sorted by left edge. */
+  marks: Mark[];
 }
 
-/** Returns the glyphs after `index` that start before `maxLeft`. `glyphs` is sorted by left edge. */
-function listFollowingGlyphs(glyphs: Box[], index: number, maxLeft: number): Box[] {
-  let endIndex = index + 1;
-  while (endIndex < glyphs.length && glyphs[endIndex].left < maxLeft) endIndex++;
-  return glyphs.slice(index + 1, endIndex);
+const MIN_LETTER_PIXEL_HEIGHT = 8;
+/** Anything taller is part of a figure. */
+const MAX_GLYPH_LINE_HEIGHTS = 3;
+
+/** The detector's boxes may span a whole fraction or only a sign, so the glyphs bound their height. */
+function correctLineHeight(detectedHeight: number, glyphs: Glyph[]): number {
+  const letters = glyphs.filter(
+    ({ width, height }) => height >= MIN_LETTER_PIXEL_HEIGHT && width < 1.2 * height,
+  );
+  const letterHeight = getWidthWeightedMedian(letters, (glyph) => glyph.height);
+  return clamp(detectedHeight, 1.3 * letterHeight, 2.2 * letterHeight);
 }
 
 /** `regions` are the text lines of `image`, which give the text's direction and size. */
 export function findMathLayout(image: PixelImage, regions: Region[]): MathLayout {
-  const layout: MathLayout = { fractions: [], exponents: [], radicals: [] };
-  if (regions.length === 0) return layout;
   const angle = getWidthWeightedMedian(regions, (region) => region.angle);
-  const lineHeight = getWidthWeightedMedian(regions, (region) => region.height);
-  const toRegion = ({ left, top, width, height }: Box): Region => {
-    const center = rotatePoint({ x: left + width / 2, y: top + height / 2 }, angle);
-    return { center, angle, width, height, bend: 0 };
-  };
-
-  const glyphs = findGlyphBoxes(image, angle, lineHeight);
-  glyphs.forEach((glyph, index) => {
-    const followingGlyphs = listFollowingGlyphs(glyphs, index, glyph.right + 2 * lineHeight);
-    const fraction = matchFraction(glyph, glyphs, lineHeight);
-    const power = matchExponent(glyph, followingGlyphs, lineHeight);
-    const radical = matchRadical(glyph, followingGlyphs, lineHeight);
-    if (fraction) {
-      layout.fractions.push({
-        whole: toRegion(fraction.whole),
-        numerator: toRegion(fraction.numerator),
-        denominator: toRegion(fraction.denominator),
-      });
-    }
-    if (power)
-      layout.exponents.push({ base: toRegion(power.base), exponent: toRegion(power.exponent) });
-    if (radical)
-      layout.radicals.push({
-        whole: toRegion(radical.whole),
-        radicand: toRegion(radical.radicand),
-      });
-  });
-  return layout;
+  const detectedHeight = getWidthWeightedMedian(regions, (region) => region.height);
+  const glyphs = regions.length > 0 ? findGlyphs(image, angle, detectedHeight) : [];
+  const lineHeight = correctLineHeight(detectedHeight, glyphs);
+  const textGlyphs = glyphs.filter((glyph) => glyph.height <= MAX_GLYPH_LINE_HEIGHTS * lineHeight);
+  return { angle, lineHeight, marks: groupGlyphs(textGlyphs, lineHeight) };
 }
