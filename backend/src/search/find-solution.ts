@@ -1,19 +1,12 @@
 import type { InterfaceLanguage, Solution } from "@dogear/contract";
+import { solveFamilyQuestion } from "@dogear/curriculum";
 import { solveProblem } from "@dogear/curriculum/solver";
 import { convertQueryToPlainText } from "@dogear/text";
 import type { RecognizedPage } from "@dogear/vision";
+import { isReadingDoubtful } from "@dogear/vision/math-layout";
 import { Logger } from "@nestjs/common";
 
-const MIN_CONFIDENCE = 0.9;
-const MATH_CHARACTER = /[^\s\p{Script=Han}]/u;
-
 const logger = new Logger("findSolution");
-
-function isReadingDoubtful(page: RecognizedPage): boolean {
-  return page.lines
-    .flatMap((line) => line.characters)
-    .some(({ text, confidence }) => confidence < MIN_CONFIDENCE && MATH_CHARACTER.test(text));
-}
 
 /**
  * Computes the solution of `text`, which was recognized from `page` or else typed. A solver's
@@ -25,12 +18,17 @@ export function findSolution(
   page?: RecognizedPage,
 ): Solution | null {
   try {
-    const solution = solveProblem(page ? text : convertQueryToPlainText(text), language);
-    return (
-      solution && { ...solution, needsConfirmation: page !== undefined && isReadingDoubtful(page) }
-    );
+    const plainText = page ? text : convertQueryToPlainText(text);
+    const solution = solveProblem(plainText, language) ?? solveFamilyQuestion(text);
+    return solution && { ...solution, needsConfirmation: isReadingDoubtful(page?.lines ?? []) };
   } catch (error) {
     logger.error(error);
     return null;
   }
+}
+
+/** Compiles the grammar and loads the question families, which the first search would otherwise do. */
+export function warmUpSolvers(): void {
+  solveProblem("1+1");
+  solveFamilyQuestion("");
 }
