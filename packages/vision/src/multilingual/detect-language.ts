@@ -1,7 +1,7 @@
 import type { Language } from "@dogear/contract";
 import { detect } from "tinyld";
 import type { PixelImage } from "../image";
-import { readUpright, selectSampleRegions } from "../ocr/orientation";
+import { isLegible, readUpright, selectSampleRegions } from "../ocr/orientation";
 import { flipRegion, type Region } from "../ocr/region";
 import {
   getMeanConfidence,
@@ -11,11 +11,10 @@ import {
   type TextLine,
 } from "../ocr/text-line";
 import type { MultilingualEngine } from "./multilingual-engine";
+import { THAI_MARK } from "./tesseract-line-reader";
 
 const HAN = /\p{Script=Han}/gu;
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/gu;
-/** The Thai model finds few of these vowel and tone marks in other scripts. */
-const THAI_MARK = /[\u0e31]|[\u0e34-\u0e3a]|[\u0e47-\u0e4e]/gu;
 const CYRILLIC = /\p{Script=Cyrillic}/gu;
 const VIETNAMESE_ONLY = /[ăđĩơư\u1ea0-\u1ef9]/giu;
 /** PP-OCR reads lower-case Cyrillic as look-alike capitals: "открывается" as "OTKpbIBaeTCA". */
@@ -31,11 +30,16 @@ const MIN_THAI_CONFIDENCE = 0.8;
 interface Reading {
   text: string;
   confidence: number;
+  isLegible: boolean;
 }
 
 function summarizeLines(lines: TextLine[]): Reading {
   const text = lines.map(({ characters }) => getText(characters)).join(" ");
-  return { text, confidence: getMeanConfidence(listCharacters(lines)) };
+  return {
+    text,
+    confidence: getMeanConfidence(listCharacters(lines)),
+    isLegible: isLegible(lines),
+  };
 }
 
 /** Returns the matches of `pattern` for each letter of the reading. */
@@ -55,7 +59,7 @@ function identifyLatinLanguage(text: string): Language {
 /** Decides from PP-OCR's reading where it can, and else asks Tesseract, likeliest language first. */
 async function identifyLanguage(
   paddle: Reading,
-  readAs: (language: Language, orientation?: "flipped") => Promise<Reading>,
+  readAs: (language: Language) => Promise<Reading>,
 ): Promise<Language> {
   const isJapanese = async () => isWrittenIn(await readAs("ja"), KANA, 0.2);
   if (getShare(paddle, KANA) >= 0.1 && paddle.confidence >= MIN_PADDLE_CONFIDENCE) return "ja";
@@ -66,17 +70,14 @@ async function identifyLanguage(
   const vietnamese = await readAs("vi");
   if (isWrittenIn(vietnamese, VIETNAMESE_ONLY, 0.07)) return "vi";
   const looksCyrillic = getShare(paddle, CAPITAL_INSIDE_WORD) >= 0.07;
-  if (paddle.confidence >= MIN_PADDLE_CONFIDENCE && !looksCyrillic)
+  if (paddle.isLegible && paddle.confidence >= MIN_PADDLE_CONFIDENCE && !looksCyrillic)
     return identifyLatinLanguage(paddle.text);
 
   const russian = await readAs("ru");
   if (isWrittenIn(russian, CYRILLIC, 0.5) && russian.confidence > vietnamese.confidence)
     return "ru";
-  // PP-OCR cannot tell which way up Thai is.
-  for (const orientation of [undefined, "flipped"] as const) {
-    const thai = await readAs("th", orientation);
-    if (thai.confidence >= MIN_THAI_CONFIDENCE && getShare(thai, THAI_MARK) >= 0.1) return "th";
-  }
+  const thai = await readAs("th");
+  if (thai.confidence >= MIN_THAI_CONFIDENCE && getShare(thai, THAI_MARK) >= 0.06) return "th";
   if (hasHan) return "zh";
   if (await isJapanese()) return "ja";
   return looksCyrillic ? "ru" : identifyLatinLanguage(paddle.text);
@@ -99,10 +100,16 @@ export async function detectLanguage(
     2,
     14,
   );
-  return identifyLanguage(summarizeLines(paddleLines), async (language, orientation) => {
+  return identifyLanguage(summarizeLines(paddleLines), async (language) => {
     if (engine.paddleLanguages.includes(language)) return summarizeLines(paddleLines);
     const readLines = engine.tesseractReaders[language];
-    const orientedSamples = orientation === "flipped" ? samples.map(flipRegion) : samples;
-    return summarizeLines(readLines ? await readTextLines(image, orientedSamples, readLines) : []);
+    if (!readLines) return summarizeLines([]);
+    const reading = summarizeLines(await readTextLines(image, samples, readLines));
+    if (isLegible(paddleLines)) return reading;
+    // PP-OCR cannot tell which way up a script is that it cannot read.
+    const flippedReading = summarizeLines(
+      await readTextLines(image, samples.map(flipRegion), readLines),
+    );
+    return flippedReading.confidence > reading.confidence ? flippedReading : reading;
   });
 }

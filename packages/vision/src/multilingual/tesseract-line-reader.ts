@@ -12,6 +12,9 @@ const MAX_CONTRAST_GAIN = 6;
 /** In line heights. The detector's box can cut off stacked tone marks. */
 const LINE_MARGIN = 0.12;
 
+/** Vowel and tone marks. The Thai model finds few in other scripts or in upside-down Thai. */
+export const THAI_MARK = /(?=\p{Script=Thai})\p{M}/gu;
+
 /** For `worker.setParameters` of tesseract.js, after each change of language. */
 export const TESSERACT_PARAMETERS: Record<string, string> = {
   // Mode 13 takes the image as one raw line, without layout analysis.
@@ -51,6 +54,12 @@ function renderLineFile(image: PixelImage, region: Region): Uint8Array {
   return file;
 }
 
+/** The Thai model is nearly as confident in upside-down text, but reads it without marks. */
+function calibrateConfidence(text: string, percentage: number): number {
+  const isImplausibleThai = /\p{Script=Thai}{8}/u.test(text) && !text.match(THAI_MARK);
+  return (percentage / 100) * (isImplausibleThai ? 0.85 : 1);
+}
+
 /** Tesseract scores words, not characters, so each character gets its line's confidence. */
 function splitIntoCharacters(text: string, confidence: number): RecognizedCharacter[] {
   // Tesseract writes the Thai vowel SARA AM as two code points, which NFC does not compose.
@@ -62,7 +71,7 @@ function splitIntoCharacters(text: string, confidence: number): RecognizedCharac
   ];
   return characters.map((character, index) => ({
     text: character,
-    confidence: confidence / 100,
+    confidence,
     position: (index + 0.5) / characters.length,
   }));
 }
@@ -74,7 +83,7 @@ export function createTesseractLineReader(recognize: TesseractRecognizer): LineR
       const { text, confidence } = await recognize(
         renderLineFile(image, padRegion(region, LINE_MARGIN, LINE_MARGIN)),
       );
-      lines.push(splitIntoCharacters(text, confidence));
+      lines.push(splitIntoCharacters(text, calibrateConfidence(text, confidence)));
     }
     return lines;
   };

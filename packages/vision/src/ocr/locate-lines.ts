@@ -1,8 +1,10 @@
 import type { PixelImage } from "../image";
 import type { LineDetector } from "./engine";
 import type { Region } from "./region";
-import { getWidthWeightedMedian } from "./statistics";
+import { clamp, getWidthWeightedMedian } from "./statistics";
 
+/** A smaller image is enlarged toward this size. */
+const ENLARGED_LONG_SIDE = 832;
 const MAX_FIRST_PASS_SCALE = 2;
 /** A narrower crop has no longer lines than one of this shape, so it needs fewer pixels. */
 const MAX_FIRST_PASS_ASPECT_RATIO = 2.3;
@@ -40,6 +42,15 @@ function getScaleForPixelCount({ width, height }: PixelImage, pixelCount: number
   return Math.min(Math.sqrt(pixelCount / (width * height)), MAX_SIDE / Math.max(width, height));
 }
 
+function getFirstPassScale(image: PixelImage, pixelCount: number): number {
+  const longSide = Math.max(image.width, image.height);
+  return Math.min(
+    getScaleForPixelCount(image, pixelCount),
+    Math.sqrt(pixelCount * MAX_FIRST_PASS_ASPECT_RATIO) / longSide,
+    clamp(ENLARGED_LONG_SIDE / longSide, 1, MAX_FIRST_PASS_SCALE),
+  );
+}
+
 /**
  * Detects lines on a small copy of `image`, and again if the text proves sideways, tiny or huge.
  * The regions share one reading direction, which may be upside down.
@@ -49,12 +60,7 @@ export async function locateLines(
   detectLines: LineDetector,
   firstPassPixelCount: number,
 ): Promise<Region[]> {
-  const firstScale = Math.min(
-    MAX_FIRST_PASS_SCALE,
-    getScaleForPixelCount(image, firstPassPixelCount),
-    Math.sqrt(firstPassPixelCount * MAX_FIRST_PASS_ASPECT_RATIO) /
-      Math.max(image.width, image.height),
-  );
+  const firstScale = getFirstPassScale(image, firstPassPixelCount);
   let regions = await detectLines(image, getImageRegion(image, 0), firstScale);
 
   const area = getImageRegion(image, countQuarterTurns(regions));

@@ -47,7 +47,8 @@ async function isUpsideDown(
   return flippedScore > score * (countQuarterTurns(regions) === 0 ? UPRIGHT_PREFERENCE : 1);
 }
 
-function isClearlyUpright(lines: TextLine[]): boolean {
+/** Whether much of the text was read, which needs the right script and the right way up. */
+export function isLegible(lines: TextLine[]): boolean {
   const getTotalWidth = (someLines: TextLine[]) =>
     getSum(someLines.map(({ region }) => region.width));
   const uprightLines = lines.filter(
@@ -67,7 +68,7 @@ export async function readUpright(
 ): Promise<TextLine[]> {
   // Horizontal text is nearly always upright, so reading it first usually saves the samples.
   const lines = countQuarterTurns(regions) === 0 ? await readPage(regions) : null;
-  if (lines && isClearlyUpright(lines)) return lines;
+  if (lines && isLegible(lines)) return lines;
   if (await isUpsideDown(image, regions, readSamples)) return readPage(regions.map(flipRegion));
   return lines ?? readPage(regions);
 }
