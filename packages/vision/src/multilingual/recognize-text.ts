@@ -7,12 +7,14 @@ import { locateLines } from "../ocr/locate-lines";
 import { readUpright } from "../ocr/orientation";
 import type { ReadingProfile } from "../ocr/reading-profiles";
 import { readWithPaddle } from "../ocr/recognize-page";
-import type { Region } from "../ocr/region";
+import { padRegion, type Region } from "../ocr/region";
 import { getMeanConfidence, readTextLines, readWithRetries, type TextLine } from "../ocr/text-line";
 import { detectLanguage } from "./detect-language";
 import { LanguageUnavailableError, type MultilingualEngine } from "./multilingual-engine";
 
 const MIN_CERTAIN_TESSERACT_CONFIDENCE = 0.82;
+/** In line heights. The first and last strokes of handwriting reach past the detector's box. */
+const LINE_END_MARGIN = 0.15;
 const DOUBTFUL_CONFIDENCE = 0.55;
 const MIN_FALLBACK_CONFIDENCE = 0.8;
 
@@ -55,8 +57,10 @@ async function readInLanguage(
   engine: MultilingualEngine,
   profile: ReadingProfile,
 ): Promise<TextLine[]> {
-  if (engine.paddleLanguages.includes(language))
-    return readWithPaddle(image, regions, engine, profile);
+  if (engine.paddleLanguages.includes(language)) {
+    const paddedRegions = regions.map((region) => padRegion(region, LINE_END_MARGIN, 0));
+    return readWithPaddle(image, paddedRegions, engine, profile);
+  }
   const readLines = engine.tesseractReaders[language];
   if (!readLines) throw new LanguageUnavailableError(language);
   const lines = await readUpright(image, regions, readLines, (uprightRegions) =>

@@ -15,7 +15,7 @@ const NORMALIZATION = { mean: 114.5, deviation: 57.6 };
 const MIN_KERNEL_PIXEL_COUNT = 12;
 /** The principal axis of a shorter kernel says nothing about its reading direction. */
 const MIN_DIRECTED_ASPECT_RATIO = 4;
-const MAX_ANGLE_DEVIATION = Math.PI / 6;
+const MAX_ANGLE_DEVIATION = Math.PI / 3;
 
 /** Post-processing parameters of the DB text detector. They belong to a set of weights. */
 export interface DetectionThresholds {
