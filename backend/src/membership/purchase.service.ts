@@ -5,7 +5,7 @@ import { DatabaseService } from "../database/database.service";
 import { listTradeEvents } from "./alipay/alipay-events";
 import { AlipayMerchant } from "./alipay/alipay-merchant";
 import { listNotificationEvents, listTransactionEvents } from "./app-store/app-store-events";
-import { AppStoreVerifier } from "./app-store/app-store-verifier";
+import { AppStoreVerifier, type VerifiedTransaction } from "./app-store/app-store-verifier";
 import type { MembershipEvent } from "./membership-event";
 import { MembershipService } from "./membership.service";
 import { OrderService } from "./order.service";
@@ -62,12 +62,11 @@ export class PurchaseService {
     userId: string,
     signedTransactions: string[],
   ): Promise<number> {
-    const transactions = await Promise.all(
-      signedTransactions.map((jws) => this.appStoreVerifier.verifyTransaction(jws)),
-    );
-    const ownTransactions = transactions.filter(
-      ({ appAccountToken }) => appAccountToken === userId,
-    );
+    const ownTransactions: VerifiedTransaction[] = [];
+    for (const jws of signedTransactions) {
+      const transaction = await this.appStoreVerifier.verifyTransaction(jws);
+      if (transaction.appAccountToken === userId) ownTransactions.push(transaction);
+    }
     await this.recordEvents(userId, ownTransactions.flatMap(listTransactionEvents));
     return ownTransactions.length;
   }

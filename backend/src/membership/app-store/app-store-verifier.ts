@@ -11,7 +11,12 @@ import {
   renewalInfoSchema,
   transactionSchema,
 } from "./app-store-payloads";
-import { APP_STORE_TRUST, type AppStoreTrust, verifyCertificateChain } from "./certificate-chain";
+import {
+  APP_STORE_TRUST,
+  type AppStoreTrust,
+  type SigningKey,
+  verifyCertificateChain,
+} from "./certificate-chain";
 
 export interface VerifiedTransaction extends AppStoreTransaction {
   plan: PaidPlan;
@@ -26,6 +31,8 @@ export interface VerifiedNotification {
 
 @Injectable()
 export class AppStoreVerifier {
+  private latestChain?: { encodedChain: string; signingKey: SigningKey };
+
   constructor(
     @Inject(APP_STORE_TRUST) private readonly trust: AppStoreTrust,
     private readonly settings: BillingSettings,
@@ -66,6 +73,17 @@ export class AppStoreVerifier {
     );
   }
 
+  /** Validating a chain is slow, and consecutive receipts almost always have the same one. */
+  private async getSigningKey(x5c: string[]): Promise<SigningKey> {
+    const encodedChain = JSON.stringify(x5c);
+    if (this.latestChain?.encodedChain !== encodedChain)
+      this.latestChain = {
+        encodedChain,
+        signingKey: await verifyCertificateChain(x5c, this.trust),
+      };
+    return this.latestChain.signingKey;
+  }
+
   private async verifySignedData<T extends { signedDate: number }>(
     jws: string,
     schema: z.ZodType<T>,
@@ -73,8 +91,12 @@ export class AppStoreVerifier {
     try {
       const payload = parseReceipt(schema, decodeJwt(jws));
       const { x5c = [] } = decodeProtectedHeader(jws);
-      const key = await verifyCertificateChain(x5c, this.trust, payload.signedDate);
-      await compactVerify(jws, key, { algorithms: ["ES256"] });
+      const { publicKey, validFrom, validTo } = await this.getSigningKey(x5c);
+      assertReceipt(
+        validFrom <= payload.signedDate && payload.signedDate <= validTo,
+        "x5c is not valid at signedDate.",
+      );
+      await compactVerify(jws, publicKey, { algorithms: ["ES256"] });
       return payload;
     } catch (error) {
       if (error instanceof ApiError) throw error;

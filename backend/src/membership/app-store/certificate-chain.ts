@@ -19,12 +19,15 @@ export const appleRootTrust: AppStoreTrust = {
 export const RECEIPT_SIGNER_OID = "1.2.840.113635.100.6.11.1";
 export const INTERMEDIATE_OID = "1.2.840.113635.100.6.2.1";
 
-function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
-  return issuer.ca && certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
+export interface SigningKey {
+  publicKey: KeyObject;
+  /** The period in which every certificate of the chain is valid, in epoch milliseconds. */
+  validFrom: number;
+  validTo: number;
 }
 
-function isValidAt(certificate: X509Certificate, time: number): boolean {
-  return Date.parse(certificate.validFrom) <= time && time <= Date.parse(certificate.validTo);
+function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
+  return issuer.ca && certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
 }
 
 async function hasExtension(certificate: X509Certificate, oid: string): Promise<boolean> {
@@ -33,12 +36,11 @@ async function hasExtension(certificate: X509Certificate, oid: string): Promise<
   return new x509.X509Certificate(certificate.toString()).getExtension(oid) !== null;
 }
 
-/** Validates the `x5c` header of an App Store JWS as of `signedAt`, and returns the signing key. */
+/** Validates the `x5c` header of an App Store JWS. */
 export async function verifyCertificateChain(
   x5c: string[],
   trust: AppStoreTrust,
-  signedAt: number,
-): Promise<KeyObject> {
+): Promise<SigningKey> {
   assertReceipt(x5c.length === 3, "x5c must have three certificates.");
   const chain = x5c.map((encoded) => new X509Certificate(Buffer.from(encoded, "base64")));
   const [leaf, intermediate, root] = chain;
@@ -48,13 +50,13 @@ export async function verifyCertificateChain(
     "A certificate of x5c is not issued by the next.",
   );
   assertReceipt(
-    chain.every((certificate) => isValidAt(certificate, signedAt)),
-    "A certificate of x5c is not valid at signedDate.",
-  );
-  assertReceipt(
     (await hasExtension(leaf, RECEIPT_SIGNER_OID)) &&
       (await hasExtension(intermediate, INTERMEDIATE_OID)),
     "x5c lacks the App Store's certificate extensions.",
   );
-  return leaf.publicKey;
+  return {
+    publicKey: leaf.publicKey,
+    validFrom: Math.max(...chain.map(({ validFrom }) => Date.parse(validFrom))),
+    validTo: Math.min(...chain.map(({ validTo }) => Date.parse(validTo))),
+  };
 }
