@@ -9,3 +9,10 @@ export const users = pgTable("users", {
   createdAt: timestamp({ withTimezone: true }).notNull(),
   trialGrantedAt: timestamp({ withTimezone: true }),
 });
+
+/** The owner of a row. Deleting the account deletes the row. */
+export function createUserIdColumn() {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+}

@@ -17,7 +17,6 @@ const RETRY_OPTIONS = { retryLimit: 40, retryDelay: 1, retryBackoff: true, reten
 export interface EnqueueOptions {
   /** The job exists only if this transaction commits. */
   transaction?: Queryable;
-  delaySeconds?: number;
 }
 
 /** Durable background jobs. A job runs at least once, so its handler must be idempotent. */
@@ -45,7 +44,6 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
   async enqueueJob(queueName: string, data: object, options: EnqueueOptions = {}): Promise<void> {
     const jobId = await this.boss.send(queueName, data, {
       ...RETRY_OPTIONS,
-      startAfter: options.delaySeconds,
       db: options.transaction && createTransactionAdapter(options.transaction),
     });
     if (!jobId) throw new Error(`Queue "${queueName}" has no registered handler.`);

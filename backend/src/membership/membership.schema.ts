@@ -9,17 +9,14 @@ import {
   text,
   timestamp,
   uniqueIndex,
-  uuid,
 } from "drizzle-orm/pg-core";
-import { users } from "../account/users.schema";
+import { createUserIdColumn } from "../account/users.schema";
 import type { MembershipEvent } from "./membership-event";
 
 export const membershipEvents = pgTable(
   "membership_events",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: createUserIdColumn(),
     key: text().notNull(),
     event: jsonb().$type<MembershipEvent>().notNull(),
   },
@@ -28,9 +25,7 @@ export const membershipEvents = pgTable(
 
 /** The result of replaying a user's events. `state` ignores the time since the latest event. */
 export const memberships = pgTable("memberships", {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: "cascade" }),
+  userId: createUserIdColumn().primaryKey(),
   state: text().$type<MembershipState>().notNull(),
   plan: text().$type<Membership["plan"]>(),
   expiresAt: timestamp({ withTimezone: true }).notNull(),
@@ -44,9 +39,7 @@ export const orders = pgTable(
   "orders",
   {
     id: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: createUserIdColumn(),
     plan: text().$type<PaidPlan>().notNull(),
     source: text().$type<PaymentSource>().notNull(),
     priceFen: integer().notNull(),
