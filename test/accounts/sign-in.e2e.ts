@@ -58,6 +58,15 @@ test("a refused code says why and signs nobody in", async ({ app, page }) => {
   await expect(app.getText("You're using Dogear as a guest")).toBeVisible();
 });
 
+test("going back from the code keeps the number and the code that was sent", async ({ app }) => {
+  await openSignIn(app);
+  const code = await requestCode(app);
+  await app.getButton("Back").click();
+  await app.getButton("Send code").click();
+  await getCodeInput(app).fill(code);
+  await expect(app.getText("Tell us about you")).toBeVisible();
+});
+
 test("a pasted code is kept for a retry while the API is unreachable", async ({
   app,
   page,

@@ -1,11 +1,13 @@
-import type {
-  OAuthSignInRequest,
-  PhoneCodeResponse,
-  PhoneSignInRequest,
-  SignInMethod,
-  SignInMethodsResponse,
-  SignInResponse,
+import {
+  CODE_RESEND_INTERVAL_SECONDS,
+  type OAuthSignInRequest,
+  type PhoneCodeResponse,
+  type PhoneSignInRequest,
+  type SignInMethod,
+  type SignInMethodsResponse,
+  type SignInResponse,
 } from "@dogear/contract";
+import { ApiError } from "./api-error";
 import type { ApiClient } from "./client";
 
 export async function fetchSignInMethods(api: ApiClient): Promise<SignInMethod[]> {
@@ -13,7 +15,15 @@ export async function fetchSignInMethods(api: ApiClient): Promise<SignInMethod[]
 }
 
 export async function requestPhoneCode(api: ApiClient, phone: string): Promise<PhoneCodeResponse> {
-  return (await api.post<PhoneCodeResponse>("/auth/phone/request", { phone })).data;
+  try {
+    return (await api.post<PhoneCodeResponse>("/auth/phone/request", { phone })).data;
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== "RATE_LIMITED") throw error;
+    const { retryAfterSeconds = Infinity } = error.details;
+    if (retryAfterSeconds > CODE_RESEND_INTERVAL_SECONDS) throw error;
+    // A code was sent within the resend interval, and the user can still enter it.
+    return { resendAfterSeconds: retryAfterSeconds };
+  }
 }
 
 export async function verifyPhoneCode(

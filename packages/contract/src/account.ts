@@ -3,6 +3,7 @@ import type { StorageUsage } from "./media";
 import type { Membership, PaymentSource, PendingOrder } from "./membership";
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const CODE_RESEND_INTERVAL_SECONDS = 60;
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 
 export const IDENTITY_PROVIDERS = ["apple", "google"] as const;

@@ -1,4 +1,8 @@
-import { type PhoneCodeResponse, SIGN_IN_CODE_LENGTH } from "@dogear/contract";
+import {
+  CODE_RESEND_INTERVAL_SECONDS,
+  type PhoneCodeResponse,
+  SIGN_IN_CODE_LENGTH,
+} from "@dogear/contract";
 import { normalizePhoneNumber } from "@dogear/contract/phone";
 import { Inject, Injectable } from "@nestjs/common";
 import { minutes } from "@nestjs/throttler";
@@ -9,7 +13,7 @@ import { Clock } from "../../common/clock";
 import { DatabaseService } from "../../database/database.service";
 import { phoneCodes } from "../auth.schema";
 import { AuthSettings } from "../auth.settings";
-import { RESEND_INTERVAL_SECONDS, selectLatestCode, SmsLimitService } from "./sms-limit.service";
+import { selectLatestCode, SmsLimitService } from "./sms-limit.service";
 import { SMS_SERVICE, type SmsService } from "./sms-service";
 
 const CODE_LIFETIME_MS = minutes(5);
@@ -61,7 +65,7 @@ export class PhoneCodeService {
       await this.database.db.delete(phoneCodes).where(eq(phoneCodes.id, codeId));
       throw new ApiError("SMS_UNAVAILABLE", "SmsService did not send the code.", {}, { cause });
     }
-    return { resendAfterSeconds: RESEND_INTERVAL_SECONDS };
+    return { resendAfterSeconds: CODE_RESEND_INTERVAL_SECONDS };
   }
 
   /** Consumes `code` and returns the verified number in E.164 form. */

@@ -1,3 +1,4 @@
+import { CODE_RESEND_INTERVAL_SECONDS } from "@dogear/contract";
 import { Injectable } from "@nestjs/common";
 import { days, seconds } from "@nestjs/throttler";
 import { desc, eq, lte, sql } from "drizzle-orm";
@@ -7,7 +8,6 @@ import { DatabaseService, type Queryable } from "../../database/database.service
 import { phoneCodes } from "../auth.schema";
 import { AuthSettings } from "../auth.settings";
 
-export const RESEND_INTERVAL_SECONDS = 60;
 const LIMIT_WINDOW_MS = days(1);
 const LIMIT_PER_PHONE = 10;
 const LIMIT_PER_DEVICE = 50;
@@ -65,7 +65,7 @@ export class SmsLimitService {
   private async enforceResendInterval(transaction: Queryable, phoneHash: string): Promise<void> {
     const [latestCode] = await selectLatestCode(transaction, "phoneHash", phoneHash);
     if (latestCode && !latestCode.isUsed)
-      this.refuseUntil(latestCode.createdAt.getTime() + seconds(RESEND_INTERVAL_SECONDS));
+      this.refuseUntil(latestCode.createdAt.getTime() + seconds(CODE_RESEND_INTERVAL_SECONDS));
   }
 
   private refuseUntil(allowedAt: number): void {

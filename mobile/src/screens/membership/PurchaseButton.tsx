@@ -10,13 +10,15 @@ import type { BillingService, PlanOffer } from "../../services/accounts/billing-
 import { useRequireSignIn } from "../sign-in/useRequireSignIn";
 import { RenewalWarning } from "./RenewalWarning";
 import { usePurchase } from "./useBillingActions";
+import { useMembershipState } from "./useMembershipState";
 
 function useDisabledReason(isSubscription: boolean): string | undefined {
   const { t } = useTranslation("membership");
   const { account } = useSession();
   const isOnline = useIsOnline();
+  const isSubscribed = useMembershipState() !== "expired" && account?.membership.willRenew;
   if (account?.pendingOrder) return t("plans.pendingReason");
-  if (isSubscription && account?.membership.willRenew) return t("plans.subscribedReason");
+  if (isSubscription && isSubscribed) return t("plans.subscribedReason");
   return isOnline ? undefined : t("plans.offlineReason");
 }
 

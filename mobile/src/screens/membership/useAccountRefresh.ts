@@ -11,7 +11,6 @@ export function useAccountRefresh() {
     queryKey: ["account", user?.id],
     queryFn: () => client.refreshAccount(),
     enabled: user !== null,
-    staleTime: 0,
     refetchInterval: account?.pendingOrder ? PENDING_ORDER_POLL_INTERVAL_MS : false,
   });
 }

@@ -10,14 +10,13 @@ import { Column } from "../../components/Stack";
 import { useScope } from "../../offline/react/useSession";
 import { useAppServices } from "../../services/app-services";
 import { LegalLinks } from "../account/LegalLinks";
-import { PhoneForm } from "./PhoneForm";
+import { PhoneForm, type PhoneFormProps } from "./PhoneForm";
 import { ProviderButtons } from "./ProviderButtons";
 import { StepHeader } from "./StepHeader";
 
 const SKELETON_HEIGHTS = [76, 52, 52];
 
-interface MethodStepProps {
-  onSendCode: (phone: string) => Promise<void>;
+interface MethodStepProps extends PhoneFormProps {
   onVerified: (response: SignInResponse) => Promise<void>;
 }
 
@@ -27,7 +26,6 @@ function useOfferedMethods() {
   const { identity } = useAppServices();
   return useQuery({
     queryKey: ["signInMethods"],
-    retry: false,
     queryFn: async () => {
       const [methods, providers] = await Promise.all([
         fetchSignInMethods(api),
@@ -41,7 +39,7 @@ function useOfferedMethods() {
   });
 }
 
-function OfferedMethods({ onSendCode, onVerified }: MethodStepProps) {
+function OfferedMethods({ initialPhone, onSendCode, onVerified }: MethodStepProps) {
   const { t } = useTranslation("signIn");
   const { data: offered, error, refetch } = useOfferedMethods();
   if (!offered)
@@ -53,7 +51,7 @@ function OfferedMethods({ onSendCode, onVerified }: MethodStepProps) {
   return (
     <Column>
       {offered.hasPhone ? (
-        <PhoneForm onSendCode={onSendCode} />
+        <PhoneForm initialPhone={initialPhone} onSendCode={onSendCode} />
       ) : (
         <Banner tone="info" title={t("phone.unavailable")} message={t("phone.unavailableDetail")} />
       )}

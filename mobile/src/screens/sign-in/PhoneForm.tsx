@@ -1,5 +1,6 @@
 import { normalizePhoneNumber } from "@dogear/contract/phone";
 import { useMutation } from "@tanstack/react-query";
+import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
@@ -8,10 +9,24 @@ import { getDeviceRegion } from "./phone-regions";
 import { RegionPicker } from "./RegionPicker";
 import { SendCodeError } from "./SendCodeError";
 
-export function PhoneForm({ onSendCode }: { onSendCode: (phone: string) => Promise<void> }) {
+export interface PhoneFormProps {
+  /** In E.164 form. */
+  initialPhone?: string;
+  onSendCode: (phone: string) => Promise<void>;
+}
+
+function getDefaultValues(initialPhone = "") {
+  const phoneNumber = parsePhoneNumberFromString(initialPhone);
+  return {
+    region: phoneNumber?.country ?? getDeviceRegion(),
+    number: phoneNumber?.formatNational() ?? "",
+  };
+}
+
+export function PhoneForm({ initialPhone, onSendCode }: PhoneFormProps) {
   const { t } = useTranslation("signIn");
   const { control, handleSubmit, setError } = useForm({
-    defaultValues: { region: getDeviceRegion(), number: "" },
+    defaultValues: getDefaultValues(initialPhone),
   });
   const region = useController({ control, name: "region" });
   const number = useController({ control, name: "number" });

@@ -5,10 +5,12 @@ import { MethodStep } from "./MethodStep";
 import { useSignInFlow } from "./useSignInFlow";
 
 export function SignInScreen() {
-  const { step, showNextStep, showMethodStep, sendCode, startSession } = useSignInFlow();
+  const { step, showNextStep, editPhone, sendCode, startSession } = useSignInFlow();
   return (
-    <Screen title="" onBack={step.name === "code" ? showMethodStep : undefined}>
-      {step.name === "method" && <MethodStep onSendCode={sendCode} onVerified={startSession} />}
+    <Screen title="" onBack={step.name === "code" ? () => editPhone(step.phone) : undefined}>
+      {step.name === "method" && (
+        <MethodStep initialPhone={step.phone} onSendCode={sendCode} onVerified={startSession} />
+      )}
       {step.name === "code" && (
         <CodeStep
           key={step.resendAt}

@@ -11,7 +11,8 @@ export interface SentCode {
 }
 
 type SignInStep =
-  | { name: "method" | "profile" | "trial" }
+  | { name: "method"; phone?: string }
+  | { name: "profile" | "trial" }
   | ({ name: "code" } & SentCode)
   | { name: "history"; searchCount: number };
 
@@ -30,28 +31,19 @@ export function useSignInFlow() {
   const navigation = useRootNavigation();
   const client = useOfflineClient();
   const [[step, ...laterSteps], setSteps] = useState<SignInStep[]>([{ name: "method" }]);
-  const [sentCode, setSentCode] = useState<SentCode | null>(null);
 
   const showSteps = (steps: SignInStep[]) => {
     if (steps.length > 0) setSteps(steps);
     else if (navigation.isFocused()) navigation.goBack();
   };
 
-  const requestCode = async (phone: string): Promise<SentCode> => {
-    // A user who went back to check the number continues with the code that was already sent.
-    if (sentCode?.phone === phone && Date.now() < sentCode.resendAt) return sentCode;
-    const { resendAfterSeconds } = await requestPhoneCode(client.getScope().api, phone);
-    return { phone, resendAt: Date.now() + resendAfterSeconds * 1_000 };
-  };
-
   return {
     step,
     showNextStep: () => showSteps(laterSteps),
-    showMethodStep: () => showSteps([{ name: "method" }]),
+    editPhone: (phone: string) => showSteps([{ name: "method", phone }]),
     async sendCode(phone: string) {
-      const code = await requestCode(phone);
-      setSentCode(code);
-      showSteps([{ name: "code", ...code }]);
+      const { resendAfterSeconds } = await requestPhoneCode(client.getScope().api, phone);
+      showSteps([{ name: "code", phone, resendAt: Date.now() + resendAfterSeconds * 1_000 }]);
     },
     async startSession(response: SignInResponse) {
       const searchCount = await client.countGuestSearches();
