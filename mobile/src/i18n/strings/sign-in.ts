@@ -42,7 +42,7 @@ export const signInStrings = defineStrings({
       remainingAttempts_one: "{{count}} try left",
       remainingAttempts_other: "{{count}} tries left",
       noAttempts: "No tries left. Ask for a new code.",
-      countdown: "No message? You can resend in {{seconds}} s.",
+      countdown: "No message? Resend in {{seconds}}s.",
       resend: "Send a new code",
     },
     profile: {

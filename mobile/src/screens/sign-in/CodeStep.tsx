@@ -20,6 +20,8 @@ import { extractCode } from "./extract-code";
 import { ResendCode, type ResendCodeProps } from "./ResendCode";
 import { StepHeader } from "./StepHeader";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface CodeStepProps extends ResendCodeProps {
   onVerified: (response: SignInResponse) => Promise<void>;
 }
@@ -59,7 +61,7 @@ function VerificationError({ error, onRetry }: { error: unknown; onRetry: () => 
 export function CodeStep(props: CodeStepProps) {
   const { t } = useTranslation("signIn");
   const { code, enterCode, verification } = useCodeEntry(props);
-  const phone = formatIncompletePhoneNumber(props.sentCode.phone);
+  const phone = formatIncompletePhoneNumber(props.sentCode.phone).replaceAll(" ", NO_BREAK_SPACE);
 
   const pasteCode = async () => {
     const pastedCode = extractCode(await getStringAsync());
