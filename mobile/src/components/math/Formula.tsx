@@ -10,6 +10,7 @@ import { MARKED_RUN_TEST_ID, type RunStyle, TextRuns } from "./TextRuns";
 /** Matches the digit height of the math font to that of the text font. */
 const MATH_FONT_SCALE = 1.1;
 const VERTICAL_PADDING = 3;
+const HORIZONTAL_MARGIN = 1;
 
 interface FormulaProps extends RunStyle {
   run: Run;
@@ -43,7 +44,12 @@ export function Formula({ run, lineWidth, variant, color }: FormulaProps) {
   return (
     // The baseline of a view without in-flow children is its bottom edge.
     <View
-      style={{ width, height: ascent + VERTICAL_PADDING, marginBottom: descent + VERTICAL_PADDING }}
+      style={{
+        width,
+        height: ascent + VERTICAL_PADDING,
+        marginBottom: descent + VERTICAL_PADDING,
+        marginHorizontal: HORIZONTAL_MARGIN,
+      }}
     >
       <View
         testID={run.isMarked ? MARKED_RUN_TEST_ID : undefined}
