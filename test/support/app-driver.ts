@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import sharp from "sharp";
 import type { WebStackAddresses } from "./web-stack";
 
@@ -50,6 +50,23 @@ export class AppDriver {
       .resize({ ...CAMERA_FRAME_SIZE, fit: "contain", background: "#ECE9E2" })
       .jpeg({ quality: 92 })
       .toFile(this.cameraFilePath);
+  }
+
+  /** A browser reports the camera as ready before it delivers the first frame. */
+  async waitForCamera() {
+    await this.page.waitForFunction(() => {
+      const video = document.querySelector("video");
+      return video && video.readyState === video.HAVE_ENOUGH_DATA;
+    });
+  }
+
+  /** Drags the center of `element` by an offset in points. */
+  async dragElement(element: Locator, deltaX: number, deltaY: number) {
+    await element.hover();
+    const { x, y, width, height } = await element.evaluate((node) => node.getBoundingClientRect());
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 5 });
+    await this.page.mouse.up();
   }
 
   async pickFromGallery(buttonName: string, files: GalleryFile[]) {
