@@ -1,6 +1,9 @@
 import type { Box } from "./box";
 
-/** Outlines that the line reader often skips or confuses. A saltire is x or ×, an obelus is ÷, and a footed glyph stands on a bar that it touches. */
+/**
+ * Outlines that the line reader often skips or confuses. A saltire is x or ×, and an obelus is ÷.
+ * A footed glyph has a bar along its bottom, and a joined one stands on a wider bar that it touches.
+ */
 export type GlyphShape =
   | "cross"
   | "obelus"
@@ -8,6 +11,7 @@ export type GlyphShape =
   | "saltire"
   | "square"
   | "footed"
+  | "joined"
   | "opening"
   | "closing"
   | "other";
@@ -95,11 +99,9 @@ function isRadical(probe: InkProbe, aspectRatio: number): boolean {
   );
 }
 
-function isFooted(probe: InkProbe): boolean {
-  return (
-    SIDES.some((side) => !probe(0.85 * side, [-1, 0.55])) &&
-    [-0.85, -0.4, 0, 0.4, 0.85].every((u) => probe(u, [0.7, 1]))
-  );
+function classifyFoot(probe: InkProbe): GlyphShape {
+  if (![-0.85, -0.4, 0, 0.4, 0.85].every((u) => probe(u, [0.7, 1]))) return "other";
+  return SIDES.some((side) => !probe(0.85 * side, [-1, 0.55])) ? "joined" : "footed";
 }
 
 export function classifyGlyphShape({ width, height }: Box, getInk: InkSampler): GlyphShape {
@@ -115,6 +117,5 @@ export function classifyGlyphShape({ width, height }: Box, getInk: InkSampler): 
     if (aspectRatio > 0.85 && isSquare(probe)) return "square";
     if (isSaltire(probe)) return "saltire";
   }
-  if (isRadical(probe, aspectRatio)) return "radical";
-  return isFooted(probe) ? "footed" : "other";
+  return isRadical(probe, aspectRatio) ? "radical" : classifyFoot(probe);
 }

@@ -104,7 +104,7 @@ function matchJoinedFraction(
   glyphs: Glyph[],
   lineHeight: number,
 ): Structure<Glyph> | null {
-  if (joined.shape !== "footed") return null;
+  if (joined.shape !== "joined") return null;
   const { left, top, right, bottom } = joined;
   const barTop = bottom - JOINED_BAR_HEIGHT * lineHeight;
   const [symbol, bar] = [
@@ -180,7 +180,7 @@ function listDigitHeights(marks: Mark[], minHeight: number): number[] {
     .filter(
       (mark) =>
         mark.kind === "glyph" &&
-        ["other", "radical", "footed"].includes(mark.shape) &&
+        ["other", "radical", "footed", "joined"].includes(mark.shape) &&
         mark.height >= minHeight,
     )
     .filter(({ width, height }) => width > 0.33 * height && width < 0.85 * height)

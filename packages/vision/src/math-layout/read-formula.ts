@@ -52,13 +52,15 @@ function alignLineCharacters(formula: Formula): Alignment | null {
       (radical) => x > radical.left && x < listRuns([radical])[0][0].left - 0.2 * digitHeight,
     );
   const characters = formula.characters
-    .filter(({ x }) => !isOnRadicalSign(x))
+    .filter(
+      ({ x, character }) => !isOnRadicalSign(x) && !(character.text === "√" && radicals.length > 0),
+    )
     .map(({ character: { text, confidence }, x }) => ({ text, confidence, x }));
   const slots = symbols.map((symbol) => ({ symbol, left: symbol.left, right: symbol.right }));
   return alignCharacters(slots, characters, digitHeight);
 }
 
-/** Tells whether `reading` has, in order, each digit, point and minus sign that the lines were sure of. */
+/** Tells whether `reading` has, in order, each digit and easily lost sign that the lines were sure of. */
 function keepsCertainCharacters(formula: Formula, reading: ReadCharacter[]): boolean {
   if (listFractions(formula).length > 0) return true;
   const texts = reading.map(({ text }) => text.normalize("NFKC").replace(/[−÷_]/, "-"));
@@ -66,7 +68,7 @@ function keepsCertainCharacters(formula: Formula, reading: ReadCharacter[]): boo
   return formula.characters
     .filter(
       ({ character: { text, confidence } }) =>
-        /[\d.-]/.test(text) && confidence >= MIN_CERTAIN_CONFIDENCE,
+        /[\d.≤≥-]/.test(text) && confidence >= MIN_CERTAIN_CONFIDENCE,
     )
     .every(({ character }) => {
       nextIndex = texts.indexOf(character.text, nextIndex) + 1;

@@ -47,7 +47,8 @@ function classifyGlyph(glyph: Glyph, digitHeight: number, baseline: number): Sig
   const { width, height, shape } = glyph;
   const stroke = classifyStroke(glyph, digitHeight);
   const elevation = (baseline - glyph.centerY) / digitHeight;
-  if (stroke === "dot") return Math.abs(elevation) < 0.25 ? "." : undefined;
+  if (stroke !== "other" && width < 0.4 * digitHeight && Math.abs(elevation) < 0.25) return ".";
+  if (stroke === "dot") return undefined;
   if (stroke === "bar") {
     if (elevation < 0.1) return width > 0.6 * digitHeight ? "_" : undefined;
     // A thicker bar may be a blurred equals sign.

@@ -51,6 +51,12 @@ function labelBySize(
       confidence: hasBar || comparator === text ? SHAPE_CONFIDENCE : DOUBTFUL_CONFIDENCE,
     };
   }
+  // Blur joins the bar of ≤ to the rest.
+  if (comparator && glyphs[0].shape === "footed")
+    return {
+      text: comparator,
+      confidence: comparator === text ? SHAPE_CONFIDENCE : DOUBTFUL_CONFIDENCE,
+    };
   if (/^[√Vv]$/.test(text) && height > 1.08 * digitHeight)
     return { text: "√", confidence: SHAPE_CONFIDENCE };
   if (height < 0.5 * digitHeight || height > 0.9 * digitHeight) return undefined;
@@ -88,8 +94,8 @@ function labelSymbol(symbol: InkSymbol, reading: ReadCharacter[]): ReadCharacter
     const [exponent] = characters.splice(-1);
     return [...characters, addDoubt({ ...exponent, text: exponent.text === "2" ? "²" : "³" })];
   }
-  // The reader returns ² for most raised digits, and confuses + - = and ÷, which the shape did not confirm.
-  const isGuess = /[²³]|^[-+=÷]$/.test(text) || characters.length > getCapacity(symbol);
+  // The reader returns ² for most raised digits, and confuses signs that no shape has confirmed.
+  const isGuess = /[-+=÷²³]/.test(text) || characters.length > getCapacity(symbol);
   const isContradicted = /^\d+$/.test(text) && !fitsDigits(symbol, text.length);
   return isGuess || isContradicted ? characters.map(addDoubt) : characters;
 }
