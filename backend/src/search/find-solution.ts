@@ -1,6 +1,6 @@
 import type { InterfaceLanguage, Solution } from "@dogear/contract";
 import { solveFamilyQuestion } from "@dogear/curriculum";
-import { solveProblem } from "@dogear/curriculum/solver";
+import { mayStartWithDecimal, solveProblem } from "@dogear/curriculum/solver";
 import { convertQueryToPlainText } from "@dogear/text";
 import type { RecognizedPage } from "@dogear/vision";
 import { isReadingDoubtful } from "@dogear/vision/math-layout";
@@ -20,7 +20,9 @@ export function findSolution(
   try {
     const plainText = page ? text : convertQueryToPlainText(text);
     const solution = solveProblem(plainText, language) ?? solveFamilyQuestion(text);
-    return solution && { ...solution, needsConfirmation: isReadingDoubtful(page?.lines ?? []) };
+    if (!solution) return null;
+    const needsConfirmation = page ? isReadingDoubtful(page.lines) : mayStartWithDecimal(text);
+    return { ...solution, needsConfirmation };
   } catch (error) {
     logger.error(error);
     return null;

@@ -40,6 +40,10 @@ test("asks first when a photo's question number could be part of a decimal", asy
   expect(solution).toMatchObject({ answer: "$116$", needsConfirmation: true });
 });
 
+test("asks first when a typed question number could be part of a decimal", async () => {
+  expect((await searchText("3. 14×2")).solution.needsConfirmation).toBe(true);
+});
+
 test.each([
   ["a tower of powers", "9^9^9^9"],
   ["a thousand nested brackets", `${"(".repeat(1000)}1+1${")".repeat(1000)}`],

@@ -4,6 +4,6 @@ export interface Solution {
   readAs: string;
   answer: string;
   steps: string[];
-  /** True when a digit or sign has low recognition confidence: the user confirms `readAs` first. */
+  /** True when a digit or sign was read with doubt: the user confirms `readAs` first. */
   needsConfirmation: boolean;
 }

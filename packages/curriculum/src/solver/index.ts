@@ -1,1 +1,2 @@
+export { mayStartWithDecimal } from "./reading/question-number";
 export { solveProblem } from "./solve-problem";

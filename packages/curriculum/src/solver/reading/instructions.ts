@@ -53,7 +53,7 @@ const PHRASES: Phrase[] = [
     source: `[用列]?(?:竖式|脱式|递等式|简便方法|简便)?(?:计算|运算)${FOLLOWING}[题式]?`,
     task: "calculate",
   },
-  { source: "[口笔]算|算一算|直接写出?得数|求比值|求值", task: "calculate" },
+  { source: `[口笔]算|算一算|直接写出?得数|求(?:${FOLLOWING}[式比]的)?比?值`, task: "calculate" },
   {
     source: `(?:work out|calculate|evaluate|compute|find|what is|what's)(?: the value of)?${EXPRESSION}`,
     task: "calculate",
@@ -61,7 +61,7 @@ const PHRASES: Phrase[] = [
   {
     source: "填空题?|填一填|在(?:括号|方框|横线|□|[(（]\\s*[)）])[里上中内]填上?(?:合适|适当)的数",
   },
-  { source: "(?:fill in|find) the (?:blanks?|box|missing numbers?)" },
+  { source: "(?:fill in|fill|find) the (?:blanks?|box|gap|missing (?:number|value)s?)|fill in" },
   { source: "请|已知|如果|若|并|(?:等于|是)(?:多少|几)|能简算的要简算|检验|验算" },
   {
     source:

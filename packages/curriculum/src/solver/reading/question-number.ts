@@ -1,6 +1,6 @@
 import { assertSupported } from "../unsupported-problem";
 
-const NUMBER = "[0-9０-９]{1,3}";
+const NUMBER = "[1-9１-９][0-9０-９]{0,2}";
 
 const QUESTION_NUMBER = new RegExp(
   `^(?:${[
@@ -30,4 +30,9 @@ export function removeQuestionNumbers(text: string): string {
   assertSupported(!NUMBER_OR_DECIMAL.test(remainder), "A question number could be a decimal.");
   assertSupported(!NUMBER_OR_MINUEND.test(remainder), "A question number could be a minuend.");
   return remainder;
+}
+
+/** `3. 14×2` is read as question 3, but Chinese textbooks print 3.14 with the same gap. */
+export function mayStartWithDecimal(text: string): boolean {
+  return /^\s*\d{1,3}[.．] \d/.test(text);
 }
