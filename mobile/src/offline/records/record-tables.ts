@@ -3,7 +3,7 @@ import type { AnySQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import { documentRecords } from "./tables/document.schema";
 import { exportRecords } from "./tables/export.schema";
 import { favoriteRecords } from "./tables/favorite.schema";
-import { mistakeRecords } from "./tables/mistake.schema";
+import { mistakeMatchRecords, mistakeRecords } from "./tables/mistake.schema";
 import { pageRecords } from "./tables/page.schema";
 import { readingPositionRecords } from "./tables/reading-position.schema";
 import { recognitionRecords } from "./tables/recognition.schema";
@@ -27,6 +27,7 @@ export interface RecordTable extends SQLiteTable {
 export const RECORD_TABLES: Record<RecordType, RecordTable> = {
   search: searchRecords,
   mistake: mistakeRecords,
+  mistake_match: mistakeMatchRecords,
   favorite: favoriteRecords,
   document: documentRecords,
   page: pageRecords,

@@ -2,7 +2,7 @@ import type { z } from "zod";
 import { documentRecord } from "./document-record";
 import { exportRecord } from "./export-record";
 import { favoriteRecord } from "./favorite-record";
-import { mistakeRecord } from "./mistake-record";
+import { mistakeMatchRecord, mistakeRecord } from "./mistake-record";
 import { pageRecord } from "./page-record";
 import { readingPositionRecord } from "./reading-position-record";
 import { recognitionRecord } from "./recognition-record";
@@ -14,6 +14,7 @@ import { translationRecord } from "./translation-record";
 export const RECORD_DEFINITIONS = {
   search: searchRecord,
   mistake: mistakeRecord,
+  mistake_match: mistakeMatchRecord,
   favorite: favoriteRecord,
   document: documentRecord,
   page: pageRecord,
