@@ -57,10 +57,29 @@ CREATE TABLE `favorite_records` (
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	`version` text NOT NULL,
-	`data` text NOT NULL
+	`data` text NOT NULL,
+	`question_id` text GENERATED ALWAYS AS (data ->> 'questionId') VIRTUAL,
+	`image_urls` text GENERATED ALWAYS AS (data ->> '$.answer.detail.question.imageUrls') VIRTUAL,
+	`subject` text GENERATED ALWAYS AS (data ->> '$.answer.detail.question.subject') VIRTUAL
 );
 --> statement-breakpoint
 CREATE INDEX `favorite_records_created` ON `favorite_records` (`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `favorite_records_question` ON `favorite_records` (`question_id`,`created_at`,`id`,`subject`);--> statement-breakpoint
+CREATE INDEX `favorite_records_download` ON `favorite_records` (`question_id`,`image_urls`) WHERE question_id <> '' and image_urls is not '[]';--> statement-breakpoint
+CREATE TABLE `mistake_match_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`parent_id` text,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`version` text NOT NULL,
+	`data` text NOT NULL,
+	`question_id` text GENERATED ALWAYS AS (data ->> 'questionId') VIRTUAL,
+	`image_urls` text GENERATED ALWAYS AS (data ->> '$.answer.detail.question.imageUrls') VIRTUAL,
+	`search_text` text GENERATED ALWAYS AS (concat_ws(' ', data ->> 'recognizedText', data ->> '$.answer.detail.question.stem')) VIRTUAL
+);
+--> statement-breakpoint
+CREATE INDEX `mistake_match_records_parent` ON `mistake_match_records` (`parent_id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `mistake_match_records_download` ON `mistake_match_records` (`question_id`,`image_urls`) WHERE question_id <> '' and image_urls is not '[]';--> statement-breakpoint
 CREATE TABLE `mistake_records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`parent_id` text,
@@ -68,12 +87,19 @@ CREATE TABLE `mistake_records` (
 	`updated_at` integer NOT NULL,
 	`version` text NOT NULL,
 	`data` text NOT NULL,
+	`question_id` text GENERATED ALWAYS AS (data ->> 'questionId') VIRTUAL,
+	`image_urls` text GENERATED ALWAYS AS (data ->> '$.answer.detail.question.imageUrls') VIRTUAL,
 	`subject` text GENERATED ALWAYS AS (data ->> 'subject') VIRTUAL NOT NULL,
-	`mastered` integer GENERATED ALWAYS AS (data ->> 'mastered') VIRTUAL NOT NULL
+	`mastered` integer GENERATED ALWAYS AS (data ->> 'mastered') VIRTUAL NOT NULL,
+	`tags` text GENERATED ALWAYS AS (data ->> 'tags') VIRTUAL NOT NULL,
+	`source_key` text GENERATED ALWAYS AS (data ->> 'sourceKey') VIRTUAL,
+	`search_text` text GENERATED ALWAYS AS (concat_ws(' ', data ->> 'stemText', data ->> 'myNote', data ->> 'mySolution', data ->> 'tags')) VIRTUAL
 );
 --> statement-breakpoint
 CREATE INDEX `mistake_records_created` ON `mistake_records` (`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `mistake_records_filter` ON `mistake_records` (`mastered`,`subject`,`created_at`);--> statement-breakpoint
+CREATE INDEX `mistake_records_filter` ON `mistake_records` (`mastered`,`subject`,`created_at`,`id`,`question_id`,`tags`,`search_text`);--> statement-breakpoint
+CREATE INDEX `mistake_records_source` ON `mistake_records` (`source_key`);--> statement-breakpoint
+CREATE INDEX `mistake_records_download` ON `mistake_records` (`question_id`,`image_urls`) WHERE question_id <> '' and image_urls is not '[]';--> statement-breakpoint
 CREATE TABLE `page_records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`parent_id` text,
@@ -110,10 +136,12 @@ CREATE TABLE `review_records` (
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	`version` text NOT NULL,
-	`data` text NOT NULL
+	`data` text NOT NULL,
+	`rating` integer GENERATED ALWAYS AS (data ->> 'rating') VIRTUAL NOT NULL,
+	`due_at` integer GENERATED ALWAYS AS (unixepoch(data ->> 'dueAt') * 1000) VIRTUAL
 );
 --> statement-breakpoint
-CREATE INDEX `review_records_parent` ON `review_records` (`parent_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `review_records_parent` ON `review_records` (`parent_id`,`created_at`,`due_at`,`rating`);--> statement-breakpoint
 CREATE TABLE `search_records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`parent_id` text,
@@ -168,4 +196,9 @@ CREATE INDEX `outbox_status` ON `outbox` (`status`,`send_order`);--> statement-b
 CREATE TABLE `stored_figures` (
 	`image_url` text PRIMARY KEY NOT NULL,
 	`media_key` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stored_questions` (
+	`question_id` text PRIMARY KEY NOT NULL,
+	`detail` text NOT NULL
 );
