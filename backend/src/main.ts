@@ -1,10 +1,10 @@
-import { RecognitionService } from "./recognition/recognition.service";
+import { warmUpSearch } from "./search/warm-up-search";
 import { startServer } from "./start-server";
 
 async function main(): Promise<void> {
   const app = await startServer({});
   app.enableShutdownHooks();
-  await app.get(RecognitionService).warmUp();
+  await warmUpSearch(app);
 }
 
 main().catch((error: Error) => {

@@ -1,6 +1,6 @@
 import { loadCurriculum } from "@dogear/backend/bank/load-curriculum";
 import { loadEnvironment } from "@dogear/backend/common/settings";
-import { RecognitionService } from "@dogear/backend/recognition/recognition.service";
+import { warmUpSearch } from "@dogear/backend/search/warm-up-search";
 import { once } from "node:events";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -37,7 +37,7 @@ async function main(): Promise<void> {
     CORS_ORIGINS:
       environment.CORS_ORIGINS || `http://localhost:${APP_PORT},http://127.0.0.1:${APP_PORT}`,
   });
-  await Promise.all([loadCurriculum(server.app), server.app.get(RecognitionService).warmUp()]);
+  await Promise.all([loadCurriculum(server.app), warmUpSearch(server.app)]);
   console.log(`The Dogear API is ready at ${server.url}`);
 
   const stopEvents: Promise<unknown>[] = [once(process, "SIGINT"), once(process, "SIGTERM")];
