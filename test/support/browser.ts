@@ -3,6 +3,21 @@ import which from "which";
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
+const DISABLED_FEATURES = [
+  // These start an extra renderer for every test.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxFullPopup",
+  // The flag replaces Playwright's own list, so its background networking entries are repeated.
+  "AimEnabled",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "Translate",
+];
+
 export const BROWSER_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: "en-US",
@@ -22,6 +37,7 @@ export function createLaunchOptions(cameraFilePath: string): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       "--use-fake-device-for-media-stream",
       `--use-file-for-fake-video-capture=${cameraFilePath}`,
     ],
