@@ -9,6 +9,7 @@ import { ToastHost } from "./src/components/Toast";
 import { i18n } from "./src/i18n";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import { StartupGate } from "./src/screens/startup/StartupGate";
+import { WelcomeGate } from "./src/screens/welcome/WelcomeGate";
 import { type AppServices, AppServicesContext } from "./src/services/app-services";
 import { useSettingsStore } from "./src/stores/settings";
 import { ThemeProvider } from "./src/theme/ThemeProvider";
@@ -39,7 +40,9 @@ export function App({ services, Overlay }: AppProps) {
                 <ThemeProvider preference={themePreference}>
                   <ErrorBoundary>
                     <StartupGate>
-                      <RootNavigator />
+                      <WelcomeGate>
+                        <RootNavigator />
+                      </WelcomeGate>
                       {Overlay && <Overlay />}
                       <ToastHost />
                     </StartupGate>

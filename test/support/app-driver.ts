@@ -21,7 +21,7 @@ export class AppDriver {
   /** Opens the app, or restarts it with its stored data. */
   async launchApp() {
     await this.page.goto(this.addresses.appUrl);
-    await this.page.getByRole("tablist").waitFor();
+    await this.page.getByRole("tablist").or(this.page.getByTestId("welcome")).waitFor();
   }
 
   /** Sets the stored settings for the first launch. */
