@@ -47,3 +47,7 @@ test.each([
   const invalidParts = listWords(`$${tex}$`).filter((part) => !typesetFormula(part));
   expect(invalidParts).toEqual([]);
 });
+
+test("breaks Thai text between words", () => {
+  expect(listWords("A ฉันจะซื้อบัตร")).toEqual(["A ", "ฉัน", "จะ", "ซื้อ", "บัตร"]);
+});

@@ -1,5 +1,6 @@
 import { LineBreaker } from "css-line-break";
 import type { Run } from "./paragraphs";
+import { findThaiWordOffsets } from "./thai-words";
 
 /** Represents a formula in the Unicode line breaking algorithm. */
 const OBJECT_REPLACEMENT_CHARACTER = "\uFFFC";
@@ -9,7 +10,7 @@ function getBreakableText(run: Run): string {
 }
 
 function findLineBreakOffsets(text: string): Set<number> {
-  const offsets = new Set([0]);
+  const offsets = new Set([0, ...findThaiWordOffsets(text)]);
   const breaker = LineBreaker(text, { lineBreak: "strict", wordBreak: "normal" });
   let offset = 0;
   for (let result = breaker.next(); !result.done; result = breaker.next()) {
@@ -20,9 +21,9 @@ function findLineBreakOffsets(text: string): Set<number> {
 }
 
 /** Groups a paragraph's runs into words: the units between which a line may break. */
-export function splitWords(paragraph: Run[]): Run[][] {
+export function splitWords<StyledRun extends Run>(paragraph: StyledRun[]): StyledRun[][] {
   const breakOffsets = findLineBreakOffsets(paragraph.map(getBreakableText).join(""));
-  const words: Run[][] = [];
+  const words: StyledRun[][] = [];
   let runOffset = 0;
   for (const run of paragraph) {
     const { length } = getBreakableText(run);
