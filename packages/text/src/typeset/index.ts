@@ -1,1 +1,2 @@
+export * from "./outline-formula";
 export * from "./typeset-formula";
