@@ -1,0 +1,18 @@
+import type { BuildContext } from "@dogear/mobile/src/services/pdf/build-context";
+import { type FontSet, loadFontSet } from "@dogear/mobile/src/services/pdf/fonts/font-set";
+import { readFile } from "node:fs/promises";
+
+const FONT_FILES = {
+  latin: "@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf",
+  latinBold: "@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf",
+  cjk: "@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf",
+  thai: "@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf",
+};
+
+let fonts: Promise<FontSet> | undefined;
+
+/** Runs a builder in Node, with the app's fonts and no progress reports. */
+export const buildContext: BuildContext = {
+  loadFonts: () => (fonts ??= loadFontSet((name) => readFile(require.resolve(FONT_FILES[name])))),
+  reportProgress: async () => undefined,
+};
