@@ -3,10 +3,11 @@ import { desc, eq, isNull, sql } from "drizzle-orm";
 import { z } from "zod";
 import { fetchMissingMediaKeys } from "../../api/media";
 import type { Database } from "../database/local-database";
-import { createJobHandler, defineJob } from "../jobs/job-type";
+import { createJobHandler, defineJob, SINGLETON_JOB_KEY } from "../jobs/job-type";
+import type { Scope } from "../scope";
 import { mediaFiles, mediaReferences } from "./media.schema";
 
-export const prefetchThumbnailsJob = defineJob({
+const prefetchThumbnailsJob = defineJob({
   name: "media.prefetch",
   lane: "download",
   needsNetwork: true,
@@ -28,6 +29,11 @@ async function listAbsentThumbnailKeys(db: Database): Promise<string[]> {
     .leftJoin(mediaFiles, eq(mediaFiles.key, thumbnails.key))
     .where(isNull(mediaFiles.key));
   return rows.map(({ key }) => key);
+}
+
+export async function requestThumbnailPrefetch({ db, jobs }: Scope): Promise<void> {
+  const keys = await listAbsentThumbnailKeys(db);
+  if (keys.length > 0) await jobs.enqueueJob(prefetchThumbnailsJob, SINGLETON_JOB_KEY, null);
 }
 
 export const prefetchThumbnailsHandler = createJobHandler(

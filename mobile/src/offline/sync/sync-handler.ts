@@ -1,5 +1,5 @@
-import { createJobHandler, SINGLETON_JOB_KEY } from "../jobs/job-type";
-import { prefetchThumbnailsJob } from "../media/prefetch-thumbnails";
+import { createJobHandler } from "../jobs/job-type";
+import { requestThumbnailPrefetch } from "../media/prefetch-thumbnails";
 import { resumeBlockedUploads } from "../media/upload-queue";
 import { requeueOutboxEntries } from "./outbox";
 import { pullChanges } from "./pull-changes";
@@ -16,6 +16,6 @@ export const syncHandler = createJobHandler(syncJob, async (_payload, context) =
   if (pushedCount > 0) await pullChanges(context);
 
   await resumeBlockedUploads(scope);
-  await scope.jobs.enqueueJob(prefetchThumbnailsJob, SINGLETON_JOB_KEY, null);
+  await requestThumbnailPrefetch(scope);
   scope.events.emit("synced");
 });

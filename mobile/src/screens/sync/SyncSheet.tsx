@@ -33,11 +33,9 @@ function UnsentWork({ status }: { status: SyncStatus }) {
         {blockedFileCount > 0 && (
           <AppText>{t("blockedFiles", { count: blockedFileCount })}</AppText>
         )}
-        {unsentFileCount > 0 && (
-          <>
-            <AppText>{t("unsentFiles", { count: unsentFileCount })}</AppText>
-            <ProgressBar label={t("media.uploading")} progress={uploadProgress ?? 0} />
-          </>
+        {unsentFileCount > 0 && <AppText>{t("unsentFiles", { count: unsentFileCount })}</AppText>}
+        {uploadProgress !== undefined && (
+          <ProgressBar label={t("media.uploading")} progress={uploadProgress} />
         )}
       </Column>
     </Card>
