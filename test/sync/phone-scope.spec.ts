@@ -6,6 +6,7 @@ import { createJobHandler, defineJob } from "@dogear/mobile/src/offline/jobs/job
 import { trimMediaCache } from "@dogear/mobile/src/offline/media/trim-media-cache";
 import { uploadJob } from "@dogear/mobile/src/offline/media/upload-queue";
 import { z } from "zod";
+import { reliableTransport } from "../support/simulated-phone";
 import { setUpSimulatedPhones } from "../support/simulated-phones";
 import { signInUser } from "../support/test-accounts";
 import { setUpTestServer } from "../support/test-server";
@@ -146,6 +147,18 @@ describe("the session", () => {
     phone.setOnline(false);
     await phone.restartApp();
     expect(getSession()).toMatchObject({ user: account.user, account });
+  });
+
+  test("ignores an account response that a newer one overtook", async () => {
+    phone.transport = async (sendRequest) => {
+      phone.transport = reliableTransport;
+      const staleResponse = await sendRequest();
+      await user.client.patch("/account").send({ displayName: "Mei", grade: "J1" });
+      await phone.client.refreshAccount();
+      return staleResponse;
+    };
+    await phone.client.refreshAccount();
+    expect(getSession().user.displayName).toBe("Mei");
   });
 
   test("of a sibling shows and sends nothing of the previous account", async () => {

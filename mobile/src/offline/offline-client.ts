@@ -22,6 +22,8 @@ export class OfflineClient {
   private readonly tokenRevoker: TokenRevoker;
   private stopListeners: (() => void)[] = [];
   private isClosed = false;
+  private accountRequestCount = 0;
+  private cachedAccountRequestNumber = 0;
 
   constructor(
     readonly sessionStore: SessionStore,
@@ -68,7 +70,11 @@ export class OfflineClient {
   /** Fetches `GET /account` and caches the response in the session. */
   async refreshAccount(): Promise<AccountResponse> {
     const { scope, account: previousAccount } = this.sessionStore.getState();
+    const requestNumber = ++this.accountRequestCount;
     const { data: account } = await scope.api.get<AccountResponse>("/account");
+    // A slow response from before a purchase or profile edit must not replace a newer one.
+    if (requestNumber < this.cachedAccountRequestNumber) return account;
+    this.cachedAccountRequestNumber = requestNumber;
     await cachedAccount.writeValue(scope.db, account);
     if (scope === this.getScope()) this.sessionStore.setState({ account, user: account.user });
     if (previousAccount && account.storage.quotaBytes > previousAccount.storage.quotaBytes)
