@@ -12,6 +12,7 @@ import { scannerScreens } from "../screens/scanner/routes";
 import { searchScreens } from "../screens/search/routes";
 import { translateScreens } from "../screens/translate/routes";
 import { useEntitlementListener } from "../screens/membership/useEntitlementListener";
+import { useSavedQuestionPrefetch } from "../screens/mistakes/useSavedQuestionPrefetch";
 import { useTheme } from "../theme";
 import { TabNavigator } from "./TabNavigator";
 import type { RootParamList, ScreenProps } from "./types";
@@ -38,6 +39,7 @@ const SIGNED_OUT_STATE = { routes: [{ name: "Tabs", params: { screen: "Account" 
 
 export function RootNavigator() {
   useEntitlementListener();
+  useSavedQuestionPrefetch();
   const signOutCount = useSignOutCount();
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();

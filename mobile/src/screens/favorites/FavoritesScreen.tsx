@@ -1,12 +1,19 @@
+import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
-import { PageTitle } from "../../components/PageTitle";
-import { Screen } from "../../components/Screen";
+import { useScope } from "../../offline/react/useSession";
+import { GuestTab } from "../mistakes/lists/GuestTab";
+import { FavoriteList } from "./FavoriteList";
 
 export function FavoritesScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["favorites", "common"]);
+  const { userId } = useScope();
+  if (userId) return <FavoriteList />;
   return (
-    <Screen>
-      <PageTitle title={t("tabs.Favorites")} />
-    </Screen>
+    <GuestTab
+      tabTitle={t("common:tabs.Favorites")}
+      icon={Star}
+      title={t("guest.title")}
+      message={t("guest.message")}
+    />
   );
 }

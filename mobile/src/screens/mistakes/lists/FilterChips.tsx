@@ -1,0 +1,46 @@
+import type { Subject } from "@dogear/contract";
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { ChipGroup } from "../../../components/Chip";
+import { spacing } from "../../../theme";
+
+/** One line of chips that scrolls under the screen's gutters. */
+export function ChipScroller({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface SubjectFilterProps {
+  subjects: Subject[];
+  /** Null for every subject. */
+  value: Subject | null;
+  onChange: (subject: Subject | null) => void;
+}
+
+export function SubjectFilter({ subjects, value, onChange }: SubjectFilterProps) {
+  const { t } = useTranslation(["mistakes", "common"]);
+  const options = [null, ...subjects].map((subject) => ({
+    value: subject,
+    label: subject ? t(`common:subjects.${subject}`) : t("allSubjects"),
+  }));
+  return (
+    <ChipScroller>
+      <ChipGroup label={t("fields.subject")} options={options} value={value} onChange={onChange} />
+    </ChipScroller>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});
