@@ -2,13 +2,30 @@ import { z } from "zod";
 import { mediaKeySchema, recordIdSchema } from "./fields";
 import { defineRecord } from "./record-definition";
 
+export const PAGE_FILTERS = ["original", "clean", "black_and_white"] as const;
+export type PageFilter = (typeof PAGE_FILTERS)[number];
+
+const pointSchemas = [z.number(), z.number()] as const;
+
 export const pageRecord = defineRecord(
   z.object({
     documentId: recordIdSchema,
     /** Orders the pages that the document's `pageOrder` does not list. */
     order: z.int().default(0),
+    /** The finished JPEG, with `corners`, `filter` and `rotation` applied. Absent until processed. */
     imageKey: mediaKeySchema,
-    corners: z.array(z.number()).length(8).optional(),
+    /** In the pixels of the original. */
+    corners: z
+      .tuple([...pointSchemas, ...pointSchemas, ...pointSchemas, ...pointSchemas])
+      .optional(),
+    filter: z.enum(PAGE_FILTERS).optional(),
+    rotation: z.literal([0, 90, 180, 270]).optional(),
+    /** Which page of an open book this is, when the original shows two. */
+    spreadIndex: z.literal([0, 1]).optional(),
+    /** The edges were not found with confidence, and the user has not checked them yet. */
+    needsReview: z.boolean().optional(),
+    /** The total size of the image and the thumbnail. */
+    byteCount: z.int().min(0).optional(),
     /** The text as the user edited it. Recognized text is a `recognition` record. */
     ocrText: z.string().nullish(),
     highlights: z.array(z.object({ start: z.int().min(0), end: z.int().min(0) })).default([]),

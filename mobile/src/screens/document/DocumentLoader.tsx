@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+import { useLiveQuery } from "../../offline/react/useLiveQuery";
+import { type DocumentContent, readDocument } from "../../services/documents/read-document";
+import { RecordFallbackScreen } from "./RecordFallbackScreen";
+
+interface DocumentLoaderProps {
+  documentId: string;
+  children: (content: DocumentContent) => ReactNode;
+}
+
+/** Renders a screen from a live document, or the screen for its loading or missing state. */
+export function DocumentLoader({ documentId, children }: DocumentLoaderProps) {
+  const query = useLiveQuery(["document", "page"], readDocument, documentId);
+  if (query.isLoading || !query.data) return <RecordFallbackScreen query={query} />;
+  return children(query.data);
+}
