@@ -4,8 +4,8 @@ const INNERMOST_PARENTHESES = /\(([^()]*)\)/g;
 /** Labels that a paper adds between sentences: the marks, the exam of origin and the topic. */
 const PAPER_LABELS = [
   /(?<=(?:^|\d,|[.。?)\]])\s{0,2})[([]\s*(?:本小?题)?(?:满分|共)? ?\d+\s*(?:分|marks?|points?|pts)\s*[)\]]/gi,
-  /(?<=^[\d.,\s]{0,6})[([](?:19|20)\d\d[^\d()[\]]{0,2}[\u4e00-\u9fff][^\d()[\]]{0,16}[)\]]/gm,
-  /(?<=^[\d.,\s]{0,12})\[[\u4e00-\u9fff][^[\]\n]{0,24}\]/gm,
+  /(?<=(?:^|\d[.,])\s{0,10})[([](?:19|20)\d\d[^\d()[\]]{0,2}[\u4e00-\u9fff][^\d()[\]]{0,16}[)\]]/g,
+  /(?<=(?:^|\d[.,])\s{0,10})\[[\u4e00-\u9fff][^[\]\n]{0,24}\]/g,
 ];
 
 const PUNCTUATION = [

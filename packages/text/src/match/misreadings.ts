@@ -1,9 +1,8 @@
 import type { Comparison } from "./comparison";
-import { MIN_LEGIBLE_CONFIDENCE } from "./confidence";
-import { hasDecidingWord } from "./deciding-words";
 import type { Edit } from "./edits";
 import { isLookalike } from "./lookalikes";
 import { isMisspelledWord } from "./misspellings";
+import { isSpeck } from "./specks";
 import { joinTokens, type Token } from "./tokens";
 
 /** Recognition often drops these, and the text around them means the same without them. */
@@ -46,25 +45,25 @@ function isStrayPunctuation({ stemTokens, queryTokens, stemText }: Edit): boolea
   );
 }
 
-/** A pen mark or a speck, read as one illegible character away from any number or formula. */
-function isSpeck({ kind, stemTokens, queryTokens, tokensBefore, tokensAfter }: Edit): boolean {
-  if (stemTokens.length > 0 || queryTokens.length !== 1) return false;
-  const [speck] = queryTokens;
-  const context = joinTokens([...tokensBefore.slice(-2), ...tokensAfter.slice(0, 2)]);
-  return (
-    speck.confidence < MIN_LEGIBLE_CONFIDENCE &&
-    (kind === "detached"
-      ? speck.kind === "ideograph"
-      : speck.kind === "sign" && /^\p{Lo}{4}$/u.test(context)) &&
-    !hasDecidingWord(speck.character)
+/** An ellipsis read as loose dots, or the brace that print puts before a system of equations. */
+function isLayoutMark(
+  { stemTokens, queryTokens, stemRange }: Edit,
+  { stem, stemSource }: Comparison,
+): boolean {
+  const reading = joinTokens(queryTokens);
+  if (stemTokens.length > 0) return joinTokens(stemTokens) === "…" && /^[×.]{2,}$/.test(reading);
+  const source = stemSource.slice(
+    stem.tokens[stemRange.start - 1]?.end,
+    stem.tokens[stemRange.end]?.start,
   );
+  return /^[({]$/.test(reading) && source.includes("\\begin");
 }
 
-/** A question number whose period was lost. No stem begins with the unit of a missing number. */
+/** A question number whose period was lost or smeared. No stem begins with the unit of a missing number. */
 function isBareQuestionNumber({ stemRange, queryTokens, tokensAfter }: Edit): boolean {
   return (
     stemRange.end === 0 &&
-    /^\d{1,2}$/.test(joinTokens(queryTokens)) &&
+    /^\d{1,2}-?$/.test(joinTokens(queryTokens)) &&
     tokensAfter[0].kind === "ideograph" &&
     queryTokens[0].lineIndex === tokensAfter[0].lineIndex
   );
@@ -77,7 +76,8 @@ export function isHarmlessMisreading(edit: Edit, comparison: Comparison): boolea
     hasOnlyLookalikes(edit, comparison) ||
     isDroppedRedundantSign(edit) ||
     isStrayPunctuation(edit) ||
-    isSpeck(edit) ||
+    isLayoutMark(edit, comparison) ||
+    isSpeck(edit, comparison) ||
     isBareQuestionNumber(edit) ||
     isMisspelledWord(edit, comparison)
   );

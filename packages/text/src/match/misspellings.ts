@@ -27,12 +27,13 @@ export function isMisspelledWord(edit: Edit, comparison: Comparison): boolean {
   const [{ offset }] = edit.stemTokens;
   const [wordStart, wordEnd] = [findWordStart(foldedText, offset), findWordEnd(foldedText, offset)];
   const word = foldedText.slice(wordStart, wordEnd);
-  const changesAffix =
-    offset + edit.stemTokens.length >= wordEnd ||
-    (offset === wordStart && PREFIX_LETTER.test(word));
+  const isDoubledLetter = foldedText[offset] === foldedText[offset - 1];
+  const changesEnding = offset + edit.stemTokens.length >= wordEnd && !isDoubledLetter;
+  const changesPrefix = offset === wordStart && PREFIX_LETTER.test(word);
   return (
     ORDINARY_WORD.test(word) &&
-    !changesAffix &&
+    !changesEnding &&
+    !changesPrefix &&
     !getEditedWords(edit, comparison).some(hasDecidingWord)
   );
 }

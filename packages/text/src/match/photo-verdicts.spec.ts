@@ -14,6 +14,7 @@ test.each([
   ["a zero read as O", TRAIN_TEXT.replace("120", "12O"), undefined],
   ["a letter dropped inside a word", TRAIN_TEXT.replace("know", "kow"), undefined],
   ["a struck-through letter", TRAIN_TEXT.replace("speed", "spced"), undefined],
+  ["a pen mark inside a word", TRAIN_TEXT.replace("hours", "houlrs"), "lr"],
   ["an italic x read as c", TRAIN_TEXT.replace("x+", "c+"), "c+"],
 ])("a photo with %s is the same", (_name, text, blurredText) => {
   expect(assessPhoto(text, TRAIN, blurredText).verdict).toBe("same");
@@ -62,6 +63,10 @@ test.each(["11", "11.【例题】", "11.（2021·北京）（5分）"])(
     expect(assessPhoto(label + GARDEN, GARDEN).verdict).toBe("same");
   },
 );
+
+test("an illegible mark beside a number is not a speck", () => {
+  expect(assessPhoto(GARDEN.replace("8", "8/"), GARDEN, "/").verdict).toBe("unsure");
+});
 
 test("a clearly read c is not taken for an x", () => {
   const stem = "Given that $x=2$ and $c=3$, work out $x+1$.";

@@ -95,6 +95,7 @@ test.each([
     "比15多8的数是（ ），它是奇数。",
     "extra_parts",
   ],
+  ["a condition in square brackets", `${RECTANGLE}\n【结果用米表示】`, RECTANGLE, "extra_parts"],
   ["omitted options", CHOICE.split("\n")[0], CHOICE, "missing_parts"],
   [
     "the case of a symbol",
