@@ -1,4 +1,5 @@
 import type { PixelImage } from "../image";
+import type { ScalarImage } from "../ocr/connected-components";
 import { normalizeContrast } from "../ocr/contrast";
 import type { LineReader } from "../ocr/engine";
 import { getAspectRatio, padRegion, type Region } from "../ocr/region";
@@ -11,6 +12,8 @@ const MAX_LINE_WIDTH = 4_000;
 const MAX_CONTRAST_GAIN = 6;
 /** In line heights. The detector's box can cut off stacked tone marks. */
 const LINE_MARGIN = 0.12;
+const MAX_INK_LEVEL = 150;
+const INK_MARGIN_PX = 4;
 
 /** Vowel and tone marks. The Thai model finds few in other scripts or in upside-down Thai. */
 export const THAI_MARK = /(?=\p{Script=Thai})\p{M}/gu;
@@ -30,8 +33,7 @@ export type TesseractRecognizer = (
   imageFile: Uint8Array,
 ) => Promise<{ text: string; confidence: number }>;
 
-/** Returns `region` as a binary PGM file, which Tesseract reads and which needs no encoder. */
-function renderLineFile(image: PixelImage, region: Region): Uint8Array {
+function sampleGrayLine(image: PixelImage, region: Region): ScalarImage {
   const width = clamp(
     Math.round(getAspectRatio(region) * LINE_HEIGHT),
     LINE_HEIGHT / 2,
@@ -46,11 +48,33 @@ function renderLineFile(image: PixelImage, region: Region): Uint8Array {
         0.11 * blue + 0.59 * data[planeSize + index] + 0.3 * data[2 * planeSize + index],
     );
   normalizeContrast(levels, MAX_CONTRAST_GAIN);
+  return { width, height: LINE_HEIGHT, data: levels };
+}
 
-  const header = new TextEncoder().encode(`P5\n${width} ${LINE_HEIGHT}\n255\n`);
-  const file = new Uint8Array(header.length + levels.length);
+/** Returns the columns from the first ink to the last. Tesseract invents letters in a wide margin. */
+function findInkedColumns({ data, width }: ScalarImage): { start: number; end: number } {
+  const hasInk = new Array<boolean>(width).fill(false);
+  data.forEach((level, index) => {
+    if (level < MAX_INK_LEVEL) hasInk[index % width] = true;
+  });
+  if (!hasInk.includes(true)) return { start: 0, end: width };
+  return {
+    start: Math.max(0, hasInk.indexOf(true) - INK_MARGIN_PX),
+    end: Math.min(width, hasInk.lastIndexOf(true) + 1 + INK_MARGIN_PX),
+  };
+}
+
+/** Returns `region` as a binary PGM file, which Tesseract reads and which needs no encoder. */
+function renderLineFile(image: PixelImage, region: Region): Uint8Array {
+  const line = sampleGrayLine(image, region);
+  const { start, end } = findInkedColumns(line);
+  const header = new TextEncoder().encode(`P5\n${end - start} ${line.height}\n255\n`);
+  const file = new Uint8Array(header.length + (end - start) * line.height);
   file.set(header);
-  file.set(levels, header.length);
+  for (let row = 0; row < line.height; row++) {
+    const levels = line.data.subarray(row * line.width + start, row * line.width + end);
+    file.set(levels, header.length + row * (end - start));
+  }
   return file;
 }
 
