@@ -48,15 +48,18 @@ async function isUpsideDown(
 }
 
 /** Whether much of the text was read, which needs the right script and the right way up. */
-export function isLegible(lines: TextLine[]): boolean {
-  const getTotalWidth = (someLines: TextLine[]) =>
-    getSum(someLines.map(({ region }) => region.width));
+export function isLegible(
+  lines: TextLine[],
+  detectedRegions = lines.map(({ region }) => region),
+): boolean {
+  const getTotalWidth = (regions: Region[]) => getSum(regions.map(({ width }) => width));
   const uprightLines = lines.filter(
     ({ region, characters }) =>
       getMeanConfidence(characters) >= MIN_UPRIGHT_CONFIDENCE &&
       characters.length >= 0.7 * getAspectRatio(region),
   );
-  return getTotalWidth(uprightLines) >= MIN_UPRIGHT_WIDTH_SHARE * getTotalWidth(lines);
+  const legibleWidth = getTotalWidth(uprightLines.map(({ region }) => region));
+  return legibleWidth >= MIN_UPRIGHT_WIDTH_SHARE * getTotalWidth(detectedRegions);
 }
 
 /** Calls `readPage` with `regions` the right way up. `readSamples` tells which way that is. */
@@ -68,7 +71,8 @@ export async function readUpright(
 ): Promise<TextLine[]> {
   // Horizontal text is nearly always upright, so reading it first usually saves the samples.
   const lines = countQuarterTurns(regions) === 0 ? await readPage(regions) : null;
-  if (lines && isLegible(lines)) return lines;
+  // `readPage` may omit the regions in which it read nothing, and those count as illegible.
+  if (lines && isLegible(lines, regions)) return lines;
   if (await isUpsideDown(image, regions, readSamples)) return readPage(regions.map(flipRegion));
   return lines ?? readPage(regions);
 }
