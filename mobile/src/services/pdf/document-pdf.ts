@@ -3,7 +3,7 @@ import type { SharedFile } from "../../device/sharing/sharing-service";
 import { type BuildContext, createStageReporter, mapWithProgress } from "./build-context";
 import { inspectPagePhoto, type PagePhoto } from "./jpeg-image";
 import { type Drawing, fitSize, type Graphic } from "./layout/graphics";
-import { PAPER_SIZES } from "./layout/pages";
+import { PAPER_SIZES } from "./layout/paper-sizes";
 import { writePdf } from "./writer/write-pdf";
 
 /** A page has its photo's proportions, and the long edge of A4. */

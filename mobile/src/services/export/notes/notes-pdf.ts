@@ -77,6 +77,6 @@ export async function buildNotesPdf(
     (_page, pageIndex) => layOutNotesPage(notes, pageIndex, style),
   );
   const blocks = [layOutTitle(notes, style), ...pageBlocks.flat()];
-  const pages = layOutPages(blocks, { footerTitle: title, paperSize: "a4", fonts });
+  const pages = layOutPages(blocks, { footerText: title, paperSize: "a4", fonts });
   return writePdf({ title, pages, fonts }, createStageReporter(reportProgress, 0.5, 1));
 }

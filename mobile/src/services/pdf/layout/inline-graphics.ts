@@ -12,6 +12,8 @@ import type { FormulaItem, InlineItem } from "./inline-items";
 import { PRINT_COLORS, type TextStyle } from "./text-style";
 
 const SYNTHETIC_BOLD_STROKE_EM = 0.03;
+/** Viewers draw a stroke at least a pixel wide, which clogs smaller Chinese characters. */
+const MIN_SYNTHETIC_BOLD_SIZE = 11;
 const HIGHLIGHT_EM = { top: -1, height: 1.3 };
 const UNDERLINE_DOT_EM = { top: 0.24, size: 0.11, spacing: 0.25 };
 
@@ -27,7 +29,8 @@ function appendCluster(graphics: Graphic[], cluster: Cluster, x: number, style: 
     return;
   }
   const { size, color, isBold, fonts } = style;
-  const needsStroke = isBold && cluster.font !== fonts.fonts.latinBold;
+  const needsStroke =
+    isBold && size >= MIN_SYNTHETIC_BOLD_SIZE && cluster.font !== fonts.fonts.latinBold;
   const strokeWidth = needsStroke ? size * SYNTHETIC_BOLD_STROKE_EM : 0;
   graphics.push({ kind: "text", x, y: 0, clusters: [cluster], size, color, strokeWidth });
 }

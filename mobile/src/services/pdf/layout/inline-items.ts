@@ -6,6 +6,7 @@ import type { DecoratedRun, TextStyle } from "./text-style";
 
 /** Matches the digit height of the math font to that of Noto Sans. */
 const MATH_FONT_SCALE = 1.08;
+const PUNCTUATION_PAIR = /^[，。、）》」”][，。、）》」”]$/;
 const THIN_SPACE = "\u2009";
 
 export interface FormulaItem {
@@ -34,6 +35,13 @@ function addFormulaSpacing(runs: DecoratedRun[]): DecoratedRun[] {
   });
 }
 
+/** Closing punctuation fills half of its em, so before more punctuation the other half is dropped. */
+function compressPunctuation(cluster: Cluster, index: number, clusters: Cluster[]): Cluster {
+  if (!PUNCTUATION_PAIR.test(cluster.text + (clusters[index + 1]?.text ?? ""))) return cluster;
+  const glyphs = cluster.glyphs.map((glyph) => ({ ...glyph, advance: glyph.advance / 2 }));
+  return { ...cluster, glyphs, widthEm: cluster.widthEm / 2 };
+}
+
 function measureRun(run: DecoratedRun, style: TextStyle, isCjk: boolean): InlineItem[] {
   const formula = run.kind === "math" ? outlineFormula(run.value) : null;
   if (formula) {
@@ -42,9 +50,12 @@ function measureRun(run: DecoratedRun, style: TextStyle, isCjk: boolean): Inline
     return [{ run, formula, emSize, width: formula.widthEm * emSize }];
   }
   const text = run.kind === "math" ? convertToPlainText(`$${run.value}$`) : run.value;
-  return style.fonts
-    .shapeText(text, { isBold: style.isBold, isCjk })
-    .map((cluster) => ({ run, cluster, width: cluster.widthEm * style.size }));
+  const clusters = style.fonts.shapeText(text, { isBold: style.isBold, isCjk });
+  return (isCjk ? clusters.map(compressPunctuation) : clusters).map((cluster) => ({
+    run,
+    cluster,
+    width: cluster.widthEm * style.size,
+  }));
 }
 
 /** Returns the items of each word of a paragraph. */
