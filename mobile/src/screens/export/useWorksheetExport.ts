@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import { showToast } from "../../components/Toast";
+import { describeError } from "../../i18n/describe-error";
+import { useScope } from "../../offline/react/useSession";
+import { useAppServices } from "../../services/app-services";
+import { createPictureLoader } from "../../services/export/questions/load-picture";
+import { saveExport } from "../../services/export/recent-exports";
+import type { Worksheet } from "../../services/export/worksheet/worksheet";
+import { buildWorksheetPdf } from "../../services/export/worksheet/worksheet-pdf";
+import { useFileExport } from "./useFileExport";
+
+/** Builds a worksheet, keeps it among the recent exports, and shares it. */
+export function useWorksheetExport() {
+  const { t } = useTranslation("export");
+  const scope = useScope();
+  const { files } = useAppServices().storage;
+  const fileExport = useFileExport();
+
+  const exportWorksheet = (worksheet: Worksheet) =>
+    fileExport.startExport(async (context) => {
+      const file = await buildWorksheetPdf(worksheet, createPictureLoader(scope, files), context);
+      // Sharing neither waits for the copy nor fails with it.
+      saveExport(scope, worksheet, file.bytes).catch((error: unknown) =>
+        showToast({ message: t("recent.notKept"), detail: describeError(error).message }),
+      );
+      return file;
+    });
+
+  return { fileExport, exportWorksheet };
+}
