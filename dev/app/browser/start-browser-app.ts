@@ -5,6 +5,7 @@ import { devAccountServices } from "../accounts/dev-account-services";
 import { DevOverlay } from "../accounts/DevOverlay";
 import { DEV_API_PORT } from "../api-port";
 import { createBrowserStorageServices } from "../storage/browser-storage-services";
+import { captureBrowserCameraFrame } from "./browser-camera-frame";
 import { browserSharingService } from "./browser-sharing-service";
 import { registerFallbackFonts } from "./fallback-fonts";
 
@@ -17,6 +18,7 @@ export function startBrowserApp(): void {
     apiUrl: `http://${location.hostname}:${apiPort}`,
     storage: createBrowserStorageServices(),
     sharing: browserSharingService,
+    captureCameraFrame: captureBrowserCameraFrame,
     openAppSettings: async () =>
       showToast({ message: "Allow the camera in this site's settings, beside the address bar." }),
   };

@@ -1,4 +1,5 @@
 import { createContext, useContext } from "react";
+import type { CameraFrameCapture } from "../device/camera-frame";
 import type { SharingService } from "../device/sharing/sharing-service";
 import type { StorageServices } from "../device/storage/storage-services";
 import type { AccountServices } from "./accounts/account-services";
@@ -8,6 +9,7 @@ export interface AppServices extends AccountServices {
   apiUrl: string;
   storage: StorageServices;
   sharing: SharingService;
+  captureCameraFrame: CameraFrameCapture;
   openAppSettings: () => Promise<void>;
 }
 

@@ -1,4 +1,5 @@
 import { openPhoneAppSettings } from "../device/app-settings";
+import { capturePhoneCameraFrame } from "../device/camera-frame";
 import { phoneIdentityService } from "../device/identity/phone-identity-service";
 import { phoneSharingService } from "../device/sharing/phone-sharing-service";
 import { createPhoneStorageServices } from "../device/storage/phone-storage-services";
@@ -10,6 +11,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     storage: createPhoneStorageServices(),
     identity: phoneIdentityService,
     sharing: phoneSharingService,
+    captureCameraFrame: capturePhoneCameraFrame,
     openAppSettings: openPhoneAppSettings,
   };
 }

@@ -1,4 +1,4 @@
-import type { InterfaceLanguage } from "@dogear/contract";
+import type { InterfaceLanguage, PageFilter } from "@dogear/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { create } from "zustand";
@@ -13,6 +13,9 @@ interface Settings {
   /** Reveals a solution one step at a time. */
   isHintFirst: boolean;
   hasSeenWelcome: boolean;
+  isEdgeOverlayOn: boolean;
+  /** The filter of newly scanned pages. */
+  pageFilter: PageFilter;
 }
 
 export const useSettingsStore = create<Settings>()(
@@ -22,6 +25,8 @@ export const useSettingsStore = create<Settings>()(
       language: getLocales()[0].languageCode === "zh" ? "zh" : "en",
       isHintFirst: false,
       hasSeenWelcome: false,
+      isEdgeOverlayOn: true,
+      pageFilter: "clean",
     }),
     { name: "settings", storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),

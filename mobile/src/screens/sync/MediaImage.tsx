@@ -14,6 +14,7 @@ interface MediaImageProps extends Pick<ImageProps, "contentFit" | "onLoad"> {
   uploadKey?: MediaKey;
   /** The accessibility label. Without it the image is decorative. */
   label?: string;
+  cachePolicy?: "memory" | "none";
   /** It must give the image a size. */
   style?: StyleProp<ViewStyle>;
 }
