@@ -1,3 +1,6 @@
-export type TranslateParamList = Record<never, undefined>;
+export type TranslateParamList = {
+  /** With `photoKey`, that photo is read and translated. Without it, the user types. */
+  Translate: { photoKey: string } | undefined;
+};
 
-export const translateScreens = {};
+export const translateScreens = { Translate: () => () => null };
