@@ -1,3 +1,8 @@
-export type PickParamList = Record<never, undefined>;
+export type PickParamList = {
+  /** Opens at this page, and moves through the other pages of its document. */
+  PickQuestions: { pageId: string };
+};
 
-export const pickScreens = {};
+export const pickScreens = {
+  PickQuestions: () => () => null,
+};
