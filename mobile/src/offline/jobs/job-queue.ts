@@ -110,14 +110,14 @@ export class JobQueue {
 
   private async runNextJob(laneName: string): Promise<JobOutcome> {
     const { jobHandlers, isOnline, reportError } = this.options;
-    const runnableNames = jobHandlers
-      .filter(({ type }) => type.lane === laneName && (!type.needsNetwork || isOnline()))
-      .map(({ type }) => type.name);
-    if (!this.isStarted || runnableNames.length === 0) return { status: "none" };
+    const runnableTypes = jobHandlers
+      .map(({ type }) => type)
+      .filter((type) => type.lane === laneName && (!type.needsNetwork || isOnline()));
+    if (!this.isStarted || runnableTypes.length === 0) return { status: "none" };
 
     let outcome: JobOutcome = { status: "none" };
     try {
-      const job = await findNextJob(this.scope.db, runnableNames);
+      const job = await findNextJob(this.scope.db, runnableTypes);
       if (job && this.isStarted) outcome = await this.runJob(job);
     } catch (databaseError) {
       if (this.isStarted) reportError(databaseError);

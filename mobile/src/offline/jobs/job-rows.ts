@@ -2,6 +2,7 @@ import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import { ApiError, getErrorCode, isTransientErrorCode } from "../../api/api-error";
 import type { Database } from "../database/local-database";
 import type { JobOutcome } from "./job-lane";
+import type { JobType } from "./job-type";
 import { type QueuedJob, queuedJobs } from "./jobs.schema";
 
 /** The attempts that a job gets when it throws anything but an ApiError. */
@@ -37,12 +38,14 @@ export async function requeueJob(db: Database, name: string, key: string): Promi
 }
 
 /** Jobs with fewer failures come first, so a job that keeps failing does not block its lane. */
-export function findNextJob(db: Database, names: string[]): Promise<QueuedJob | undefined> {
+export function findNextJob(db: Database, types: JobType[]): Promise<QueuedJob | undefined> {
+  const names = types.map(({ name }) => name);
+  const lowPriorityNames = types.filter((type) => type.isLowPriority).map(({ name }) => name);
   return db
     .select()
     .from(queuedJobs)
     .where(and(inArray(queuedJobs.name, names), eq(queuedJobs.isFailed, false)))
-    .orderBy(queuedJobs.failureCount, queuedJobs.id)
+    .orderBy(queuedJobs.failureCount, inArray(queuedJobs.name, lowPriorityNames), queuedJobs.id)
     .limit(1)
     .get();
 }

@@ -9,6 +9,8 @@ export interface JobType<Payload = unknown> {
   name: string;
   /** The jobs of one lane run one at a time, oldest first. Lanes run concurrently. */
   lane: string;
+  /** Runs after the other jobs of its lane, even newer ones. */
+  isLowPriority?: boolean;
   needsNetwork: boolean;
   /** Payloads are stored as JSON. */
   payloadSchema: z.ZodType<Payload>;
