@@ -1,3 +1,7 @@
-export type NotesParamList = Record<never, undefined>;
+export type NotesParamList = {
+  Notes: { documentId: string; pageId?: string };
+};
 
-export const notesScreens = {};
+export const notesScreens = {
+  Notes: () => () => null,
+};
