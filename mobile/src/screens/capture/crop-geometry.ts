@@ -18,7 +18,11 @@ export interface CropDrag {
   deltaY: number;
 }
 
-function clampValue(value: number, minimum: number, maximum: number): number {
+export function isLandscape({ width, height }: Size): boolean {
+  return width > height;
+}
+
+export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(maximum, value));
 }
 

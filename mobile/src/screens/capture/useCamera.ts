@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
+import { Mutex } from "async-mutex";
 import { type CameraView, type CameraViewProps, useCameraPermissions } from "expo-camera";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { playCaptureHaptic } from "../../device/haptics";
 import type { Photo } from "../../services/photos/photo";
@@ -14,6 +15,7 @@ export type Camera = ReturnType<typeof useCamera>;
 /** Asks for the camera permission and holds the state of one CameraView. */
 export function useCamera() {
   const ref = useRef<CameraView>(null);
+  const captureMutex = useRef(new Mutex());
   const isFocused = useIsFocused();
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const [viewStatus, setViewStatus] = useState<CameraStatus>("starting");
@@ -27,11 +29,28 @@ export function useCamera() {
     return () => subscription.remove();
   }, [refreshPermission]);
 
-  const takePhoto = async (): Promise<Photo> => {
-    if (!ref.current) throw new Error("takePhoto requires a mounted CameraView.");
-    playCaptureHaptic();
-    return ref.current.takePictureAsync({ quality: CAPTURE_QUALITY, imageType: "jpg" });
-  };
+  // The view unmounts without focus, and a capture that it had started may never settle.
+  useEffect(() => {
+    if (isFocused) return;
+    setViewStatus("starting");
+    captureMutex.current = new Mutex();
+  }, [isFocused]);
+
+  /** Runs one capture at a time, because iOS refuses overlapping ones. */
+  const runCapture = useCallback(
+    <Result>(capture: (view: CameraView) => Promise<Result>) =>
+      captureMutex.current.runExclusive(() => {
+        if (!ref.current) throw new Error("runCapture requires a mounted CameraView.");
+        return capture(ref.current);
+      }),
+    [],
+  );
+
+  const takePhoto = (): Promise<Photo> =>
+    runCapture((view) => {
+      playCaptureHaptic();
+      return view.takePictureAsync({ quality: CAPTURE_QUALITY, imageType: "jpg" });
+    });
 
   const viewProps: CameraViewProps = {
     active: isFocused,
@@ -49,6 +68,7 @@ export function useCamera() {
     viewProps,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
+    runCapture,
     takePhoto,
   };
 }

@@ -8,7 +8,7 @@ import { type Photo, WHOLE_PHOTO } from "../../services/photos/photo";
 import { convertAssetToPhoto, pickAssets } from "../../services/photos/pick-photos";
 import { renderPhoto } from "../../services/photos/render-photo";
 import { startPhotoSearch } from "../../services/search/searches";
-import { mapPreviewCrop, type Size } from "./crop-geometry";
+import { isLandscape, mapPreviewCrop, type Size } from "./crop-geometry";
 import type { Camera } from "./useCamera";
 
 const INITIAL_PREVIEW_CROP: Rectangle = { x: 0.06, y: 0.3, width: 0.88, height: 0.4 };
@@ -16,10 +16,6 @@ const INITIAL_PREVIEW_CROP: Rectangle = { x: 0.06, y: 0.3, width: 0.88, height: 
 interface Draft {
   photo: Photo;
   crop: Rectangle;
-}
-
-function isLandscape({ width, height }: Size): boolean {
-  return width > height;
 }
 
 /** The steps from the camera or the gallery, through a cropped draft, to a queued search. */
