@@ -1,3 +1,102 @@
 import { defineStrings } from "../define-strings";
 
-export const scannerStrings = defineStrings({ en: {}, zh: {} });
+export const scannerStrings = defineStrings({
+  en: {
+    hints: {
+      page: "Fit the whole page in the frame.",
+      spread: "Turn the phone sideways to fit both pages.",
+      translate: "Point the camera at the text.",
+    },
+    edges: { switch: "Live page outline", found: "Page found", searching: "Looking for the page" },
+    twoPages: "Two pages",
+    filter: "Filter",
+    filterTitle: "Filter for new pages",
+    filters: {
+      original: { name: "Original", description: "Keeps the colors as the camera saw them." },
+      clean: { name: "Clean", description: "Removes shadows and keeps red marks." },
+      black_and_white: { name: "Black & white", description: "Crisp text that prints well." },
+    },
+    noPagesYet: "Each page is saved here as you take it.",
+    saving: "Saving {{number}}",
+    saved: "Saved in your Library",
+    typeText: "Type text",
+    retakeTitle: "Retake this page",
+    retaken: "Page replaced",
+    startNew: "Start a new document",
+    skipped: {
+      all_one: "That photo wasn't added",
+      all_other: "Those {{count}} photos weren't added",
+      some_one: "Photo {{number}} of {{total}} wasn't added. The rest were.",
+      some_other: "{{count}} of {{total}} photos weren't added, starting with photo {{number}}.",
+      reason: "{{title}}. {{message}}",
+    },
+    limit: {
+      title: "This document is full",
+      message: "A document holds up to {{limit}} pages. Carry on in a new one.",
+    },
+    resume: {
+      title: "Continue your scan?",
+      message_one: "“{{title}}” was interrupted. Its first page is saved.",
+      message_other: "“{{title}}” was interrupted. Its {{count}} pages are saved.",
+      continue: "Continue at page {{number}}",
+    },
+    corners: {
+      title: "Adjust corners",
+      hint: "Drag each ring onto a corner of the page.",
+      reset: "Reset",
+      wholePhoto: "Whole photo",
+      names: {
+        topLeft: "Top left corner",
+        topRight: "Top right corner",
+        bottomRight: "Bottom right corner",
+        bottomLeft: "Bottom left corner",
+      },
+      move: { up: "Move up", down: "Move down", left: "Move left", right: "Move right" },
+    },
+  },
+  zh: {
+    hints: {
+      page: "让整页都出现在画面里。",
+      spread: "把手机横过来，拍下左右两页。",
+      translate: "把镜头对准要翻译的文字。",
+    },
+    edges: { switch: "实时显示页面边框", found: "已找到页面", searching: "正在寻找页面" },
+    twoPages: "双页",
+    filter: "滤镜",
+    filterTitle: "新页面使用的滤镜",
+    filters: {
+      original: { name: "原图", description: "保留拍摄时的颜色。" },
+      clean: { name: "去阴影", description: "去掉阴影，保留红笔批改。" },
+      black_and_white: { name: "黑白", description: "文字清晰，适合打印。" },
+    },
+    noPagesYet: "每拍一页，都会立刻保存在这里。",
+    saving: "保存中 {{number}}",
+    saved: "已保存到资料库",
+    typeText: "输入文字",
+    retakeTitle: "重拍这一页",
+    retaken: "这一页已替换",
+    startNew: "新建一份文档",
+    skipped: {
+      all_other: "这 {{count}} 张照片没能添加",
+      some_other: "{{total}} 张照片中有 {{count}} 张没能添加，最先出错的是第 {{number}} 张。",
+      reason: "{{title}}。{{message}}",
+    },
+    limit: {
+      title: "这份文档已经满了",
+      message: "一份文档最多 {{limit}} 页，请新建一份继续扫描。",
+    },
+    resume: {
+      title: "继续上次的扫描吗？",
+      message_other: "“{{title}}”的扫描中断了，已拍的 {{count}} 页都还在。",
+      continue: "从第 {{number}} 页继续",
+    },
+    corners: {
+      title: "调整四角",
+      hint: "把四个圆圈分别拖到页面的四个角。",
+      reset: "重置",
+      wholePhoto: "整张照片",
+      names: { topLeft: "左上角", topRight: "右上角", bottomRight: "右下角", bottomLeft: "左下角" },
+      move: { up: "上移", down: "下移", left: "左移", right: "右移" },
+    },
+  },
+});
