@@ -10,7 +10,7 @@ interface DocumentLoaderProps {
 
 /** Renders a screen from a live document, or the screen for its loading or missing state. */
 export function DocumentLoader({ documentId, children }: DocumentLoaderProps) {
-  const query = useLiveQuery(["document", "page"], readDocument, documentId);
-  if (query.isLoading || !query.data) return <RecordFallbackScreen query={query} />;
-  return children(query.data);
+  const { data, isLoading, error } = useLiveQuery(["document", "page"], readDocument, documentId);
+  if (isLoading || !data) return <RecordFallbackScreen isLoading={isLoading} error={error} />;
+  return children(data);
 }

@@ -1,16 +1,21 @@
 import { ErrorState } from "../../components/ErrorState";
 import { Screen } from "../../components/Screen";
 import { Skeleton } from "../../components/Skeleton";
-import type { LiveQuery } from "../../offline/react/useLiveQuery";
+
+interface RecordFallbackScreenProps {
+  isLoading: boolean;
+  /** Undefined when the record does not exist. */
+  error?: unknown;
+}
 
 /** The screen for a record that is loading, unreadable or deleted. */
-export function RecordFallbackScreen({ query }: { query: LiveQuery<unknown> }) {
+export function RecordFallbackScreen({ isLoading, error }: RecordFallbackScreenProps) {
   return (
     <Screen title="">
-      {query.isLoading ? (
+      {isLoading ? (
         <Skeleton heights={[420]} />
       ) : (
-        <ErrorState error={query.error ?? { code: "NOT_FOUND" }} />
+        <ErrorState error={error ?? { code: "NOT_FOUND" }} />
       )}
     </Screen>
   );

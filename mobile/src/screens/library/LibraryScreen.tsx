@@ -1,12 +1,19 @@
+import LibraryBig from "lucide-react-native/icons/library-big";
 import { useTranslation } from "react-i18next";
-import { PageTitle } from "../../components/PageTitle";
-import { Screen } from "../../components/Screen";
+import { useScope } from "../../offline/react/useSession";
+import { GuestTab } from "../mistakes/lists/GuestTab";
+import { DocumentList } from "./DocumentList";
 
 export function LibraryScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["library", "common"]);
+  const { userId } = useScope();
+  if (userId) return <DocumentList />;
   return (
-    <Screen>
-      <PageTitle title={t("tabs.Library")} />
-    </Screen>
+    <GuestTab
+      tabTitle={t("common:tabs.Library")}
+      icon={LibraryBig}
+      title={t("guest.title")}
+      message={t("guest.message")}
+    />
   );
 }
