@@ -1,8 +1,14 @@
 import type { DocumentKind } from "@dogear/contract";
+import { DocumentScreen } from "../document/DocumentScreen";
+import { PageEditorScreen } from "../document/page-editor/PageEditorScreen";
+import { ReaderScreen } from "../reader/ReaderScreen";
+import { AdjustCornersScreen } from "./corners/AdjustCornersScreen";
+import { RetakePageScreen } from "./RetakePageScreen";
+import { ScanScreen } from "./ScanScreen";
 
 export type ScannerParamList = {
-  /** With `documentId`, the pages are appended to that document. */
-  Scan: { mode: DocumentKind | "translate"; documentId?: string };
+  /** `documentId` appends to that document. `nextScreen` opens in place of a new document. */
+  Scan: { mode: DocumentKind | "translate"; documentId?: string; nextScreen?: "PickQuestions" };
   RetakePage: { pageId: string };
   AdjustCorners: { pageId: string };
   Document: { documentId: string };
@@ -12,10 +18,10 @@ export type ScannerParamList = {
 };
 
 export const scannerScreens = {
-  Scan: () => () => null,
-  RetakePage: () => () => null,
-  AdjustCorners: () => () => null,
-  Document: () => () => null,
-  PageEditor: () => () => null,
-  Reader: () => () => null,
+  Scan: () => ScanScreen,
+  RetakePage: () => RetakePageScreen,
+  AdjustCorners: () => AdjustCornersScreen,
+  Document: () => DocumentScreen,
+  PageEditor: () => PageEditorScreen,
+  Reader: () => ReaderScreen,
 };
