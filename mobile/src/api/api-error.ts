@@ -34,8 +34,12 @@ function isServerErrorCode(code: unknown): code is ErrorCode {
   return typeof code === "string" && code in ERROR_STATUS_CODES;
 }
 
-/** Tests whether repeating the same operation later can succeed. */
+/** Tests whether the same operation should be repeated later, without the user's action. */
 export function isTransientErrorCode(code: ApiErrorCode): boolean {
+  // Each attempt counts toward the AI limit, so only the user repeats it.
+  if (code === "TRANSLATION_UNAVAILABLE") return false;
+  // The server lacks the language until its operator installs it.
+  if (code === "LANGUAGE_UNAVAILABLE") return false;
   return !isServerErrorCode(code) || code === "RATE_LIMITED" || ERROR_STATUS_CODES[code] >= 500;
 }
 

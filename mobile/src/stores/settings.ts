@@ -13,6 +13,8 @@ interface Settings {
   /** Reveals a solution one step at a time. */
   isHintFirst: boolean;
   hasSeenWelcome: boolean;
+  /** Absent until the user picks one; `language` applies meanwhile. */
+  translationTargetLang?: Language;
   isEdgeOverlayOn: boolean;
   /** The filter of newly scanned pages. */
   pageFilter: PageFilter;

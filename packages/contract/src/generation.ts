@@ -1,5 +1,8 @@
-import type { Grade } from "./grades";
-import type { InterfaceLanguage, Language, SourceLanguage } from "./languages";
+import type { Language, SourceLanguage } from "./languages";
+import { MAX_SEARCH_TEXT_LENGTH, MAX_TRANSLATION_LENGTH } from "./limits";
+
+/** Covers queueing and every piece of one text. */
+export const TRANSLATION_TIMEOUT_MS = 180_000;
 
 export interface TranslateRequest {
   sourceLang: SourceLanguage;
@@ -8,16 +11,35 @@ export interface TranslateRequest {
 }
 
 export interface TranslateResponse {
+  /** The request's language, or the detected one for `auto`. */
   sourceLang: Language;
   resultText: string;
 }
 
+/** The grade is the account's, and the language is that of the Accept-Language header. */
 export interface ExplainRequest {
   text: string;
-  grade?: Grade;
-  language?: InterfaceLanguage;
 }
 
 export interface ExplainResponse {
+  /** Text with TeX between `$…$`. */
   explanation: string;
+}
+
+/** False for numbers and formulas: a lone Latin or Greek letter is a variable. */
+export function hasWords(text: string): boolean {
+  return /\p{L}[\p{L}\p{M}]|(?![\p{Script=Latin}\p{Script=Greek}])\p{L}/u.test(text);
+}
+
+/** Returns the code with which `POST /translate` refuses `request`, or null for a valid one. */
+export function findTranslateError({ sourceLang, targetLang, text }: TranslateRequest) {
+  if (sourceLang === targetLang) return "SAME_LANGUAGE";
+  if ([...text].length > MAX_TRANSLATION_LENGTH) return "TEXT_TOO_LONG";
+  return hasWords(text) ? null : "NO_TEXT_FOUND";
+}
+
+/** Returns the code with which `POST /explain` refuses `request`, or null for a valid one. */
+export function findExplainError({ text }: ExplainRequest) {
+  if ([...text].length > MAX_SEARCH_TEXT_LENGTH) return "TEXT_TOO_LONG";
+  return /[\p{L}\p{N}]/u.test(text) ? null : "NO_QUESTION_FOUND";
 }

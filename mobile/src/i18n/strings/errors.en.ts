@@ -101,6 +101,14 @@ export const englishErrors = {
     title: "No question found, retake",
     message: "Fit the whole question in the box, in good light. This didn't use up a search.",
   },
+  NO_TEXT_FOUND: {
+    title: "No words found",
+    message: "Take the photo again, closer and in good light, or type the text.",
+  },
+  UNSUPPORTED_LANGUAGE: {
+    title: "We couldn't tell the language",
+    message: "If it is one of the eight in the list, choose it as the language to translate from.",
+  },
   DAILY_LIMIT_REACHED: {
     title: "You've used today's 10 photo searches",
     message:
@@ -108,7 +116,7 @@ export const englishErrors = {
   },
   AI_LIMIT_REACHED: {
     title: "That's all for today",
-    message: "You've reached today's limit for this. Try again tomorrow.",
+    message: "Today's limit for translations and AI explanations is used up. Try again tomorrow.",
   },
   RATE_LIMITED: {
     title: "That was a lot at once",

@@ -99,13 +99,21 @@ export const chineseErrors = {
     title: "没有找到题目，请重拍",
     message: "请在光线充足处把整道题放进框里。这次不计入搜题次数。",
   },
+  NO_TEXT_FOUND: {
+    title: "没有找到文字",
+    message: "请在光线充足处靠近一些重拍，或者直接输入文字。",
+  },
+  UNSUPPORTED_LANGUAGE: {
+    title: "没能判断出语言",
+    message: "如果它是列表里的八种语言之一，请手动选择原文的语言。",
+  },
   DAILY_LIMIT_REACHED: {
     title: "今天的 10 次拍照搜题已用完",
     message: "零点后恢复。会员不限次数，输入文字搜题始终免费。",
   },
   AI_LIMIT_REACHED: {
     title: "今天的次数用完了",
-    message: "这项功能今天已达上限，请明天再试。",
+    message: "翻译和 AI 讲解今天已达上限，请明天再试。",
   },
   RATE_LIMITED: {
     title: "操作太频繁了",
