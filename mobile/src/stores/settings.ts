@@ -1,4 +1,4 @@
-import type { InterfaceLanguage, PageFilter } from "@dogear/contract";
+import type { InterfaceLanguage, Language, PageFilter } from "@dogear/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { create } from "zustand";
