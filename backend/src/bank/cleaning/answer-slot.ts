@@ -1,4 +1,4 @@
-import { applyReplacements, BLANK, type Replacement } from "./prose";
+import { applyReplacements, BLANK, type Replacement } from "../../markup/prose";
 
 const HAS_SLOT_OR_QUESTION = /____|（\u3000）|[?？][^\n]{0,12}$/;
 const UNIT =

@@ -1,5 +1,5 @@
 import { escapeDollarSigns } from "@dogear/text";
-import { delimitBareTex, formatFormula } from "./formulas";
+import { delimitBareTex, formatFormula } from "../../markup/formulas";
 import {
   applyReplacements,
   BLANK,
@@ -8,7 +8,7 @@ import {
   replaceFormulas,
   type Replacement,
   transformProse,
-} from "./prose";
+} from "../../markup/prose";
 import { normalizePunctuation } from "./punctuation";
 import { joinParts } from "./steps";
 import { CELL_SEPARATOR, flattenTables } from "./tables";

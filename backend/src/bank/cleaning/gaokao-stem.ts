@@ -1,4 +1,4 @@
-import { applyReplacements, BLANK, type Replacement } from "./prose";
+import { applyReplacements, BLANK, type Replacement } from "../../markup/prose";
 
 const OPTION_LABEL = /(?<![A-Za-z])([A-G]) ?[.．]/g;
 

@@ -1,4 +1,4 @@
-import { applyReplacements, type Replacement, transformProse } from "./prose";
+import { applyReplacements, type Replacement, transformProse } from "../../markup/prose";
 
 const HEADING_REPLACEMENTS: Replacement[] = [
   // These sections are an editor's remarks on the question, not steps of its solution.

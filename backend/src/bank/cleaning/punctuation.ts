@@ -1,4 +1,4 @@
-import { applyReplacements, BLANK, type Replacement } from "./prose";
+import { applyReplacements, BLANK, type Replacement } from "../../markup/prose";
 
 const COMMON_REPLACEMENTS: Replacement[] = [
   [/[\u200b\ufeff]/g, ""],

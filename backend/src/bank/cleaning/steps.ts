@@ -1,4 +1,4 @@
-import { getColumnWidth, transformProse } from "./prose";
+import { getColumnWidth, transformProse } from "../../markup/prose";
 
 /** Widths are in columns. About 40 fit on one line of a phone. */
 const MAX_STEP_WIDTH = 120;

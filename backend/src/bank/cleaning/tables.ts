@@ -1,4 +1,4 @@
-import { applyReplacements, type Replacement } from "./prose";
+import { applyReplacements, type Replacement } from "../../markup/prose";
 
 export const CELL_SEPARATOR = " | ";
 

@@ -1,6 +1,6 @@
-import { delimitBareTex, formatFormula } from "./formulas";
-import { convertHtml } from "./html";
-import { applyReplacements, BLANK, type Replacement, transformProse } from "./prose";
+import { delimitBareTex, formatFormula } from "../../markup/formulas";
+import { convertHtml } from "../../markup/html";
+import { applyReplacements, BLANK, type Replacement, transformProse } from "../../markup/prose";
 import { normalizePunctuation } from "./punctuation";
 
 /** TAL-SCQ5K was converted from HTML to LaTeX with its formulas escaped as if they were prose. */

@@ -1,7 +1,7 @@
 import { type BankRecord, SUBJECTS } from "@dogear/contract";
 import { hash } from "node:crypto";
-import { convertAuthoredMarkup } from "../cleaning/authored-markup";
-import { hasChinese } from "../cleaning/prose";
+import { convertAuthoredMarkup } from "../../markup/authored-markup";
+import { hasChinese } from "../../markup/prose";
 import { splitLongSteps } from "../cleaning/steps";
 import { formatOption } from "../import/format-content";
 import { RecordError } from "../import/import-types";

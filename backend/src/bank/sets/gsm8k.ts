@@ -2,7 +2,7 @@ import type { BankRecord } from "@dogear/contract";
 import { escapeDollarSigns } from "@dogear/text";
 import path from "node:path";
 import { z } from "zod";
-import { applyReplacements, type Replacement } from "../cleaning/prose";
+import { applyReplacements, type Replacement } from "../../markup/prose";
 import { readJsonLines } from "../files/read-json-lines";
 import type { ImportEntry } from "../import/import-types";
 import { findWordProblemPointId } from "./gsm8k-topics";

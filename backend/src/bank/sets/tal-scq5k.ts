@@ -4,7 +4,7 @@ import { z } from "zod";
 import { restoreAnswerSlot } from "../cleaning/answer-slot";
 import { checkContent } from "../cleaning/check-content";
 import { removeHeadings } from "../cleaning/headings";
-import { applyReplacements, type Replacement, transformProse } from "../cleaning/prose";
+import { applyReplacements, type Replacement, transformProse } from "../../markup/prose";
 import { arrangeSteps } from "../cleaning/steps";
 import { convertTalMarkup } from "../cleaning/tal-markup";
 import { readJsonLines } from "../files/read-json-lines";
