@@ -12,7 +12,7 @@ export const exportStrings = defineStrings({
       workingSpace: "Blank space for working",
       nameLine: "Name and date line",
       similar: "Add similar questions",
-      similarHint: "One more to practice after each question",
+      similarHint: "One more after each question",
       similarOfflineHint: "You're offline, so only ones on this phone can be added",
       paperSize: "Paper",
       paperSizes: { a4: "A4", letter: "Letter" },
@@ -26,6 +26,7 @@ export const exportStrings = defineStrings({
       similar: "Similar",
       recognized: "Read from your photo",
       noAnswer: "No answer saved",
+      answerWarning: "Answer: {{warning}}",
       moveUp: "Move question {{number}} up",
       moveDown: "Move question {{number}} down",
       swap: "Swap question {{number}} for a similar one",
@@ -53,7 +54,7 @@ export const exportStrings = defineStrings({
     progress: {
       title: "Getting your file ready",
       percentage: "{{percentage}}% done",
-      failed: "The file wasn't shared",
+      failed: "Export stopped",
     },
     missingImage: {
       page: {
@@ -118,6 +119,7 @@ export const exportStrings = defineStrings({
       similar: "相似题",
       recognized: "从照片识别",
       noAnswer: "暂无答案",
+      answerWarning: "答案：{{warning}}",
       moveUp: "上移第 {{number}} 题",
       moveDown: "下移第 {{number}} 题",
       swap: "把第 {{number}} 题换成相似题",
@@ -143,7 +145,7 @@ export const exportStrings = defineStrings({
     progress: {
       title: "正在生成文件",
       percentage: "已完成 {{percentage}}%",
-      failed: "文件没有分享出去",
+      failed: "导出未完成",
     },
     missingImage: {
       page: {

@@ -19,7 +19,7 @@ export const shareStrings = defineStrings({
     shareImage: "分享图片",
     copyText: "复制文字",
     fileName: "折角题目",
-    credit: "来自折角",
+    credit: "分享自折角",
     figureNote: "（本题有图，文字中无法显示。）",
     labelPrefix: "{{label}}：",
   },

@@ -34,7 +34,7 @@ export function PreviewRow({ question, index, options, list }: PreviewRowProps) 
   const { stem, pictures } = selectQuestionContent(question, options.questionFormat);
   return (
     <Card testID="preview-row" variant="flat" style={styles.card}>
-      <Row align="flex-start">
+      <Row align={stem ? "baseline" : "flex-start"}>
         <AppText variant="bodyStrong" color="link">
           {index + 1}.
         </AppText>
@@ -73,7 +73,8 @@ function AnswerBadge({ question }: { question: ExportQuestion }) {
   const sections = listAnswerSections(question);
   if (sections.length === 0) return <Badge label={t("preview.noAnswer")} />;
   const warning = sections.find((section) => section.kind === "warning");
-  return warning && <Badge tone="warning" label={warning.title} />;
+  if (!warning) return null;
+  return <Badge tone="warning" label={t("preview.answerWarning", { warning: warning.title })} />;
 }
 
 function PreviewActions({ question, index, list }: Omit<PreviewRowProps, "options">) {
