@@ -73,3 +73,12 @@ export function readInkRows({ width, pixels }: RenderedPage, area: Rectangle): s
     }).join(""),
   );
 }
+
+/** Returns the part of `page` inside `area`, which is in pixels. */
+export function cropPage(page: RenderedPage, { x, y, width, height }: Rectangle): RenderedPage {
+  const rows = Array.from({ length: height }, (_row, rowIndex) => {
+    const start = 4 * ((y + rowIndex) * page.width + x);
+    return page.pixels.subarray(start, start + 4 * width);
+  });
+  return { text: "", width, height, pixels: Buffer.concat(rows) };
+}
