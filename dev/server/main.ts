@@ -1,6 +1,7 @@
 import { loadCurriculum } from "@dogear/backend/bank/load-curriculum";
 import { loadEnvironment } from "@dogear/backend/common/settings";
 import { warmUpSearch } from "@dogear/backend/search/warm-up-search";
+import { buildRecognizerAssets } from "@dogear/mobile/recognizer/build-assets";
 import { once } from "node:events";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -28,7 +29,9 @@ async function main(): Promise<void> {
   const { values: options } = parseArgs({ options: { "with-app": { type: "boolean" } } });
   const environment = loadEnvironment();
   const databaseUrl = await prepareDevDatabase(environment);
-  await ensureModels(environment.MODELS_DIR || DEV_MODELS_DIRECTORY);
+  const modelsDirectory = environment.MODELS_DIR || DEV_MODELS_DIRECTORY;
+  await ensureModels(modelsDirectory);
+  if (options["with-app"]) await buildRecognizerAssets(modelsDirectory);
 
   const server = await startDevServer({
     ...environment,
