@@ -1,11 +1,12 @@
 import { z } from "zod";
-import { mediaKeySchema, recordIdSchema } from "./fields";
+import { mediaKeySchema, recordIdSchema, timestampSchema } from "./fields";
 import { defineRecord } from "./record-definition";
 
 export const PAGE_FILTERS = ["original", "clean", "black_and_white"] as const;
 export type PageFilter = (typeof PAGE_FILTERS)[number];
 
 const pointSchemas = [z.number(), z.number()] as const;
+const textRangesSchema = z.array(z.object({ start: z.int().min(0), end: z.int().min(0) }));
 
 export const pageRecord = defineRecord(
   z.object({
@@ -28,7 +29,11 @@ export const pageRecord = defineRecord(
     byteCount: z.int().min(0).optional(),
     /** The text as the user edited it. Recognized text is a `recognition` record. */
     ocrText: z.string().nullish(),
-    highlights: z.array(z.object({ start: z.int().min(0), end: z.int().min(0) })).default([]),
+    highlights: textRangesSchema.default([]),
+    /** The lines of `ocrText` that may be misread, and that the user has not checked. */
+    doubtfulRanges: textRangesSchema.optional(),
+    /** The `createdAt` of the latest recognition that the user has edited, merged or dismissed. */
+    seenRecognitionAt: timestampSchema.optional(),
     thumbnailKey: mediaKeySchema,
     originalKey: mediaKeySchema,
   }),
