@@ -8,6 +8,7 @@ import { ErrorBoundary } from "./src/components/ErrorBoundary";
 import { ToastHost } from "./src/components/Toast";
 import { i18n } from "./src/i18n";
 import { RootNavigator } from "./src/navigation/RootNavigator";
+import { RecognizerMount } from "./src/screens/notes/RecognizerMount";
 import { StartupGate } from "./src/screens/startup/StartupGate";
 import { WelcomeGate } from "./src/screens/welcome/WelcomeGate";
 import { type AppServices, AppServicesContext } from "./src/services/app-services";
@@ -43,6 +44,7 @@ export function App({ services, Overlay }: AppProps) {
                       <WelcomeGate>
                         <RootNavigator />
                       </WelcomeGate>
+                      <RecognizerMount />
                       {Overlay && <Overlay />}
                       <ToastHost />
                     </StartupGate>

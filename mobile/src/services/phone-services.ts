@@ -1,9 +1,13 @@
 import { openPhoneAppSettings } from "../device/app-settings";
 import { capturePhoneCameraFrame } from "../device/camera-frame";
 import { phoneIdentityService } from "../device/identity/phone-identity-service";
+import { bundledRecognizerFiles } from "../device/recognizer/bundled-files";
+import { phoneRecognizerHost } from "../device/recognizer/phone-recognizer-host";
 import { phoneSharingService } from "../device/sharing/phone-sharing-service";
 import { createPhoneStorageServices } from "../device/storage/phone-storage-services";
+import { PhoneStyledTextInput } from "../device/text-input/PhoneStyledTextInput";
 import type { AppServices } from "./app-services";
+import { DeviceRecognizer } from "./notes/recognizer/device-recognizer";
 
 export function createPhoneServices(apiUrl: string): AppServices {
   return {
@@ -12,6 +16,8 @@ export function createPhoneServices(apiUrl: string): AppServices {
     identity: phoneIdentityService,
     sharing: phoneSharingService,
     captureCameraFrame: capturePhoneCameraFrame,
+    recognizer: new DeviceRecognizer(phoneRecognizerHost, bundledRecognizerFiles),
+    StyledTextInput: PhoneStyledTextInput,
     openAppSettings: openPhoneAppSettings,
   };
 }

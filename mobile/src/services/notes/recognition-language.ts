@@ -1,9 +1,8 @@
 import type { Language } from "@dogear/contract";
+import { SERVER_ONLY_LANGUAGES } from "../../device/recognizer/protocol";
 import { i18n } from "../../i18n";
 import { StoredValue } from "../../offline/database/stored-value";
 import type { Scope } from "../../offline/scope";
-
-const SERVER_ONLY_LANGUAGES: Language[] = ["th", "ru"];
 
 const storedLanguage = new StoredValue<Language>("recognitionLanguage");
 
