@@ -11,6 +11,7 @@ import {
   type Notes,
   splitNotesParagraphs,
 } from "./notes";
+import { createPhotoPlaceholder, insertPhotos } from "./word-photos";
 
 const WORD_MIME_TYPE = "application/vnd.openxmlformats-officedocument.wordprocessingml.document";
 const PIXELS_PER_POINT = 96 / 72;
@@ -71,7 +72,7 @@ function createTextRuns(run: Partial<DecoratedRun> & { value: string }, language
 }
 
 async function createPhotoParagraph(photo: PagePhoto, pageIndex: number): Promise<Paragraph> {
-  const { image, rotation, width, height } = await measureNotesPhoto(photo, pageIndex);
+  const { rotation, width, height } = await measureNotesPhoto(photo, pageIndex);
   // Word takes the size before rotation.
   const [ownWidth, ownHeight] = rotation % 180 === 0 ? [width, height] : [height, width];
   const transformation = {
@@ -79,7 +80,8 @@ async function createPhotoParagraph(photo: PagePhoto, pageIndex: number): Promis
     height: ownHeight * PIXELS_PER_POINT,
     rotation,
   };
-  const imageRun = new ImageRun({ type: "jpg", data: await image.readBytes(), transformation });
+  const data = createPhotoPlaceholder(pageIndex);
+  const imageRun = new ImageRun({ type: "jpg", data, transformation });
   return new Paragraph({ alignment: "center", spacing: { after: 200 }, children: [imageRun] });
 }
 
@@ -104,7 +106,7 @@ export async function buildNotesWord(
   const legend = getDoubtfulLegend(notes);
   const pageParagraphs = await mapWithProgress(
     notes.pages,
-    createStageReporter(reportProgress, 0, 0.7),
+    createStageReporter(reportProgress, 0, 0.3),
     (_page, pageIndex) => createPageParagraphs(notes, pageIndex),
   );
   const legendRun =
@@ -121,7 +123,11 @@ export async function buildNotesWord(
     styles: { default: DEFAULT_STYLES },
     sections: [{ children }],
   });
-  const bytes = await Packer.pack(document, "uint8array");
-  await reportProgress(1);
+  const wordFile = await Packer.pack(document, "uint8array");
+  const bytes = await insertPhotos(
+    wordFile,
+    notes.pages,
+    createStageReporter(reportProgress, 0.3, 1),
+  );
   return { fileName: `${title}.docx`, mimeType: WORD_MIME_TYPE, bytes };
 }
