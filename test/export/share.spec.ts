@@ -1,4 +1,5 @@
 import { selectQuestionContent } from "@dogear/mobile/src/services/export/questions/question-content";
+import { loadFontSet } from "@dogear/mobile/src/services/pdf/fonts/font-set";
 import { layOutCard } from "@dogear/mobile/src/services/share/card-layout";
 import { formatQuestionText } from "@dogear/mobile/src/services/share/question-text";
 import { lightTheme } from "@dogear/mobile/src/theme/themes";
@@ -38,7 +39,11 @@ describe("plain text", () => {
 describe("the image card", () => {
   async function readCard(question, hasAnswer: boolean) {
     const card = { question, hasAnswer, questionFormat: "text" } as const;
-    const { graphics } = await layOutCard(card, await buildContext.loadFonts(), loadMarkedPicture);
+    const { graphics } = await layOutCard(
+      card,
+      await loadFontSet(buildContext.loadFont),
+      loadMarkedPicture,
+    );
     const clusters = graphics.flatMap((graphic) =>
       graphic.kind === "text" ? graphic.clusters : [],
     );

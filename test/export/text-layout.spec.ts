@@ -1,3 +1,4 @@
+import { loadFontSet } from "@dogear/mobile/src/services/pdf/fonts/font-set";
 import type { Line } from "@dogear/mobile/src/services/pdf/layout/lines";
 import { layOutMarkup, layOutPlainText } from "@dogear/mobile/src/services/pdf/layout/text-layout";
 import type { TextStyle } from "@dogear/mobile/src/services/pdf/layout/text-style";
@@ -9,7 +10,12 @@ const WIDTHS = [70, 85, 100, 115, 130];
 let style: TextStyle;
 
 beforeAll(async () => {
-  style = { fonts: await buildContext.loadFonts(), width: 100, size: 10, color: "#000000" };
+  style = {
+    fonts: await loadFontSet(buildContext.loadFont),
+    width: 100,
+    size: 10,
+    color: "#000000",
+  };
 });
 
 function getLineText(line: Line): string {

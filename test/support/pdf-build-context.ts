@@ -1,5 +1,6 @@
 import type { BuildContext } from "@dogear/mobile/src/services/pdf/build-context";
-import { type FontSet, loadFontSet } from "@dogear/mobile/src/services/pdf/fonts/font-set";
+import { type FontName, parseFont } from "@dogear/mobile/src/services/pdf/fonts/font-loader";
+import type { Font } from "@pdf-lib/fontkit";
 import { readFile } from "node:fs/promises";
 
 const FONT_FILES = {
@@ -9,10 +10,10 @@ const FONT_FILES = {
   thai: "@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf",
 };
 
-let fonts: Promise<FontSet> | undefined;
+const fonts: Partial<Record<FontName, Promise<Font>>> = {};
 
 /** Runs a builder in Node, with the app's fonts and no progress reports. */
 export const buildContext: BuildContext = {
-  loadFonts: () => (fonts ??= loadFontSet((name) => readFile(require.resolve(FONT_FILES[name])))),
+  loadFont: (name) => (fonts[name] ??= readFile(require.resolve(FONT_FILES[name])).then(parseFont)),
   reportProgress: async () => undefined,
 };

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand";
 import type { SharedFile } from "../../device/sharing/sharing-service";
 import { useAppServices } from "../../services/app-services";
 import { type BuildContext, createProgressReporter } from "../../services/pdf/build-context";
-import { loadBundledFonts } from "../../services/pdf/fonts/bundled-fonts";
+import { createBundledFontLoader } from "../../services/pdf/fonts/bundled-fonts";
 
 export type FileBuilder = (context: BuildContext) => Promise<SharedFile>;
 
@@ -34,7 +34,7 @@ export function useFileExport(): FileExport {
     try {
       showProgress(0);
       const file = await buildFile({
-        loadFonts: () => loadBundledFonts(storage.files),
+        loadFont: createBundledFontLoader(storage.files),
         reportProgress: createProgressReporter(signal, showProgress),
       });
       if (signal.aborted) return;

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../components/Toast";
 import { describeError } from "../../i18n/describe-error";
@@ -7,6 +8,8 @@ import { createPictureLoader } from "../../services/export/questions/load-pictur
 import { saveExport } from "../../services/export/recent-exports";
 import type { Worksheet } from "../../services/export/worksheet/worksheet";
 import { buildWorksheetPdf } from "../../services/export/worksheet/worksheet-pdf";
+import { createBundledFontLoader } from "../../services/pdf/fonts/bundled-fonts";
+import { loadFontSet } from "../../services/pdf/fonts/font-set";
 import { useFileExport } from "./useFileExport";
 
 /** Builds a worksheet, keeps it among the recent exports, and shares it. */
@@ -15,6 +18,11 @@ export function useWorksheetExport() {
   const scope = useScope();
   const { files } = useAppServices().storage;
   const fileExport = useFileExport();
+
+  useEffect(() => {
+    // The fonts load while the user chooses options. The build retries and reports a failure.
+    loadFontSet(createBundledFontLoader(files)).catch(() => undefined);
+  }, [files]);
 
   const exportWorksheet = (worksheet: Worksheet) =>
     fileExport.startExport(async (context) => {

@@ -2,7 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useScope } from "../../offline/react/useSession";
 import { useAppServices } from "../../services/app-services";
 import { createPictureLoader } from "../../services/export/questions/load-picture";
-import { loadBundledFonts } from "../../services/pdf/fonts/bundled-fonts";
+import { createBundledFontLoader } from "../../services/pdf/fonts/bundled-fonts";
+import { loadFontSet } from "../../services/pdf/fonts/font-set";
 import { layOutCard, type QuestionCard } from "../../services/share/card-layout";
 import { renderDrawing } from "../../services/share/render-drawing";
 
@@ -13,7 +14,7 @@ export function useCardImage(card: QuestionCard) {
   return useQuery({
     queryKey: ["question-card", scope.id, card],
     queryFn: async () => {
-      const fonts = await loadBundledFonts(files);
+      const fonts = await loadFontSet(createBundledFontLoader(files));
       return renderDrawing(await layOutCard(card, fonts, createPictureLoader(scope, files)));
     },
     gcTime: 0,

@@ -1,7 +1,7 @@
-import type { FontSet } from "./fonts/font-set";
+import type { FontLoader } from "./fonts/font-loader";
 
 /** How long a build may run before it lets the screen render and handle touches. */
-const TIME_SLICE_MS = 50;
+const TIME_SLICE_MS = 100;
 
 export class BuildCanceledError extends Error {}
 
@@ -9,7 +9,7 @@ export class BuildCanceledError extends Error {}
 export type ProgressReporter = (progress: number) => Promise<void>;
 
 export interface BuildContext {
-  loadFonts: () => Promise<FontSet>;
+  loadFont: FontLoader;
   reportProgress: ProgressReporter;
 }
 

@@ -48,16 +48,13 @@ async function layOutDocumentPage(page: DocumentPage, pageIndex: number): Promis
 /** Builds a PDF of scanned pages. The JPEGs are embedded as they are. */
 export async function buildDocumentPdf(
   document: { title: string; pages: DocumentPage[] },
-  { loadFonts, reportProgress }: BuildContext,
+  { loadFont, reportProgress }: BuildContext,
 ): Promise<SharedFile> {
-  const fonts = await loadFonts();
   const pages = await mapWithProgress(
     document.pages,
     createStageReporter(reportProgress, 0, 0.4),
     layOutDocumentPage,
   );
-  return writePdf(
-    { title: document.title, pages, fonts },
-    createStageReporter(reportProgress, 0.4, 1),
-  );
+  const reportWriting = createStageReporter(reportProgress, 0.4, 1);
+  return writePdf(document.title, pages, { loadFont, reportProgress: reportWriting });
 }

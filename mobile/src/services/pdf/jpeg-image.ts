@@ -1,4 +1,5 @@
 import type { Rotation } from "@dogear/contract";
+import { alignBytes } from "./align-bytes";
 import { JpegEmbedder } from "./pdf-lib";
 
 /** A JPEG's properties. Its bytes are read again when needed, so that they don't stay in memory. */
@@ -30,9 +31,7 @@ export class MissingImageError extends Error {
 
 export async function inspectJpeg(readBytes: JpegImage["readBytes"]): Promise<JpegImage> {
   const bytes = await readBytes();
-  // pdf-lib parses from the start of the underlying buffer, whatever the view's offset.
-  const alignedBytes = bytes.byteOffset === 0 ? bytes : new Uint8Array(bytes);
-  const { width, height, colorSpace } = await JpegEmbedder.for(alignedBytes);
+  const { width, height, colorSpace } = await JpegEmbedder.for(alignBytes(bytes));
   return { width, height, colorSpace, byteCount: bytes.length, readBytes };
 }
 

@@ -1,5 +1,6 @@
 import type { SharedFile } from "../../../device/sharing/sharing-service";
 import { type BuildContext, createStageReporter, mapWithProgress } from "../../pdf/build-context";
+import { loadFontSet } from "../../pdf/fonts/font-set";
 import type { PagePhoto } from "../../pdf/jpeg-image";
 import { centerLines, createGap, createRule, type Line } from "../../pdf/layout/lines";
 import { createBodyStyle, createCaptionStyle, layOutPages } from "../../pdf/layout/pages";
@@ -66,10 +67,10 @@ async function layOutNotesPage(notes: Notes, pageIndex: number, style: TextStyle
 
 export async function buildNotesPdf(
   notes: Notes,
-  { loadFonts, reportProgress }: BuildContext,
+  { loadFont, reportProgress }: BuildContext,
 ): Promise<SharedFile> {
   const { title } = notes;
-  const fonts = await loadFonts();
+  const fonts = await loadFontSet(loadFont);
   const style = createBodyStyle(fonts, "a4");
   const pageBlocks = await mapWithProgress(
     notes.pages,
@@ -78,5 +79,6 @@ export async function buildNotesPdf(
   );
   const blocks = [layOutTitle(notes, style), ...pageBlocks.flat()];
   const pages = layOutPages(blocks, { footerText: title, paperSize: "a4", fonts });
-  return writePdf({ title, pages, fonts }, createStageReporter(reportProgress, 0.5, 1));
+  const reportWriting = createStageReporter(reportProgress, 0.5, 1);
+  return writePdf(title, pages, { loadFont, reportProgress: reportWriting });
 }

@@ -6,6 +6,7 @@ import {
   mapWithProgress,
   type ProgressReporter,
 } from "../../pdf/build-context";
+import { loadFontSet } from "../../pdf/fonts/font-set";
 import { createBodyStyle, layOutPages } from "../../pdf/layout/pages";
 import { writePdf } from "../../pdf/writer/write-pdf";
 import { formatSourceCredit } from "../questions/question-content";
@@ -51,10 +52,10 @@ async function layOutAnswerPages(
 export async function buildWorksheetPdf(
   worksheet: Worksheet,
   loadPicture: PictureLoader,
-  { loadFonts, reportProgress }: BuildContext,
+  { loadFont, reportProgress }: BuildContext,
 ): Promise<SharedFile> {
   const { title, hasAnswers, paperSize } = worksheet;
-  const fonts = await loadFonts();
+  const fonts = await loadFontSet(loadFont);
   const style = { ...createBodyStyle(fonts, paperSize), loadPicture };
   const questionsEnd = hasAnswers ? STAGE_ENDS.questions : STAGE_ENDS.answers;
   const reportQuestions = createStageReporter(reportProgress, 0, questionsEnd);
@@ -64,5 +65,5 @@ export async function buildWorksheetPdf(
     ...(await layOutQuestionPages(worksheet, style, reportQuestions)),
     ...(hasAnswers ? await layOutAnswerPages(worksheet, style, reportAnswers) : []),
   ];
-  return writePdf({ title, pages, fonts }, reportWriting);
+  return writePdf(title, pages, { loadFont, reportProgress: reportWriting });
 }

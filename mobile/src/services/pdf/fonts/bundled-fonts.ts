@@ -2,9 +2,10 @@ import { NotoSansSC_400Regular } from "@expo-google-fonts/noto-sans-sc/400Regula
 import { NotoSansThai_400Regular } from "@expo-google-fonts/noto-sans-thai/400Regular";
 import { NotoSans_400Regular } from "@expo-google-fonts/noto-sans/400Regular";
 import { NotoSans_700Bold } from "@expo-google-fonts/noto-sans/700Bold";
+import type { Font } from "@pdf-lib/fontkit";
 import { Asset } from "expo-asset";
 import type { FileStore } from "../../../device/storage/storage-services";
-import { type FontName, type FontSet, loadFontSet } from "./font-set";
+import { type FontLoader, type FontName, parseFont } from "./font-loader";
 
 const FONT_ASSETS: Record<FontName, number> = {
   latin: NotoSans_400Regular,
@@ -13,13 +14,17 @@ const FONT_ASSETS: Record<FontName, number> = {
   thai: NotoSansThai_400Regular,
 };
 
-let loadedFonts: FontSet | undefined;
+const loadedFonts: Partial<Record<FontName, Font>> = {};
 
-/** Loads the fonts from the app's assets on first use. */
-export async function loadBundledFonts(files: FileStore): Promise<FontSet> {
-  loadedFonts ??= await loadFontSet(async (name) => {
-    const asset = await Asset.fromModule(FONT_ASSETS[name]).downloadAsync();
-    return files.readUri(asset.localUri ?? asset.uri);
-  });
-  return loadedFonts;
+async function readFontAsset(name: FontName, files: FileStore): Promise<Uint8Array> {
+  const asset = await Asset.fromModule(FONT_ASSETS[name]).downloadAsync();
+  return files.readUri(asset.localUri ?? asset.uri);
+}
+
+/** Creates a loader that reads each font from the app's assets on first use. */
+export function createBundledFontLoader(files: FileStore): FontLoader {
+  return async (name) => {
+    loadedFonts[name] ??= parseFont(await readFontAsset(name, files));
+    return loadedFonts[name];
+  };
 }

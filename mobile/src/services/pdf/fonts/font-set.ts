@@ -1,9 +1,8 @@
-import fontkit, { type Font } from "@pdf-lib/fontkit";
+import type { Font } from "@pdf-lib/fontkit";
+import type { FontLoader, FontName } from "./font-loader";
 
 /** Every Noto font has this many design units in an em, as PDF text space does. */
 export const FONT_UNITS_PER_EM = 1_000;
-
-export type FontName = "latin" | "latinBold" | "cjk" | "thai";
 
 /** Lengths are in font units, with y pointing up. */
 export interface ShapedGlyph {
@@ -61,7 +60,7 @@ function shapeCharacters(characters: string[], font: Font): ShapedGlyph[] {
 export class FontSet {
   private readonly clusterCache = new Map<string, Cluster>();
 
-  constructor(readonly fonts: Record<FontName, Font>) {}
+  constructor(readonly fontsByName: Record<FontName, Font>) {}
 
   shapeText(text: string, { isBold, isCjk }: FontPreference = {}): Cluster[] {
     const visibleText = text.replaceAll("\t", "    ").replace(INVISIBLE_CHARACTERS, "");
@@ -82,7 +81,8 @@ export class FontSet {
   private shapeCluster(text: string, preferredFontName: FontName): Cluster {
     const characters = text.length === 1 ? [text] : [...decomposeSaraAm(text.normalize("NFC"))];
     const codePoint = characters[0].codePointAt(0) ?? 0;
-    const candidates = [this.fonts[preferredFontName], this.fonts.cjk, this.fonts.thai];
+    const { cjk, thai } = this.fontsByName;
+    const candidates = [this.fontsByName[preferredFontName], cjk, thai];
     const font =
       candidates.find((candidate) => candidate.hasGlyphForCodePoint(codePoint)) ?? candidates[0];
     const glyphs = shapeCharacters(characters, font);
@@ -91,14 +91,7 @@ export class FontSet {
   }
 }
 
-export async function loadFontSet(
-  readFontFile: (name: FontName) => Promise<Uint8Array>,
-): Promise<FontSet> {
-  const loadFont = async (name: FontName) => {
-    const { buffer } = new Uint8Array(await readFontFile(name));
-    // fontkit wraps an ArrayBuffer, but would copy a Uint8Array one byte at a time.
-    return fontkit.create(buffer as unknown as Uint8Array);
-  };
+export async function loadFontSet(loadFont: FontLoader): Promise<FontSet> {
   const [latin, latinBold, cjk, thai] = await Promise.all(
     (["latin", "latinBold", "cjk", "thai"] as const).map(loadFont),
   );

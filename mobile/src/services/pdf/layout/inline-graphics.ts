@@ -30,7 +30,7 @@ function appendCluster(graphics: Graphic[], cluster: Cluster, x: number, style: 
   }
   const { size, color, isBold, fonts } = style;
   const needsStroke =
-    isBold && size >= MIN_SYNTHETIC_BOLD_SIZE && cluster.font !== fonts.fonts.latinBold;
+    isBold && size >= MIN_SYNTHETIC_BOLD_SIZE && cluster.font !== fonts.fontsByName.latinBold;
   const strokeWidth = needsStroke ? size * SYNTHETIC_BOLD_STROKE_EM : 0;
   graphics.push({ kind: "text", x, y: 0, clusters: [cluster], size, color, strokeWidth });
 }

@@ -1,4 +1,3 @@
-import type { FontSet } from "../fonts/font-set";
 import type { Drawing, Graphic, ImageGraphic, OutlineGraphic } from "../layout/graphics";
 import { formatColor, formatNumbers } from "./operands";
 import type { PdfResources } from "./pdf-resources";
@@ -30,12 +29,12 @@ function paintImage(graphic: ImageGraphic, resources: PdfResources): string {
   return `q ${matrix} cm ${resources.addImage(graphic.image)} Do Q`;
 }
 
-function paintGraphic(graphic: Graphic, resources: PdfResources, fonts: FontSet): string {
+function paintGraphic(graphic: Graphic, resources: PdfResources): string {
   switch (graphic.kind) {
     case "text":
       return paintText(graphic, resources);
     case "hiddenText":
-      return paintHiddenText(graphic, resources, fonts);
+      return paintHiddenText(graphic, resources);
     case "outline":
       return paintOutline(graphic, resources);
     case "image":
@@ -48,9 +47,9 @@ function paintGraphic(graphic: Graphic, resources: PdfResources, fonts: FontSet)
 }
 
 /** Returns the content stream of `page`, and adds what it uses to `resources`. */
-export function paintPage(page: Drawing, resources: PdfResources, fonts: FontSet): string {
+export function paintPage(page: Drawing, resources: PdfResources): string {
   // PDF's y axis points up, and a drawing's points down. Round joins suit emboldened glyphs.
   const initialState = `1 0 0 -1 0 ${formatNumbers([page.height])} cm 1 j`;
-  const operators = page.graphics.map((graphic) => paintGraphic(graphic, resources, fonts));
+  const operators = page.graphics.map((graphic) => paintGraphic(graphic, resources));
   return [initialState, ...operators].join("\n");
 }

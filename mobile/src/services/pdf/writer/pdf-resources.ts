@@ -21,7 +21,10 @@ export class PdfResources {
   private readonly outlineRefs = new Map<string, PDFRef>();
   private pageResources = { Font: {}, XObject: {} };
 
-  constructor(private readonly context: PDFContext) {}
+  constructor(
+    private readonly context: PDFContext,
+    readonly hiddenTextFont: Font,
+  ) {}
 
   addFont(font: Font): { name: string; embeddedFont: EmbeddedFont } {
     const embeddedFont = this.embeddedFonts.get(font) ?? new EmbeddedFont(this.context, font);

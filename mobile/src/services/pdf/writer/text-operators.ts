@@ -1,4 +1,4 @@
-import { FONT_UNITS_PER_EM, type FontSet, type ShapedGlyph } from "../fonts/font-set";
+import { FONT_UNITS_PER_EM, type ShapedGlyph } from "../fonts/font-set";
 import {
   HIDDEN_TEXT_BASELINE_RATIO,
   type HiddenTextGraphic,
@@ -45,13 +45,12 @@ export function paintText(graphic: TextGraphic, resources: PdfResources): string
 export function paintHiddenText(
   { x, y, width, height, text }: HiddenTextGraphic,
   resources: PdfResources,
-  fonts: FontSet,
 ): string {
   if (!text.trim() || width <= 0 || height <= 0) return "";
-  const [placeholder] = fonts.shapeText("H");
-  const { name, embeddedFont } = resources.addFont(placeholder.font);
+  const [placeholderGlyph] = resources.hiddenTextFont.glyphsForString("H");
+  const { name, embeddedFont } = resources.addFont(resources.hiddenTextFont);
   const glyphs = Array.from(text, (character) => ({
-    id: placeholder.glyphs[0].id,
+    id: placeholderGlyph.id,
     text: character,
     advance: character < FIRST_FULL_WIDTH_CHARACTER ? FONT_UNITS_PER_EM / 2 : FONT_UNITS_PER_EM,
   }));

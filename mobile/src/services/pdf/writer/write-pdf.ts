@@ -1,6 +1,5 @@
 import type { SharedFile } from "../../../device/sharing/sharing-service";
-import { createStageReporter, mapWithProgress, type ProgressReporter } from "../build-context";
-import type { FontSet } from "../fonts/font-set";
+import { type BuildContext, createStageReporter, mapWithProgress } from "../build-context";
 import type { Drawing } from "../layout/graphics";
 import { PDFDocument, PDFName } from "../pdf-lib";
 import { paintPage } from "./page-operators";
@@ -12,16 +11,17 @@ export function createPdfFile(title: string, bytes: Uint8Array): SharedFile {
 
 /** Writes a PDF whose only metadata is `title`, so the same content always gives the same bytes. */
 export async function writePdf(
-  { title, pages, fonts }: { title: string; pages: Drawing[]; fonts: FontSet },
-  reportProgress: ProgressReporter,
+  title: string,
+  pages: Drawing[],
+  { loadFont, reportProgress }: BuildContext,
 ): Promise<SharedFile> {
   const document = await PDFDocument.create({ updateMetadata: false });
   document.setTitle(title, { showInWindowTitleBar: true });
   const { context } = document;
-  const resources = new PdfResources(context);
+  const resources = new PdfResources(context, await loadFont("latin"));
 
   await mapWithProgress(pages, createStageReporter(reportProgress, 0, 0.5), (page) => {
-    const contents = context.flateStream(paintPage(page, resources, fonts));
+    const contents = context.flateStream(paintPage(page, resources));
     const { node } = document.addPage([page.width, page.height]);
     node.set(PDFName.Contents, context.register(contents));
     node.set(PDFName.Resources, resources.finishPage());
