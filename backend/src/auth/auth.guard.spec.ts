@@ -10,6 +10,8 @@ const PUBLIC_ROUTES = [
   "GET /auth/methods",
   "GET /figures/:id",
   "GET /health",
+  "GET /metrics",
+  "GET /openapi.json",
   "POST /auth/oauth",
   "POST /auth/phone/request",
   "POST /auth/phone/verify",
