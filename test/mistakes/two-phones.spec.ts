@@ -16,7 +16,7 @@ import { createRecord, importRecords } from "../support/bank-records";
 import { setUpSimulatedPhones } from "../support/simulated-phones";
 import { setUpTestServer } from "../support/test-server";
 import { createApiUser, createChange } from "../sync/sync-api";
-import { createMatch } from "./answer-fixtures";
+import { createMatchAnswer } from "./answer-fixtures";
 
 const server = setUpTestServer();
 const startPhone = setUpSimulatedPhones(server);
@@ -129,7 +129,10 @@ test("a later match and review on one phone leave a note typed on another", asyn
   const mistakeId = await createMistake(phoneA.records, { subject: "math" });
   await syncInOrder(phoneA, phoneB);
   await phoneB.records.updateRecord("mistake", mistakeId, { myNote: "Read it twice" });
-  await attachMatch(phoneA.records, mistakeId, { recognizedText: "", match: createMatch("same") });
+  await attachMatch(phoneA.records, mistakeId, {
+    recognizedText: "",
+    answer: createMatchAnswer("same"),
+  });
   await gradeMistake(phoneA.scope, mistakeId, 3);
 
   await syncInOrder(phoneA, phoneB, phoneA);

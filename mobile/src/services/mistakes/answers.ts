@@ -18,7 +18,8 @@ export function getBankDetail(answer: Answer | null | undefined): QuestionDetail
 /** Returns the markup of the question that `answer` solves, if that is the user's own question. */
 export function getConfirmedStem(answer: Answer | null): string | null {
   if (!answer || answer.kind === "generated") return null;
-  if (answer.kind === "solution") return answer.solution.readAs;
+  if (answer.kind === "solution")
+    return answer.solution.needsConfirmation ? null : answer.solution.readAs;
   if (answer.kind === "match" && answer.detail.verdict !== "same") return null;
   return answer.detail.question.stem;
 }

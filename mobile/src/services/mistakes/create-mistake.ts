@@ -1,4 +1,4 @@
-import { type Answer, deriveRecordId, type Match, type Subject } from "@dogear/contract";
+import { type Answer, deriveRecordId, type Subject } from "@dogear/contract";
 import { convertToPlainText } from "@dogear/text";
 import type { RecordStore } from "../../offline/records/record-store";
 import { getBankDetail, getConfirmedStem } from "./answers";
@@ -33,18 +33,18 @@ export function createMistake(
 
 /**
  * Stores the result of searching a mistake's photo, without changing the mistake's own record.
- * `match.differences` refers to `recognizedText`. It does nothing for a deleted mistake.
+ * The `differences` of a match refer to `recognizedText`. It does nothing for a deleted mistake.
  */
 export async function attachMatch(
   records: RecordStore,
   mistakeId: string,
-  { recognizedText, match }: { recognizedText: string; match: Match | null },
+  { recognizedText, answer }: { recognizedText: string; answer: Answer | null },
 ): Promise<void> {
   if (!(await records.getRecord("mistake", mistakeId))) return;
-  const answer: Answer | null = match && { kind: "match", detail: match };
+  const questionId = getBankDetail(answer)?.question.id;
   await records.createRecord(
     "mistake_match",
-    { mistakeId, recognizedText, questionId: match?.question.id, answer },
+    { mistakeId, recognizedText, questionId, answer },
     deriveRecordId("mistake_match", mistakeId),
   );
 }

@@ -1,4 +1,4 @@
-import { createMatch } from "../../../../test/mistakes/answer-fixtures";
+import { createMatchAnswer } from "../../../../test/mistakes/answer-fixtures";
 import { setUpSimulatedPhones } from "../../../../test/support/simulated-phones";
 import { attachMatch } from "./create-mistake";
 import { EMPTY_FILTER, listMistakeTags, loadMistakePage } from "./list-mistakes";
@@ -53,7 +53,7 @@ test.each([
 });
 
 test("a search finds the text of an attached match", async () => {
-  const result = { recognizedText: "", match: createMatch("same") };
+  const result = { recognizedText: "", answer: createMatchAnswer("same") };
   await attachMatch(scope.records, idsByName.photo, result);
   expect(await listNames({ searchText: "pencils" })).toEqual(["photo"]);
 });

@@ -1,9 +1,4 @@
-import {
-  BANK_STEM,
-  createMatch,
-  createMatchAnswer,
-  PHOTO_KEY,
-} from "../../../../test/mistakes/answer-fixtures";
+import { BANK_STEM, createMatchAnswer, PHOTO_KEY } from "../../../../test/mistakes/answer-fixtures";
 import { setUpSimulatedPhones } from "../../../../test/support/simulated-phones";
 import { selectHiddenPart } from "../review/question-side";
 import { attachMatch, createMistake } from "./create-mistake";
@@ -81,7 +76,7 @@ describe("retyping the question", () => {
 });
 
 describe("an attached match", () => {
-  const result = { recognizedText: RECOGNIZED_TEXT, match: createMatch("same") };
+  const result = { recognizedText: RECOGNIZED_TEXT, answer: createMatchAnswer("same") };
 
   test("gives a photo its answer", async () => {
     const { id } = await addEntry(null, { recognizedText: "" });

@@ -16,7 +16,7 @@ type SavedQuestionTable = (typeof SAVED_QUESTION_TABLES)[number];
 
 /** The newest records of each table get their first similar questions for offline practice. */
 const RECENT_RECORD_COUNT = 100;
-export const PREFETCHED_SIMILAR_COUNT = 2;
+const PREFETCHED_SIMILAR_COUNT = 2;
 
 function listIncompleteRows({ db }: Scope, table: SavedQuestionTable) {
   return db
