@@ -74,7 +74,7 @@ export const mistakesStrings = defineStrings({
       tools: "Tool",
       cover: "Cover",
       crop: "Crop",
-      coverHint: "Drag over your answer to cover it. Tap a cover to remove it.",
+      coverHint: "Drag over your answer. Tap a cover to remove it.",
       cropHint: "Drag the corners to keep only the question.",
       removeLastCover: "Remove the last cover",
       reset: "Back to the original",

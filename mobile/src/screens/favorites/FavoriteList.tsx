@@ -16,7 +16,7 @@ import { useRootNavigation } from "../../navigation/useRootNavigation";
 import { useLiveQuery } from "../../offline/react/useLiveQuery";
 import { FAVORITE_ENTRY_SOURCES, loadFavoritePage } from "../../services/favorites/list-favorites";
 import { spacing } from "../../theme";
-import { SubjectFilter } from "../mistakes/lists/FilterChips";
+import { SubjectFilter } from "../mistakes/lists/SubjectFilter";
 import { ListTitle } from "../mistakes/lists/ListTitle";
 import { SelectionBar } from "../mistakes/lists/SelectionBar";
 import { useSelection } from "../mistakes/lists/useSelection";

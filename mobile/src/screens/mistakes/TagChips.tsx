@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip } from "../../components/Chip";
-import { Row } from "../../components/Stack";
+import { spacing } from "../../theme";
 import { useTagLabel } from "./useTagLabel";
 
 interface TagChipsProps extends PropsWithChildren {
@@ -13,7 +13,7 @@ interface TagChipsProps extends PropsWithChildren {
 export function TagChips({ tags, selectedTags, onToggle, children }: TagChipsProps) {
   const getTagLabel = useTagLabel();
   return (
-    <Row wrap style={styles.chips}>
+    <View style={styles.chips}>
       {[...new Set(tags)].map((tag) => (
         <Chip
           key={tag}
@@ -23,8 +23,10 @@ export function TagChips({ tags, selectedTags, onToggle, children }: TagChipsPro
         />
       ))}
       {children}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+});

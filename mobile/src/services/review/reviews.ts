@@ -1,5 +1,5 @@
 import { deriveRecordId } from "@dogear/contract";
-import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import { and, asc, desc, eq, type SQL, sql } from "drizzle-orm";
 import moment from "moment";
 import { listIds } from "../../offline/records/record-rows";
 import { mistakeRecords } from "../../offline/records/tables/mistake.schema";
@@ -7,7 +7,7 @@ import { reviewRecords } from "../../offline/records/tables/review.schema";
 import type { Scope } from "../../offline/scope";
 import { type ReviewOutcome, type ReviewRating, scheduleReview } from "./schedule";
 
-export const REVIEW_SESSION_SIZE = 20;
+const REVIEW_SESSION_SIZE = 20;
 
 /** The time that a mistake's latest review set. It is null before the first review. */
 function selectDueTime({ db }: Scope) {
@@ -42,7 +42,7 @@ export async function listDueMistakeIds(scope: Scope, endOfDay: number): Promise
 /** Lists a mistake's reviews, oldest first. */
 export function listReviews(scope: Scope, mistakeId: string) {
   const where = eq(reviewRecords.parentId, mistakeId);
-  return scope.records.listRecords("review", { where, orderBy: [sql`${reviewRecords.createdAt}`] });
+  return scope.records.listRecords("review", { where, orderBy: [asc(reviewRecords.createdAt)] });
 }
 
 /** A mistake has one review a day, so a repeated tap or a second phone does not count twice. */

@@ -49,6 +49,7 @@ export const mistakeMatchRecords = sqliteTable(
     ),
   },
   (table) => [
+    index("mistake_match_records_created").on(table.createdAt),
     index("mistake_match_records_parent").on(table.parentId, table.searchText),
     index("mistake_match_records_download")
       .on(table.questionId, table.imageUrls)

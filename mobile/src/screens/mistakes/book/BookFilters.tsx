@@ -4,14 +4,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
-import { Chip, ChipGroup } from "../../../components/Chip";
+import { ChipGroup } from "../../../components/Chip";
 import { SearchField } from "../../../components/Field";
+import { IconButton } from "../../../components/IconButton";
 import { Sheet } from "../../../components/Sheet";
-import { Column } from "../../../components/Stack";
+import { Column, Row } from "../../../components/Stack";
 import { useLiveQuery } from "../../../offline/react/useLiveQuery";
 import { listMistakeTags, type MistakeFilter } from "../../../services/mistakes/list-mistakes";
 import { CAUSE_TAGS, toggleTag } from "../../../services/mistakes/tags";
-import { ChipScroller, SubjectFilter } from "../lists/FilterChips";
+import { SubjectFilter } from "../lists/SubjectFilter";
 import { TagChips } from "../TagChips";
 
 const STATUSES = ["unmastered", "mastered", "all"] as const;
@@ -30,22 +31,29 @@ export function BookFilters({ subjects, filter, onFilterChange }: BookFiltersPro
   const toggleFilterTag = (tag: string) => onFilterChange({ tags: toggleTag(filter.tags, tag) });
   return (
     <Column gap="sm">
-      <SearchField
-        label={t("search")}
-        maxLength={MAX_SEARCH_LENGTH}
-        value={filter.searchText}
-        onChangeText={(searchText) => onFilterChange({ searchText })}
-      />
-      <Column gap="none">
-        <ChipScroller>
-          <ChipGroup
-            label={t("status.label")}
-            options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
-            value={filter.status}
-            onChange={(status) => onFilterChange({ status })}
+      <Row>
+        <Column fill>
+          <SearchField
+            label={t("search")}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={filter.searchText}
+            onChangeText={(searchText) => onFilterChange({ searchText })}
           />
-          <Chip icon={Tag} label={t("tags.title")} onPress={() => setIsChoosingTags(true)} />
-        </ChipScroller>
+        </Column>
+        <IconButton
+          variant="outlined"
+          icon={Tag}
+          label={t("tags.title")}
+          onPress={() => setIsChoosingTags(true)}
+        />
+      </Row>
+      <Column gap="none">
+        <ChipGroup
+          label={t("status.label")}
+          options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+          value={filter.status}
+          onChange={(status) => onFilterChange({ status })}
+        />
         <SubjectFilter
           subjects={subjects}
           value={filter.subject}

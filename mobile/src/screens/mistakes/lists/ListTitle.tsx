@@ -1,8 +1,10 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Button, type ButtonProps } from "../../../components/Button";
 import { PageTitle } from "../../../components/PageTitle";
 import { Column, Row } from "../../../components/Stack";
+import { MIN_TARGET_SIZE } from "../../../theme";
 import { SyncIndicator } from "../../sync/SyncIndicator";
 
 interface ListTitleProps {
@@ -17,7 +19,7 @@ export function ListTitle({ title, action, onStartSelecting }: ListTitleProps) {
   return (
     <Column gap="none">
       <PageTitle title={title} action={action} />
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.statusRow}>
         <SyncIndicator />
         {onStartSelecting && (
           <Button
@@ -32,3 +34,5 @@ export function ListTitle({ title, action, onStartSelecting }: ListTitleProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ statusRow: { minHeight: MIN_TARGET_SIZE } });

@@ -1,24 +1,8 @@
 import type { Subject } from "@dogear/contract";
-import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { ChipGroup } from "../../../components/Chip";
 import { spacing } from "../../../theme";
-
-/** One line of chips that scrolls under the screen's gutters. */
-export function ChipScroller({ children }: PropsWithChildren) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
-  );
-}
 
 interface SubjectFilterProps {
   subjects: Subject[];
@@ -27,6 +11,7 @@ interface SubjectFilterProps {
   onChange: (subject: Subject | null) => void;
 }
 
+/** One line of chips that scrolls under the screen's gutters. */
 export function SubjectFilter({ subjects, value, onChange }: SubjectFilterProps) {
   const { t } = useTranslation(["mistakes", "common"]);
   const options = [null, ...subjects].map((subject) => ({
@@ -34,13 +19,19 @@ export function SubjectFilter({ subjects, value, onChange }: SubjectFilterProps)
     label: subject ? t(`common:subjects.${subject}`) : t("allSubjects"),
   }));
   return (
-    <ChipScroller>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
       <ChipGroup label={t("fields.subject")} options={options} value={value} onChange={onChange} />
-    </ChipScroller>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
 });
