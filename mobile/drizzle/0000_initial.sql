@@ -78,6 +78,7 @@ CREATE TABLE `mistake_match_records` (
 	`search_text` text GENERATED ALWAYS AS (concat_ws(' ', data ->> 'recognizedText', data ->> '$.answer.detail.question.stem')) VIRTUAL
 );
 --> statement-breakpoint
+CREATE INDEX `mistake_match_records_created` ON `mistake_match_records` (`created_at`);--> statement-breakpoint
 CREATE INDEX `mistake_match_records_parent` ON `mistake_match_records` (`parent_id`,`search_text`);--> statement-breakpoint
 CREATE INDEX `mistake_match_records_download` ON `mistake_match_records` (`question_id`,`image_urls`) WHERE question_id <> '' and image_urls is not '[]';--> statement-breakpoint
 CREATE TABLE `mistake_records` (
