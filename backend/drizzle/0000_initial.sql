@@ -149,6 +149,14 @@ CREATE TABLE "orders" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ai_allowances" (
+	"caller_key" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"used_count" integer NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "search_allowances" (
 	"caller_key" text PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -185,6 +193,7 @@ ALTER TABLE "media_references" ADD CONSTRAINT "media_references_user_id_users_id
 ALTER TABLE "membership_events" ADD CONSTRAINT "membership_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_allowances" ADD CONSTRAINT "ai_allowances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_allowances" ADD CONSTRAINT "search_allowances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_commits" ADD CONSTRAINT "sync_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -200,6 +209,7 @@ CREATE INDEX "bank_questions_similarity_index" ON "bank_questions" USING btree (
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_references_user_id_key_index" ON "media_references" USING btree ("user_id","key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_pending_user_index" ON "orders" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "ai_allowances_user_id_index" ON "ai_allowances" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "search_allowances_user_id_index" ON "search_allowances" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_commits_user_id_last_sequence_index" ON "sync_commits" USING btree ("user_id","last_sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_records_user_id_sequence_index" ON "sync_records" USING btree ("user_id","sequence");--> statement-breakpoint

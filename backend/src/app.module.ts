@@ -15,6 +15,7 @@ import { ServerSettings } from "./common/server.settings";
 import { type Environment, parseSettings } from "./common/settings";
 import { createValidationPipe } from "./common/validation";
 import { DatabaseModule } from "./database/database.module";
+import { ExplanationModule } from "./explanation/explanation.module";
 import { FeedbackModule } from "./feedback/feedback.module";
 import { HealthModule } from "./health/health.module";
 import { listMediaServiceProviders, type MediaServices } from "./media/media-services";
@@ -23,6 +24,7 @@ import { MembershipModule } from "./membership/membership.module";
 import { RecognitionModule } from "./recognition/recognition.module";
 import { SearchModule } from "./search/search.module";
 import { SyncModule } from "./sync/sync.module";
+import { TranslationModule } from "./translation/translation.module";
 
 /** What an entry point supplies. A feature whose service is absent is not offered. */
 export interface ServerServices extends AccountServices, MediaServices {
@@ -48,6 +50,7 @@ export class AppModule {
         AccountModule,
         AuthModule,
         BankModule,
+        ExplanationModule,
         FeedbackModule,
         HealthModule,
         MediaModule,
@@ -55,6 +58,7 @@ export class AppModule {
         RecognitionModule,
         SearchModule,
         SyncModule,
+        TranslationModule,
         ...(services.extraModules ?? []),
       ],
       providers: [

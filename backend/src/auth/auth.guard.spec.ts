@@ -23,6 +23,7 @@ const GUEST_ROUTES = [
   "GET /knowledge-points/:id/questions",
   "GET /questions/:id",
   "GET /search/allowance",
+  "POST /explain",
   "POST /feedback",
   "POST /search",
 ];

@@ -32,14 +32,20 @@ export function hasWords(text: string): boolean {
 }
 
 /** Returns the code with which `POST /translate` refuses `request`, or null for a valid one. */
-export function findTranslateError({ sourceLang, targetLang, text }: TranslateRequest) {
+export function findTranslateError({
+  sourceLang,
+  targetLang,
+  text,
+}: TranslateRequest): "SAME_LANGUAGE" | "TEXT_TOO_LONG" | "NO_TEXT_FOUND" | null {
   if (sourceLang === targetLang) return "SAME_LANGUAGE";
   if ([...text].length > MAX_TRANSLATION_LENGTH) return "TEXT_TOO_LONG";
   return hasWords(text) ? null : "NO_TEXT_FOUND";
 }
 
 /** Returns the code with which `POST /explain` refuses `request`, or null for a valid one. */
-export function findExplainError({ text }: ExplainRequest) {
+export function findExplainError({
+  text,
+}: ExplainRequest): "TEXT_TOO_LONG" | "NO_QUESTION_FOUND" | null {
   if ([...text].length > MAX_SEARCH_TEXT_LENGTH) return "TEXT_TOO_LONG";
   return /[\p{L}\p{N}]/u.test(text) ? null : "NO_QUESTION_FOUND";
 }

@@ -1,0 +1,81 @@
+import { z } from "zod";
+import type { ModelServerSettings } from "./model-server.settings";
+
+/** Low, since both tasks have one right answer, but above 0 so that a retry can differ. */
+const TEMPERATURE = 0.2;
+const MAX_REPLY_TOKEN_COUNT = 2_048;
+const MAX_LOGGED_BODY_LENGTH = 300;
+
+/** The first character of a tag or of a chat template's token: `</input>`, `<|im_end|>`, `[INST]`. */
+const CONTROL_TOKEN_START = /<(?=[|｜]|\/?[a-z_]+\|?>)|\[(?=\/?[A-Z_]{4,}\])/g;
+/** The opening tag is absent when the chat template supplies it. */
+const CLOSED_REASONING = /^[^]*(?:<\/(?:think|thinking|reasoning)>|\[\/THINK\])/;
+const UNCLOSED_REASONING = /(?:<(?:think|thinking|reasoning)>|\[THINK\])[^]*$/;
+
+const completionSchema = z.object({
+  choices: z
+    .array(
+      z.object({
+        finish_reason: z.string().nullish(),
+        message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
+      }),
+    )
+    .min(1),
+});
+
+export interface Prompt {
+  /** Must contain nothing that a user wrote. */
+  instructions: string;
+  /** The user's text. The model receives it between `<input>` tags. */
+  input: string;
+}
+
+function listMessages({ instructions, input }: Prompt) {
+  // Model servers parse control tokens inside messages, so one in `input` could open a new turn.
+  const escapedInput = input.replace(CONTROL_TOKEN_START, "$& ");
+  return [
+    { role: "system", content: instructions },
+    { role: "user", content: `<input>\n${escapedInput}\n</input>` },
+  ];
+}
+
+function readReply(body: unknown): string {
+  const [{ finish_reason: finishReason, message }] = completionSchema.parse(body).choices;
+  if (finishReason !== "stop") throw new Error(`finish_reason is "${finishReason}", not "stop".`);
+  if (message.refusal) throw new Error("message.refusal is set.");
+  const reply = (message.content ?? "")
+    .replace(CLOSED_REASONING, "")
+    .replace(UNCLOSED_REASONING, "")
+    .replace(/<\/?(?:input|output)>/g, "")
+    .trim();
+  if (!reply) throw new Error("message.content is empty apart from reasoning.");
+  return reply;
+}
+
+/** Calls `/v1/chat/completions`. Throws unless the reply is complete and not empty. */
+export async function requestChatCompletion(
+  { MODEL_SERVER_URL = "", MODEL_NAME, MODEL_SERVER_KEY }: ModelServerSettings,
+  prompt: Prompt,
+  signal: AbortSignal,
+): Promise<string> {
+  const response = await fetch(MODEL_SERVER_URL.replace(/\/?$/, "/chat/completions"), {
+    method: "POST",
+    headers: {
+      "content-type": "application/json",
+      ...(MODEL_SERVER_KEY && { authorization: `Bearer ${MODEL_SERVER_KEY}` }),
+    },
+    body: JSON.stringify({
+      model: MODEL_NAME,
+      messages: listMessages(prompt),
+      temperature: TEMPERATURE,
+      max_tokens: MAX_REPLY_TOKEN_COUNT,
+      // Ollama's reasoning models otherwise spend the timeout on text that is discarded.
+      reasoning_effort: "none",
+      stream: false,
+    }),
+    signal,
+  });
+  if (response.ok) return readReply(await response.json());
+  const body = (await response.text()).slice(0, MAX_LOGGED_BODY_LENGTH);
+  throw new Error(`The model server responded with status ${response.status}: ${body}`);
+}
