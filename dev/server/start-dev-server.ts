@@ -5,6 +5,7 @@ import type { NestExpressApplication } from "@nestjs/platform-express";
 import { startAccountStandIns } from "./accounts/account-stand-ins";
 import { AdjustableClock } from "./clock/adjustable-clock";
 import { createClockStandIn } from "./clock/clock-stand-in";
+import { startModelServerStandIn } from "./model-server/model-server-stand-in";
 import { DEV_MODELS_DIRECTORY } from "./models/dev-models";
 import type { StandIn } from "./stand-in";
 
@@ -38,6 +39,7 @@ export async function startDevServer(
 ): Promise<DevServer> {
   const clock = new AdjustableClock();
   const standIns: StandIn[] = [createClockStandIn(clock), await startAccountStandIns(clock)];
+  if (!environment.MODEL_SERVER_URL) standIns.push(await startModelServerStandIn());
   const app = await startServer(
     mergeServices([...standIns.map((standIn) => standIn.services ?? {}), services]),
     mergeEnvironments([
