@@ -1,3 +1,97 @@
 import { defineStrings } from "../define-strings";
 
-export const translateStrings = defineStrings({ en: {}, zh: {} });
+export const translateStrings = defineStrings({
+  en: {
+    title: "Translate",
+    openCamera: "Translate a photo",
+    retake: "Retake",
+    startNew: "New translation",
+    swap: "Swap languages",
+    intoLanguage: "To {{language}}",
+    source: {
+      label: "From",
+      detected: "Detected",
+      title: "Translate from",
+      blocked: "You're translating to it",
+    },
+    target: { label: "To", title: "Translate to", blocked: "You're translating from it" },
+    textLabel: "Text to translate",
+    placeholder: "Type or paste text",
+    recognizedHint: "Tap to fix anything misread.",
+    reading: "Reading your photo…",
+    translating: "Translating…",
+    retrying: "It's saved, and Dogear will try again by itself.",
+    machineNotice: "Translated by AI, so it may have mistakes.",
+    waiting: {
+      photo: "Your photo is saved. It will be translated when you're back online.",
+      text: "Your text is saved. It will be translated when you're back online.",
+    },
+    sameLanguage: {
+      title: "This is already in {{language}}",
+      message:
+        "Choose another language to translate to. If we got it wrong, set the text's language above.",
+      action: "Choose a language",
+    },
+    disabled: {
+      NO_TEXT_FOUND: "Type some words, or take a photo.",
+      TEXT_TOO_LONG: "Shorten the text to {{limit, number}} characters.",
+      SAME_LANGUAGE: "Pick two different languages.",
+    },
+    recent: {
+      title: "Recent translations",
+      empty: "Your translations will be kept here, to read offline too.",
+      details: "{{source}} → {{target}} · {{time}}",
+      photo: "Photo",
+      untranslated: "Not translated",
+      showMore: "Show more",
+      delete: "Delete this translation",
+      deleted: "Translation deleted",
+    },
+  },
+  zh: {
+    title: "翻译",
+    openCamera: "拍照翻译",
+    retake: "重拍",
+    startNew: "翻译新内容",
+    swap: "互换语言",
+    intoLanguage: "译成{{language}}",
+    source: {
+      label: "原文",
+      detected: "检测到",
+      title: "原文的语言",
+      blocked: "已选为译文语言",
+    },
+    target: { label: "译成", title: "译成哪种语言", blocked: "与原文语言相同" },
+    textLabel: "要翻译的文字",
+    placeholder: "输入或粘贴文字",
+    recognizedHint: "识别有误？点一下就能修改。",
+    reading: "正在识别照片…",
+    translating: "正在翻译…",
+    retrying: "内容已保存，折角会自动重试。",
+    machineNotice: "由 AI 翻译，可能有错。",
+    waiting: {
+      photo: "照片已保存，联网后会自动翻译。",
+      text: "文字已保存，联网后会自动翻译。",
+    },
+    sameLanguage: {
+      title: "这段文字已经是{{language}}了",
+      message: "请另选一种要译成的语言。如果判断有误，可以在上方指定原文的语言。",
+      action: "选择语言",
+    },
+    disabled: {
+      NO_TEXT_FOUND: "请输入文字，或者拍一张照片。",
+      TEXT_TOO_LONG: "请把文字缩短到 {{limit}} 字以内。",
+      SAME_LANGUAGE: "请选择两种不同的语言。",
+    },
+    recent: {
+      title: "最近翻译",
+      empty: "翻译过的内容会保存在这里，没有网络也能查看。",
+      details: "{{source}} → {{target}} · {{time}}",
+      photo: "照片",
+      untranslated: "未翻译",
+      showMore: "显示更多",
+      delete: "删除这条翻译",
+      deleted: "已删除这条翻译",
+    },
+  },
+});

@@ -1,6 +1,9 @@
+import type { TranslationRecord } from "../../services/translate/translation-request";
+import { TranslateScreen } from "./TranslateScreen";
+
 export type TranslateParamList = {
-  /** With `photoKey`, that photo is read and translated. Without it, the user types. */
-  Translate: { photoKey: string } | undefined;
+  /** `photoKey` is read and translated, and `translation` is reopened. Otherwise the user types. */
+  Translate: { photoKey?: string; translation?: TranslationRecord } | undefined;
 };
 
-export const translateScreens = { Translate: () => () => null };
+export const translateScreens = { Translate: () => TranslateScreen };
