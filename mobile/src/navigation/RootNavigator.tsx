@@ -4,6 +4,7 @@ import type { ComponentType } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import { accountScreens } from "../screens/account/routes";
+import { explainScreens } from "../screens/explain/routes";
 import { exportScreens } from "../screens/export/routes";
 import { mistakesScreens } from "../screens/mistakes/routes";
 import { notesScreens } from "../screens/notes/routes";
@@ -26,6 +27,7 @@ const Stack = createNativeStackNavigator<RootParamList>();
 const screenGetters: { [Name in RouteName]: () => ComponentType<ScreenProps<Name>> } = {
   Tabs: () => TabNavigator,
   ...accountScreens,
+  ...explainScreens,
   ...exportScreens,
   ...mistakesScreens,
   ...notesScreens,

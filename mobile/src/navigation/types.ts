@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 import type { AccountParamList } from "../screens/account/routes";
+import type { ExplainParamList } from "../screens/explain/routes";
 import type { ExportParamList } from "../screens/export/routes";
 import type { MistakesParamList } from "../screens/mistakes/routes";
 import type { NotesParamList } from "../screens/notes/routes";
@@ -20,6 +21,7 @@ export type TabParamList = Record<
 export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountParamList &
+  ExplainParamList &
   ExportParamList &
   MistakesParamList &
   NotesParamList &

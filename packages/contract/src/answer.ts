@@ -9,4 +9,5 @@ export type Answer =
   /** A bank question that matched the user's own. Its verdict says whether they are the same. */
   | { kind: "match"; detail: Match }
   | { kind: "solution"; solution: Solution }
-  | { kind: "generated"; explanation: string };
+  /** `explainedText` is the plain text that the user confirmed and the model saw. */
+  | { kind: "generated"; explanation: string; explainedText?: string | null };

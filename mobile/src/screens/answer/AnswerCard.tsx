@@ -27,7 +27,7 @@ export function AnswerCard({ answer, ...props }: AnswerCardProps) {
       )}
       {answer.kind === "match" && <MatchContent match={answer.detail} photoKey={props.photoKey} />}
       {answer.kind === "solution" && <SolutionContent solution={answer.solution} {...props} />}
-      {answer.kind === "generated" && <GeneratedContent explanation={answer.explanation} />}
+      {answer.kind === "generated" && <GeneratedContent {...answer} />}
     </Card>
   );
 }
@@ -62,8 +62,8 @@ function BankAnswer({ question, isConfirmed }: { question: Question; isConfirmed
   );
 }
 
-function GeneratedContent({ explanation }: { explanation: string }) {
-  const { t } = useTranslation("search");
+function GeneratedContent({ explanation, explainedText }: Extract<Answer, { kind: "generated" }>) {
+  const { t } = useTranslation(["search", "explain"]);
   return (
     <>
       <Banner
@@ -72,7 +72,14 @@ function GeneratedContent({ explanation }: { explanation: string }) {
         title={t("generatedLabel")}
         message={t("generatedWarning")}
       />
-      <MathText text={explanation} />
+      {explainedText ? (
+        <LabeledSection label={t("explain:explainedText")}>
+          <MathText isPlainText text={explainedText} variant="caption" color="secondary" />
+        </LabeledSection>
+      ) : null}
+      <LabeledSection label={t("explain:title")}>
+        <MathText text={explanation} />
+      </LabeledSection>
     </>
   );
 }

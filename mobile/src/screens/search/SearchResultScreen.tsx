@@ -52,7 +52,7 @@ function SearchResultContent({ search }: { search: SearchRecord }) {
 
   const { result } = search;
   const photoKey = search.fullPhotoKey || search.photoKey;
-  const answers = result ? listAnswers(result, search.aiExplanation) : [];
+  const answers = result ? listAnswers(result, search.aiExplanation, search.explainedText) : [];
   const answer =
     answers.find((candidate) => getAnswerKey(candidate) === selectedKey) ?? answers.at(0);
   const hasSameMatch = result?.matches.some((match) => match.verdict === "same");

@@ -4,12 +4,13 @@ import type { Answer, SearchResult } from "@dogear/contract";
 export function listAnswers(
   { matches, solution }: SearchResult,
   explanation?: string | null,
+  explainedText?: string | null,
 ): Answer[] {
   const matchAnswers = matches.map((detail) => ({ kind: "match" as const, detail }));
   return [
     ...matchAnswers.filter(({ detail }) => detail.verdict === "same"),
     ...(solution ? [{ kind: "solution" as const, solution }] : []),
-    ...(explanation ? [{ kind: "generated" as const, explanation }] : []),
+    ...(explanation ? [{ kind: "generated" as const, explanation, explainedText }] : []),
     ...matchAnswers.filter(({ detail }) => detail.verdict !== "same"),
   ];
 }

@@ -22,7 +22,13 @@ export async function startPhotoSearch(scope: Scope, photo: Photo): Promise<stri
 
 /** Queues a search for `text`. With `existingId`, it replaces that search's text and keeps its photo. */
 export function startTextSearch(scope: Scope, text: string, existingId?: string): Promise<string> {
-  const fields = { ocrText: text, matchedQuestionIds: [], result: null, aiExplanation: null };
+  const fields = {
+    ocrText: text,
+    matchedQuestionIds: [],
+    result: null,
+    aiExplanation: null,
+    explainedText: null,
+  };
   return scope.runTransaction(async ({ records, jobs }) => {
     const existingSearch = existingId
       ? await records.updateRecord("search", existingId, fields)

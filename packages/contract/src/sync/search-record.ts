@@ -12,6 +12,8 @@ export const searchRecord = defineRecord(
     ocrText: z.string().default(""),
     matchedQuestionIds: z.array(z.string()).default([]),
     aiExplanation: z.string().nullish(),
+    /** The text that `aiExplanation` explains, which the user may have edited from `ocrText`. */
+    explainedText: z.string().nullish(),
     fullPhotoKey: mediaKeySchema,
     /** Absent until the server has answered. */
     result: createSnapshotSchema<SearchResult>().nullish(),
