@@ -11,11 +11,15 @@ export function rankStems(query: SearchQuery, stems: string[]) {
 }
 
 /** A photo of evenly spaced lines, read with high confidence except for `blurredText`. */
-export function createRecognizedQuery(text: string, blurredText = ""): SearchQuery {
+export function createRecognizedQuery(
+  text: string,
+  blurredText = "",
+  blurredConfidence = 0.4,
+): SearchQuery {
   const blurStart = text.indexOf(blurredText);
   const confidences = new Array(text.length)
     .fill(0.99)
-    .fill(0.4, blurStart, blurStart + blurredText.length);
+    .fill(blurredConfidence, blurStart, blurStart + blurredText.length);
   const lines = [...text.matchAll(/.+/g)];
   const photoLines = lines.map(({ 0: { length }, index: start }, lineIndex) => ({
     start,
