@@ -54,7 +54,7 @@ export function assemblePage(image: PixelImage, textLines: TextLine[]): Recogniz
 }
 
 /** Returns the bounds of `lines`, in fractions of the photo as it was before `page.rotation`. */
-export function getPhotoBox(page: RecognizedPage, lines: RecognizedLine[]): Rectangle {
+export function getPhotoBox(page: RecognizedPage, lines: { corners: Corners }[]): Rectangle {
   const offsetsFromCenter = lines.flatMap(({ corners }) =>
     [0, 2, 4, 6].map((index) => {
       const offset = {

@@ -21,11 +21,15 @@ function measureLine(line: RecognizedLine, skewAngle: number): LineBox {
   return { line, start, end, centerY: (start.y + end.y) / 2, width: end.x - start.x, height };
 }
 
-export function measureLines(lines: RecognizedLine[]): LineBox[] {
-  const skewAngle = getWidthWeightedMedian(
+export function getSkewAngle(lines: RecognizedLine[]): number {
+  return getWidthWeightedMedian(
     lines.map((line) => measureLine(line, 0)),
     ({ start, end }) => Math.atan2(end.y - start.y, end.x - start.x),
   );
+}
+
+export function measureLines(lines: RecognizedLine[]): LineBox[] {
+  const skewAngle = getSkewAngle(lines);
   return lines.map((line) => measureLine(line, skewAngle));
 }
 

@@ -54,7 +54,7 @@ function splitIntoBlocks(boxes: LineBox[]): LineBox[][] {
   return bestSplit ? bestSplit.parts.flatMap(splitIntoBlocks) : [boxes];
 }
 
-function groupIntoRows(boxes: LineBox[]): LineBox[][] {
+export function groupIntoRows(boxes: LineBox[]): LineBox[][] {
   const rows: LineBox[][] = [];
   for (const box of [...boxes].sort((first, second) => first.start.x - second.start.x)) {
     const getOffset = (row: LineBox[]) => Math.abs(row[row.length - 1].end.y - box.start.y);
