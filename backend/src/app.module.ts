@@ -21,6 +21,7 @@ import { HealthModule } from "./health/health.module";
 import { listMediaServiceProviders, type MediaServices } from "./media/media-services";
 import { MediaModule } from "./media/media.module";
 import { MembershipModule } from "./membership/membership.module";
+import { PageSearchModule } from "./page-search/page-search.module";
 import { RecognitionModule } from "./recognition/recognition.module";
 import { SearchModule } from "./search/search.module";
 import { SyncModule } from "./sync/sync.module";
@@ -55,6 +56,7 @@ export class AppModule {
         HealthModule,
         MediaModule,
         MembershipModule,
+        PageSearchModule,
         RecognitionModule,
         SearchModule,
         SyncModule,

@@ -1,4 +1,5 @@
-import type { PixelImage } from "@dogear/vision";
+import type { Rectangle } from "@dogear/contract";
+import type { PixelImage, RecognizedPage } from "@dogear/vision";
 import {
   listPaddleLanguages,
   type MultilingualEngine,
@@ -87,6 +88,10 @@ export class PooledEngine implements MultilingualEngine, OnApplicationShutdown {
 
   readonly findMathLayout: OcrEngine["findMathLayout"] = (image, regions) =>
     this.detectorPool.run("detectMath", { image, regions });
+
+  detectQuestions(image: PixelImage, page: RecognizedPage, boxes?: Rectangle[]) {
+    return this.detectorPool.run("detectQuestions", { image, page, boxes });
+  }
 
   async onApplicationShutdown(): Promise<void> {
     await Promise.all([

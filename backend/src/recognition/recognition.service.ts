@@ -1,4 +1,4 @@
-import type { OcrResponse, SourceLanguage } from "@dogear/contract";
+import type { OcrResponse, Rectangle, SourceLanguage } from "@dogear/contract";
 import type { PixelImage, RecognizedPage } from "@dogear/vision";
 import { LanguageUnavailableError, recognizeText } from "@dogear/vision/multilingual";
 import { recognizePage, THOROUGH_PROFILE } from "@dogear/vision/ocr";
@@ -38,6 +38,14 @@ export class RecognitionService {
   /** Reads a Chinese or English question. A photo without text gives a page without lines. */
   recognizeQuestionPhoto(photo: Buffer): Promise<RecognizedPage> {
     return this.processPhoto(photo, (image) => recognizePage(image, this.engine));
+  }
+
+  /** Reads a paper, and splits it into its numbered questions, or into `boxes` if given. */
+  recognizePaperPhoto(photo: Buffer, boxes?: Rectangle[]) {
+    return this.processPhoto(photo, async (image) => {
+      const page = await recognizePage(image, this.engine);
+      return { page, regions: await this.engine.detectQuestions(image, page, boxes) };
+    });
   }
 
   /** Reads running text in one of the eight languages, or in the one that it detects. */

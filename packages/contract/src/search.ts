@@ -40,14 +40,24 @@ export interface SearchResponse extends SearchAllowance {
   matches: Match[];
 }
 
+/** The most questions that `POST /search/page` returns, and the most `boxes` that it takes. */
+export const MAX_PAGE_QUESTION_COUNT = 100;
+
 export interface PageQuestion {
+  /** The printed number, such as `3`, `(2)` or `三`. Null for a requested box without one. */
+  label: string | null;
   /** In fractions of the uploaded photo's width and height. */
   box: Rectangle;
+  /** Without the number. */
   text: string;
+  solution: Solution | null;
   matches: Match[];
 }
 
 /** Response of `POST /search/page`. */
 export interface PageSearchResponse extends SearchAllowance {
+  /** The rotation that makes the photo's text upright. */
+  photoRotation: Rotation;
+  /** In reading order, or one for each of the request's `boxes`. */
   questions: PageQuestion[];
 }

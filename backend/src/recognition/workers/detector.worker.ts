@@ -1,10 +1,12 @@
-import type { PixelImage } from "@dogear/vision";
+import type { Rectangle } from "@dogear/contract";
+import type { PixelImage, RecognizedPage } from "@dogear/vision";
 import {
   findMathLayout,
   type LineDetector,
   type MathLayout,
   type Region,
 } from "@dogear/vision/ocr";
+import { type QuestionRegion, readBoxes, splitPage } from "@dogear/vision/questions";
 import Piscina from "piscina";
 import { loadLineDetector } from "../models/load-models";
 import type { RecognitionSettings } from "../recognition.settings";
@@ -28,4 +30,13 @@ export async function detectMath(task: {
   regions: Region[];
 }): Promise<MathLayout> {
   return findMathLayout(task.image, task.regions);
+}
+
+export async function detectQuestions(task: {
+  image: PixelImage;
+  page: RecognizedPage;
+  boxes?: Rectangle[];
+}): Promise<QuestionRegion[]> {
+  const { image, page, boxes } = task;
+  return boxes ? readBoxes(image, page, boxes) : splitPage(image, page);
 }

@@ -1,0 +1,50 @@
+import { MAX_PAGE_QUESTION_COUNT, type Rectangle } from "@dogear/contract";
+import { applyDecorators } from "@nestjs/common";
+import { plainToInstance, Transform } from "class-transformer";
+import {
+  ArrayMaxSize,
+  ArrayNotEmpty,
+  IsObject,
+  IsOptional,
+  Max,
+  Min,
+  ValidateNested,
+} from "class-validator";
+import { ApiError } from "../common/api-error";
+
+function IsFraction(): PropertyDecorator {
+  return applyDecorators(Min(0), Max(1));
+}
+
+class BoxDto implements Rectangle {
+  @IsFraction()
+  x!: number;
+
+  @IsFraction()
+  y!: number;
+
+  @IsFraction()
+  width!: number;
+
+  @IsFraction()
+  height!: number;
+}
+
+function parseBoxes(json: string): unknown {
+  try {
+    return plainToInstance(BoxDto, JSON.parse(json));
+  } catch {
+    throw new ApiError("INVALID_REQUEST", "boxes must be JSON.");
+  }
+}
+
+export class PageSearchDto {
+  /** A multipart field that holds a JSON array. */
+  @IsOptional()
+  @ValidateNested()
+  @IsObject({ each: true })
+  @ArrayMaxSize(MAX_PAGE_QUESTION_COUNT)
+  @ArrayNotEmpty()
+  @Transform(({ value }) => parseBoxes(value))
+  boxes?: BoxDto[];
+}
