@@ -34,6 +34,17 @@ function getRedCrossPageColor(point) {
   return isOnCross ? RED : getTextPageColor(point);
 }
 
+test("shrinking averages fine stripes to gray", async () => {
+  const data = new Uint8Array(4 * 200 * 200).map((_, offset) =>
+    offset % 16 < 8 || offset % 4 === 3 ? 255 : 0,
+  );
+  const shrunkImage = await runInSkiaWorkspace(await loadSkia(), (workspace) => {
+    const stripes = workspace.createImage({ width: 200, height: 200, channels: 4, data });
+    return workspace.readPixels(workspace.shrinkImage(stripes, 23));
+  });
+  expect(Math.min(...shrunkImage.data)).toBeCloseTo(127, -1);
+});
+
 describe("perspective correction", () => {
   it("flattens a tilted page to its true proportions", async () => {
     const page = await renderAndInspect(await renderPagePhoto(1), { corners: TILTED_CORNERS });

@@ -83,18 +83,18 @@ export class SkiaWorkspace {
   }
 
   /** Scales `image` to `size`. Mipmaps average the pixels; point sampling turns text into noise. */
-  drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size, paint?: SkPaint): void {
-    const { Skia, FilterMode, MipmapMode } = this.skia;
-    const source = Skia.XYWHRect(0, 0, image.width(), image.height());
-    const target = Skia.XYWHRect(0, 0, size.width, size.height);
-    canvas.drawImageRectOptions(
-      image,
-      source,
-      target,
-      FilterMode.Linear,
-      MipmapMode.Nearest,
-      paint,
-    );
+  drawScaledImage(
+    canvas: SkCanvas,
+    image: SkImage,
+    size: Size,
+    paint: SkPaint | null = null,
+  ): void {
+    const { FilterMode, MipmapMode } = this.skia;
+    // drawImageRectOptions would ignore the mipmap mode, because it constrains its source strictly.
+    canvas.save();
+    canvas.scale(size.width / image.width(), size.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);
+    canvas.restore();
   }
 
   shrinkImage(image: SkImage, maxLongEdge: number): SkImage {
