@@ -13,7 +13,7 @@ import { listIds } from "../../offline/records/record-rows";
 import { computeTotals } from "../../services/documents/document-totals";
 import type { DocumentContent, PageRecord } from "../../services/documents/read-document";
 import { acceptPageCorners } from "../../services/scanner/edit-pages";
-import { spacing } from "../../theme";
+import { MIN_TARGET_SIZE, spacing } from "../../theme";
 import { EarlierVersions } from "../sync/EarlierVersions";
 import { QuotaBanner } from "../sync/QuotaBanner";
 import { SyncIndicator } from "../sync/SyncIndicator";
@@ -34,7 +34,7 @@ export function DocumentHeader({ document, pages, onOpenPage }: DocumentHeaderPr
         <AppText role="heading" variant="heading">
           {document.title}
         </AppText>
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={styles.details}>
           <AppText variant="caption" color="secondary">
             {t("pageCount", { count: pages.length })}
             {bytes > 0 && ` · ${formatByteCount(bytes)}`}
@@ -91,4 +91,5 @@ function ReviewNotice({ pages, onOpenPage }: Omit<DocumentHeaderProps, "document
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: TILE_PADDING, paddingVertical: spacing.sm },
+  details: { minHeight: MIN_TARGET_SIZE, alignContent: "center" },
 });

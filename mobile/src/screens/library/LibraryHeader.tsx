@@ -12,7 +12,7 @@ import { useLiveQuery } from "../../offline/react/useLiveQuery";
 import type { LibraryFilter } from "../../services/documents/list-documents";
 import { findInterruptedScan } from "../../services/scanner/scan-session";
 import { spacing } from "../../theme";
-import { ChipScroller } from "../mistakes/lists/FilterChips";
+import { ChipScroller } from "";
 import { ListTitle } from "../mistakes/lists/ListTitle";
 import { QuotaBanner } from "../sync/QuotaBanner";
 

@@ -13,6 +13,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { useLayoutSize } from "../../components/useLayoutSize";
 import { ZoomableView } from "../../components/ZoomableView";
 import { useRootNavigation } from "../../navigation/useRootNavigation";
+import { createUseStyles, spacing } from "../../theme";
 import { PageImage } from "../document/PageImage";
 import type { PageCursor } from "./useCurrentPage";
 
@@ -23,14 +24,9 @@ const MOMENTUM_SECONDS = 0.25;
 /** How far past the first or last page a swipe can pull, in pages. */
 const MAX_OVERSCROLL = 0.1;
 
-interface PagePagerProps {
-  cursor: PageCursor;
-  /** The space around each page. */
-  margin: number;
-}
-
 /** Swipes between zoomable pages. Only the current page and its two neighbors are mounted. */
-export function PagePager({ cursor, margin }: PagePagerProps) {
+export function PagePager({ cursor }: { cursor: PageCursor }) {
+  const styles = useStyles();
   const { pages, index } = cursor;
   const navigation = useRootNavigation();
   const [size, handleLayout] = useLayoutSize();
@@ -52,7 +48,6 @@ export function PagePager({ cursor, margin }: PagePagerProps) {
           <PageSlot
             key={pages[slotIndex].id}
             cursor={cursor}
-            margin={margin}
             slotIndex={slotIndex}
             width={size.width}
             position={position}
@@ -62,14 +57,16 @@ export function PagePager({ cursor, margin }: PagePagerProps) {
   );
 }
 
-interface PageSlotProps extends PagePagerProps {
+interface PageSlotProps {
+  cursor: PageCursor;
   slotIndex: number;
   width: number;
   /** The scroll position, in pages. */
   position: SharedValue<number>;
 }
 
-function PageSlot({ cursor, margin, slotIndex, width, position }: PageSlotProps) {
+function PageSlot({ cursor, slotIndex, width, position }: PageSlotProps) {
+  const styles = useStyles();
   const { t } = useTranslation("library");
   const [isZoomed, setIsZoomed] = useState(false);
   const { pages, index, goToIndex } = cursor;
@@ -105,7 +102,7 @@ function PageSlot({ cursor, margin, slotIndex, width, position }: PageSlotProps)
             page={pages[slotIndex]}
             size="full"
             label={t("page.label", { number: slotIndex + 1 })}
-            style={[styles.page, { margin }]}
+            style={styles.page}
           />
         </ZoomableView>
       </Animated.View>
@@ -113,7 +110,7 @@ function PageSlot({ cursor, margin, slotIndex, width, position }: PageSlotProps)
   );
 }
 
-const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: "hidden" },
-  page: { flex: 1, pointerEvents: "none" },
-});
+const useStyles = createUseStyles(({ colors }) => ({
+  viewport: { flex: 1, overflow: "hidden", backgroundColor: colors.inset },
+  page: { flex: 1, margin: spacing.sm, pointerEvents: "none" },
+}));

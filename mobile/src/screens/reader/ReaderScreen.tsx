@@ -13,7 +13,6 @@ import {
   readReadingPosition,
   saveReadingPosition,
 } from "../../services/documents/reading-position";
-import { spacing } from "../../theme";
 import { DocumentLoader } from "../document/DocumentLoader";
 import { NoPagesState } from "../document/NoPagesState";
 import { RecordFallbackScreen } from "../document/RecordFallbackScreen";
@@ -85,7 +84,7 @@ function Reader({
       headerActions={headerActions}
       footer={<PageSlider cursor={cursor} />}
     >
-      <PagePager cursor={cursor} margin={spacing.sm} />
+      <PagePager cursor={cursor} />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
-import Scan from "lucide-react-native/icons/scan";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { IconButton } from "../../components/IconButton";
+import { Toggle } from "../../components/Toggle";
 import { updateSettings, useSettingsStore } from "../../stores/settings";
 import { CameraPreview } from "../capture/CameraPreview";
 import type { Camera } from "../capture/useCamera";
@@ -25,11 +24,11 @@ export function EdgeOverlaySwitch() {
   const { t } = useTranslation("scanner");
   const isEdgeOverlayOn = useSettingsStore((settings) => settings.isEdgeOverlayOn);
   return (
-    <IconButton
-      icon={Scan}
+    <Toggle
       label={t("edges.switch")}
-      isOn={isEdgeOverlayOn}
-      onPress={() => updateSettings({ isEdgeOverlayOn: !isEdgeOverlayOn })}
+      labelVariant="captionStrong"
+      value={isEdgeOverlayOn}
+      onChange={(isOn) => updateSettings({ isEdgeOverlayOn: isOn })}
     />
   );
 }

@@ -11,7 +11,7 @@ import { Sheet } from "../../components/Sheet";
 import { updateSettings, useSettingsStore } from "../../stores/settings";
 import { spacing } from "../../theme";
 import { PageFilterChips } from "../document/PageFilterChips";
-import { ChipScroller } from "../mistakes/lists/FilterChips";
+import { ChipScroller } from "";
 import { RecognitionLanguagePicker } from "../notes/RecognitionLanguagePicker";
 
 interface ScanOptionsBarProps {

@@ -79,6 +79,7 @@ function MeasuredPageGrid({
           data={previewPages}
           numColumns={columnCount}
           keyExtractor={(page) => page.id}
+          scrollEnabled={!draggedPage}
           renderItem={renderTile}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={header}

@@ -53,9 +53,11 @@ function PageEditor({ pages, initialPageId }: { pages: PageRecord[]; initialPage
       <Column style={styles.notice}>
         <PageNotice page={page} />
       </Column>
-      <PagePager cursor={cursor} margin={spacing.md} />
+      <PagePager cursor={cursor} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

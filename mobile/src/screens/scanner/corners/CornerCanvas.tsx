@@ -3,10 +3,8 @@ import {
   Canvas,
   Circle,
   Fill,
-  FilterMode,
   Group,
   Image,
-  MipmapMode,
   Path,
   rect,
   rrect,
@@ -15,7 +13,6 @@ import {
 import { spacing, useTheme } from "../../../theme";
 import type { Viewport } from "./corner-geometry";
 
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
 const STROKE_WIDTH = 2;
 const MAGNIFIER_RADIUS = 60;
 const MAGNIFICATION = 3;
@@ -39,7 +36,7 @@ export function CornerCanvas({ photo, viewport, points, magnifiedPoint }: Corner
   const renderScene = (strokeWidth: number) => (
     <>
       <Path path={outline} color={colors.paper} />
-      <Image image={photo} rect={photoRect} fit="fill" sampling={SAMPLING} />
+      <Image image={photo} rect={photoRect} fit="fill" />
       <Group clip={outline} invertClip>
         <Fill clip={photoRect} color={colors.scrim} opacity={0.7} />
       </Group>
