@@ -1,6 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
-import { getCurrentDay } from "../search/allowance/allowance-day";
+import { getCurrentDay } from "../common/allowance-day";
 import { ApiError } from "../common/api-error";
 import type { Caller } from "../common/caller";
 import { Clock } from "../common/clock";

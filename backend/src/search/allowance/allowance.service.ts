@@ -2,12 +2,12 @@ import { DAILY_PHOTO_SEARCH_LIMIT, type SearchAllowance } from "@dogear/contract
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { createHash } from "node:crypto";
+import { type AllowanceDay, getCurrentDay } from "../../common/allowance-day";
 import { ApiError } from "../../common/api-error";
 import type { Caller } from "../../common/caller";
 import { Clock } from "../../common/clock";
 import { DatabaseService } from "../../database/database.service";
 import { MembershipService } from "../../membership/membership.service";
-import { type AllowanceDay, getCurrentDay } from "./allowance-day";
 import { searchAllowances } from "./search-allowances.schema";
 
 /** Two days' worth, so that a retry after midnight is still recognized. */

@@ -1,15 +1,11 @@
-import { index, integer, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
-import { users } from "../../account/users.schema";
+import { index, pgTable, text } from "drizzle-orm/pg-core";
+import { createAllowanceColumns } from "../../account/allowance-columns";
 
 /** One row for each caller, describing the last day on which they searched. */
 export const searchAllowances = pgTable(
   "search_allowances",
   {
-    callerKey: text().primaryKey(),
-    userId: uuid().references(() => users.id, { onDelete: "cascade" }),
-    usedCount: integer().notNull(),
-    endsAt: timestamp({ withTimezone: true }).notNull(),
-    timeZone: text().notNull(),
+    ...createAllowanceColumns(),
     /** Identify the latest counted searches, so that their retries are free. */
     fingerprints: text().array().notNull().default([]),
   },
