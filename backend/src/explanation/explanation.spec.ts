@@ -49,6 +49,7 @@ test.each([
   ["an empty reply", { content: " \n" }],
   ["unfinished reasoning", { content: "<think>First divide" }],
   ["a cut-off reply", { content: "1. Divide by", finishReason: "length" }],
+  ["a reply that overflowed the context", { content: "Done.", totalTokenCount: 4_100 }],
   ["a filtered reply", { content: "1. Divide", finishReason: "content_filter" }],
   ["the protocol's refusal", { content: null, refusal: "No." }],
   ["the prompt's refusal marker", { content: "NOT_SCHOOLWORK" }],

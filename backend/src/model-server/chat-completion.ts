@@ -21,6 +21,7 @@ const completionSchema = z.object({
       }),
     )
     .min(1),
+  usage: z.object({ total_tokens: z.number() }).nullish(),
 });
 
 export interface Prompt {
@@ -39,8 +40,14 @@ function listMessages({ instructions, input }: Prompt) {
   ];
 }
 
-function readReply(body: unknown): string {
-  const [{ finish_reason: finishReason, message }] = completionSchema.parse(body).choices;
+function readReply(body: unknown, contextTokenCount: number): string {
+  const { choices, usage } = completionSchema.parse(body);
+  // Ollama reports no error for a full context: it discards the start, which has the instructions.
+  if (usage && usage.total_tokens >= contextTokenCount)
+    throw new Error(
+      `usage.total_tokens is ${usage.total_tokens}, which fills MODEL_CONTEXT_TOKENS.`,
+    );
+  const [{ finish_reason: finishReason, message }] = choices;
   if (finishReason !== "stop") throw new Error(`finish_reason is "${finishReason}", not "stop".`);
   if (message.refusal) throw new Error("message.refusal is set.");
   const reply = (message.content ?? "")
@@ -54,7 +61,12 @@ function readReply(body: unknown): string {
 
 /** Calls `/v1/chat/completions`. Throws unless the reply is complete and not empty. */
 export async function requestChatCompletion(
-  { MODEL_SERVER_URL = "", MODEL_NAME, MODEL_SERVER_KEY }: ModelServerSettings,
+  {
+    MODEL_SERVER_URL = "",
+    MODEL_NAME,
+    MODEL_SERVER_KEY,
+    MODEL_CONTEXT_TOKENS,
+  }: ModelServerSettings,
   prompt: Prompt,
   signal: AbortSignal,
 ): Promise<string> {
@@ -75,7 +87,7 @@ export async function requestChatCompletion(
     }),
     signal,
   });
-  if (response.ok) return readReply(await response.json());
+  if (response.ok) return readReply(await response.json(), MODEL_CONTEXT_TOKENS);
   const body = (await response.text()).slice(0, MAX_LOGGED_BODY_LENGTH);
   throw new Error(`The model server responded with status ${response.status}: ${body}`);
 }

@@ -17,6 +17,11 @@ export class ModelServerSettings {
   @IsString()
   MODEL_SERVER_KEY?: string;
 
+  /** The model server's context length. The default is Ollama's. */
+  @IsInt()
+  @Min(1)
+  MODEL_CONTEXT_TOKENS: number = 4_096;
+
   /** Requests that one API instance has open at the model server. */
   @IsInt()
   @Min(1)

@@ -17,6 +17,7 @@ export interface ChatReply {
   /** The default is `stop`. */
   finishReason?: string;
   refusal?: string;
+  totalTokenCount?: number;
 }
 
 /** A handler that throws causes a 500 response. */
@@ -38,9 +39,10 @@ async function handleRequest(
   const { messages } = (await json(request)) as { messages: { content: string }[] };
   const input = messages[1].content.replace(/^<input>\n|\n<\/input>$/g, "");
   const reply = await createReply({ instructions: messages[0].content, input, closed });
-  const { finishReason = "stop", ...message } = reply;
+  const { finishReason = "stop", totalTokenCount = 0, ...message } = reply;
   sendJson(response, 200, {
     object: "chat.completion",
+    usage: { total_tokens: totalTokenCount },
     choices: [
       { index: 0, finish_reason: finishReason, message: { role: "assistant", ...message } },
     ],
