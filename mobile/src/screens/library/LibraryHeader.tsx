@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner } from "../../components/Banner";
 import { ChipGroup } from "../../components/Chip";
+import { ChipScroller } from "../../components/ChipScroller";
 import { SearchField } from "../../components/Field";
 import { Column } from "../../components/Stack";
 import { useRootNavigation } from "../../navigation/useRootNavigation";
@@ -12,7 +13,6 @@ import { useLiveQuery } from "../../offline/react/useLiveQuery";
 import type { LibraryFilter } from "../../services/documents/list-documents";
 import { findInterruptedScan } from "../../services/scanner/scan-session";
 import { spacing } from "../../theme";
-import { ChipScroller } from "";
 import { ListTitle } from "../mistakes/lists/ListTitle";
 import { QuotaBanner } from "../sync/QuotaBanner";
 

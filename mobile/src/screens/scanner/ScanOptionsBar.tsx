@@ -7,11 +7,11 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
+import { ChipScroller } from "../../components/ChipScroller";
 import { Sheet } from "../../components/Sheet";
 import { updateSettings, useSettingsStore } from "../../stores/settings";
 import { spacing } from "../../theme";
 import { PageFilterChips } from "../document/PageFilterChips";
-import { ChipScroller } from "";
 import { RecognitionLanguagePicker } from "../notes/RecognitionLanguagePicker";
 
 interface ScanOptionsBarProps {
