@@ -2,7 +2,6 @@ import type { JobHandler } from "../offline/jobs/job-type";
 import type { AppServices } from "./app-services";
 import { downloadFigureHandler } from "./figures/figure-store";
 import { searchHandler } from "./search/search-job";
-import { listExportJobHandlers } from "./export/job-handlers";
 import { listMistakesJobHandlers } from "./mistakes/job-handlers";
 import { listNotesJobHandlers } from "./notes/job-handlers";
 import { listPickJobHandlers } from "./pick/job-handlers";
@@ -13,7 +12,6 @@ export function listJobHandlers(services: AppServices): JobHandler[] {
   return [
     searchHandler,
     downloadFigureHandler,
-    ...listExportJobHandlers(services),
     ...listMistakesJobHandlers(services),
     ...listNotesJobHandlers(services),
     ...listPickJobHandlers(services),
