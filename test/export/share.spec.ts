@@ -30,6 +30,12 @@ describe("plain text", () => {
     expect(formatQuestionText(question, true)).not.toContain("7");
   });
 
+  test("of a generated answer has the text that was explained", () => {
+    const answer = { kind: "generated", explanation: "Add.", explainedText: "$2 and $3" } as const;
+    const question = createSearchedQuestion("How much?", answer);
+    expect(formatQuestionText(question, true)).toMatch(/Generated[^]*\$2 and \$3[^]*Add\./);
+  });
+
   test("says when a figure is missing from it", () => {
     const question = createQuestion({ stem: "Find the area.", imageUrls: ["/figures/1"] });
     expect(formatQuestionText(question, false)).toContain("has a figure");

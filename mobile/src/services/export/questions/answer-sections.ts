@@ -1,4 +1,5 @@
 import type { Answer, Match, TextRange } from "@dogear/contract";
+import { escapeDollarSigns } from "@dogear/text";
 import { i18n } from "../../../i18n";
 import type { ExportQuestion } from "./export-question";
 import { listFigures, type QuestionContent } from "./question-content";
@@ -37,6 +38,27 @@ function listMatchSections({ verdict, question, differences }: Match): AnswerSec
   ];
 }
 
+function listGeneratedSections({
+  explanation,
+  explainedText,
+}: Extract<Answer, { kind: "generated" }>): AnswerSection[] {
+  const warning: AnswerSection = {
+    kind: "warning",
+    title: i18n.t("search:generatedLabel"),
+    message: i18n.t("search:generatedWarning"),
+  };
+  if (!explainedText) return [warning, { kind: "explanation", markup: explanation }];
+  return [
+    warning,
+    {
+      kind: "explanation",
+      label: i18n.t("explain:explainedText"),
+      markup: escapeDollarSigns(explainedText),
+    },
+    { kind: "explanation", label: i18n.t("explain:title"), markup: explanation },
+  ];
+}
+
 function listFoundSections(answer: Answer): AnswerSection[] {
   switch (answer.kind) {
     case "question":
@@ -46,14 +68,7 @@ function listFoundSections(answer: Answer): AnswerSection[] {
     case "solution":
       return answer.solution.needsConfirmation ? [] : listWorkedSections(answer.solution, true);
     case "generated":
-      return [
-        {
-          kind: "warning",
-          title: i18n.t("search:generatedLabel"),
-          message: i18n.t("search:generatedWarning"),
-        },
-        { kind: "explanation", markup: answer.explanation },
-      ];
+      return listGeneratedSections(answer);
   }
 }
 
