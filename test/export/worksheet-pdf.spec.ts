@@ -10,6 +10,7 @@ async function renderQuestionArea(stems: string[]) {
   return cropQuestionArea(page);
 }
 
+/** Returns the ink at the start of a worksheet's only question. */
 async function readQuestionInk(stem: string) {
   const area = await renderQuestionArea([stem]);
   return readInkRows(area, { x: 0, y: 0, width: 300, height: 100 });
@@ -22,12 +23,7 @@ async function readWorksheetText(...args: Parameters<typeof buildWorksheet>) {
 describe("glyphs", () => {
   test("every Chinese character prints as its own full-width glyph", async () => {
     const characters = [..."已知三角形求面积"];
-    const area = await renderQuestionArea(["已知三角形ABC，求面积", ...characters]);
-    const lineHeight = 65.2;
-    const glyphs = characters.map((_character, index) => {
-      const y = Math.round(36 + (index + 1) * lineHeight);
-      return readInkRows(area, { x: 0, y, width: 2 * EM_PX, height: 36 });
-    });
+    const glyphs = await Promise.all(characters.map(readQuestionInk));
     const widths = glyphs.map((rows) => Math.max(...rows.map((row) => row.trim().length)));
     expect(Math.min(...widths)).toBeGreaterThan(0.7 * EM_PX);
     expect(new Set(glyphs.map(String)).size).toBe(characters.length);
@@ -44,13 +40,14 @@ describe("glyphs", () => {
   });
 
   test("Thai looks the same after a Latin letter", async () => {
-    const renderThaiWord = async (stem: string) => {
+    // Counts the ink in each pixel row of the last word, at four pixels a point.
+    const countWordInk = async (stem: string) => {
       const [page] = await readPdf(await buildWorksheet([stem]), 4);
       const rows = readInkRows(page, { x: 280, y: 460, width: 200, height: 80 });
       const right = Math.max(...rows.map((row) => row.trimEnd().length));
       return rows.map((row) => row.slice(right - 70, right).replaceAll(" ", "").length);
     };
-    const [alone, afterLatin] = [await renderThaiWord("วันที่"), await renderThaiWord("A วันที่")];
+    const [alone, afterLatin] = [await countWordInk("วันที่"), await countWordInk("A วันที่")];
     const sumCounts = (counts: number[]) => counts.reduce((sum, count) => sum + count);
     const difference = sumCounts(alone.map((count, y) => Math.abs(count - afterLatin[y])));
     expect(afterLatin.map(Boolean)).toEqual(alone.map(Boolean));
