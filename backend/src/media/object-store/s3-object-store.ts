@@ -1,10 +1,28 @@
-import { Client } from "minio";
+import { Client, type ClientOptions } from "minio";
+import http from "node:http";
+import https from "node:https";
 import type { Readable } from "node:stream";
 import type { S3Settings } from "../media.settings";
 import { hasSystemErrorCode, type ObjectStore } from "./object-store";
 
 /** The client buffers one part of each upload, 64 MB by default. This is the smallest S3 allows. */
 const PART_BYTES = 5 * 1_048_576;
+const IDLE_TIMEOUT_MS = 20_000;
+
+/** The client has no timeout, so a request to a server that stops responding would never end. */
+function createTransport(protocol: typeof http | typeof https): ClientOptions["transport"] {
+  function sendRequest(
+    options: http.RequestOptions,
+    onResponse: (response: http.IncomingMessage) => void,
+  ): http.ClientRequest {
+    const request = protocol.request({ ...options, timeout: IDLE_TIMEOUT_MS }, onResponse);
+    request.once("timeout", () => request.destroy());
+    // A download pauses for as long as the phone that receives it does.
+    request.once("response", () => request.setTimeout(0));
+    return request;
+  }
+  return { request: sendRequest as typeof http.request };
+}
 
 export class S3ObjectStore implements ObjectStore {
   private readonly client: Client;
@@ -20,6 +38,7 @@ export class S3ObjectStore implements ObjectStore {
       region: settings.S3_REGION,
       accessKey: settings.S3_ACCESS_KEY,
       secretKey: settings.S3_SECRET_KEY,
+      transport: createTransport(protocol === "https:" ? https : http),
       partSize: PART_BYTES,
     });
   }
