@@ -16,14 +16,20 @@ export class WorkerPool<Worker extends WorkerExports<Worker>> {
     private readonly options: PoolOptions,
   ) {}
 
-  run<Name extends keyof Worker & string>(
+  /** A failed task runs once more, because its worker may have crashed and been replaced. */
+  async run<Name extends keyof Worker & string>(
     name: Name,
     task: Parameters<Worker[Name]>[0],
   ): Promise<Awaited<ReturnType<Worker[Name]>>> {
     // The extension is .ts when the server runs from source, and .js when it is compiled.
     const filename = path.join(__dirname, `${this.workerName}.worker${path.extname(__filename)}`);
     this.pool ??= this.createPool();
-    return this.pool.run(task, { filename, name });
+    try {
+      return await this.pool.run(task, { filename, name });
+    } catch (err) {
+      this.logger.warn({ err }, `The ${this.workerName} task ${name} failed and is retried.`);
+      return this.pool.run(task, { filename, name });
+    }
   }
 
   async close(): Promise<void> {
