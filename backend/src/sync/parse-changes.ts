@@ -8,6 +8,7 @@ import {
   type VersionVector,
 } from "@dogear/contract";
 import { z } from "zod";
+import { isWithinDepth } from "../common/validation";
 import type { ServerRecord } from "./server-record";
 
 /** A time further ahead than this comes from a wrong clock. */
@@ -17,11 +18,6 @@ const MAX_REPLICA_COUNT = 256;
 
 export interface IncomingChange extends Omit<ServerRecord, "version"> {
   version?: VersionVector;
-}
-
-function isWithinDepth(value: unknown, maxDepth: number): boolean {
-  if (typeof value !== "object" || value === null) return true;
-  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
 }
 
 const dataSchema = z
