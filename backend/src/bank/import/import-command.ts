@@ -100,8 +100,10 @@ export async function runImportCommand(
   try {
     const command = parseCommand(args);
     const DATABASE_URL = await prepareDatabase(environment);
+    // An import waits for another one to finish, however long that takes.
+    const coreModule = CoreModule.register({ DATABASE_URL, DATABASE_QUERY_TIMEOUT_MS: "0" });
     app = await NestFactory.createApplicationContext(
-      { module: BankModule, imports: [CoreModule.register({ DATABASE_URL }), DatabaseModule] },
+      { module: BankModule, imports: [coreModule, DatabaseModule] },
       { logger: false, abortOnError: false },
     );
     // npm runs scripts in the project's root, and sets INIT_CWD to the caller's directory.
