@@ -1,12 +1,12 @@
 import "reflect-metadata";
 import { type Environment, loadEnvironment, parseSettings } from "../../common/settings";
 import { DatabaseSettings } from "../../database/database.settings";
-import { migrateDatabase } from "../../database/migrate-database";
+import { assertDatabaseMigrated } from "../../database/migrate-database";
 import { runImportCommand } from "./import-command";
 
 async function prepareDatabase(environment: Environment): Promise<string> {
   const { DATABASE_URL } = parseSettings(DatabaseSettings, environment);
-  await migrateDatabase(DATABASE_URL);
+  await assertDatabaseMigrated(DATABASE_URL);
   return DATABASE_URL;
 }
 
