@@ -1,5 +1,5 @@
 import { type DynamicModule, Module, type ModuleMetadata } from "@nestjs/common";
-import { APP_FILTER, APP_GUARD, APP_PIPE } from "@nestjs/core";
+import { APP_FILTER, APP_GUARD, APP_PIPE, DiscoveryModule } from "@nestjs/core";
 import { ThrottlerModule } from "@nestjs/throttler";
 import { LoggerModule } from "nestjs-pino";
 import { type AccountServices, listAccountServiceProviders } from "./account/account-services";
@@ -9,7 +9,9 @@ import { AuthModule } from "./auth/auth.module";
 import { BankModule } from "./bank/bank.module";
 import { ApiErrorFilter } from "./common/api-error.filter";
 import type { Clock } from "./common/clock";
+import { ConnectionDrainService } from "./common/connection-drain.service";
 import { CoreModule } from "./common/core.module";
+import { createLoggerOptions } from "./common/logging/logger-options";
 import { createThrottlerOptions, RateLimitGuard } from "./common/rate-limit.guard";
 import { ServerSettings } from "./common/server.settings";
 import { type Environment, parseSettings } from "./common/settings";
@@ -21,11 +23,29 @@ import { HealthModule } from "./health/health.module";
 import { listMediaServiceProviders, type MediaServices } from "./media/media-services";
 import { MediaModule } from "./media/media.module";
 import { MembershipModule } from "./membership/membership.module";
+import { MetricsModule } from "./metrics/metrics.module";
 import { PageSearchModule } from "./page-search/page-search.module";
 import { RecognitionModule } from "./recognition/recognition.module";
 import { SearchModule } from "./search/search.module";
 import { SyncModule } from "./sync/sync.module";
 import { TranslationModule } from "./translation/translation.module";
+
+export const FEATURE_MODULES = [
+  AccountModule,
+  AuthModule,
+  BankModule,
+  ExplanationModule,
+  FeedbackModule,
+  HealthModule,
+  MediaModule,
+  MembershipModule,
+  MetricsModule,
+  PageSearchModule,
+  RecognitionModule,
+  SearchModule,
+  SyncModule,
+  TranslationModule,
+];
 
 /** What an entry point supplies. A feature whose service is absent is not offered. */
 export interface ServerServices extends AccountServices, MediaServices {
@@ -45,25 +65,16 @@ export class AppModule {
       module: AppModule,
       imports: [
         CoreModule.register(environment, services.clock, serviceProviders),
-        LoggerModule.forRoot({ pinoHttp: { level: settings.LOG_LEVEL, redact: ["req.headers"] } }),
+        // `startServer` installs the request logger, ahead of the body parser.
+        LoggerModule.forRoot({ pinoHttp: createLoggerOptions(settings), useExisting: true }),
         ThrottlerModule.forRoot(createThrottlerOptions(settings)),
         DatabaseModule,
-        AccountModule,
-        AuthModule,
-        BankModule,
-        ExplanationModule,
-        FeedbackModule,
-        HealthModule,
-        MediaModule,
-        MembershipModule,
-        PageSearchModule,
-        RecognitionModule,
-        SearchModule,
-        SyncModule,
-        TranslationModule,
+        DiscoveryModule,
+        ...FEATURE_MODULES,
         ...(services.extraModules ?? []),
       ],
       providers: [
+        ConnectionDrainService,
         { provide: APP_FILTER, useClass: ApiErrorFilter },
         { provide: APP_PIPE, useFactory: createValidationPipe },
         // Guards run in this order: the rate limit reads the caller that AuthGuard sets.

@@ -1,5 +1,5 @@
-import type { SignInResponse } from "@dogear/contract";
-import { randomInt } from "node:crypto";
+import { DEVICE_ID_HEADER, type SignInResponse } from "@dogear/contract";
+import { randomInt, randomUUID } from "node:crypto";
 import supertest from "supertest";
 
 export function generatePhoneNumber() {
@@ -11,6 +11,10 @@ export async function requestSignInCode(server: { url: string }, phone: string):
   await supertest(server.url).post("/auth/phone/request").send({ phone }).expect(200);
   const response = await supertest(server.url).get("/dev/sms").query({ phone }).expect(200);
   return response.body.code;
+}
+
+export function createGuestClient(server: { url: string }, deviceId: string = randomUUID()) {
+  return supertest.agent(server.url).set(DEVICE_ID_HEADER, deviceId);
 }
 
 export function createUserClient(server: { url: string }, token: string) {

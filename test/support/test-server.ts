@@ -1,10 +1,9 @@
-import { DEVICE_ID_HEADER } from "@dogear/contract";
 import {
   startTemporaryServer,
   type TemporaryServer,
 } from "@dogear/dev-server/start-temporary-server";
-import { randomUUID } from "node:crypto";
-import supertest from "supertest";
+
+export { createGuestClient } from "./test-accounts";
 
 /** Runs a server for the enclosing Jest scope. The result is populated before its first test. */
 export function setUpTestServer(
@@ -19,8 +18,4 @@ export function setUpTestServer(
   });
   afterAll(() => server.stop());
   return server;
-}
-
-export function createGuestClient(server: { url: string }, deviceId: string = randomUUID()) {
-  return supertest.agent(server.url).set(DEVICE_ID_HEADER, deviceId);
 }

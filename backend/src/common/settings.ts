@@ -7,30 +7,41 @@ import { listValidationMessages } from "./validation";
 
 export type Environment = Record<string, string | undefined>;
 
+/** A class whose properties are named as environment variables. */
+export type SettingsClass<T extends object = object> = ClassConstructor<T>;
+
 /** Returns the process environment, with `.env` supplying the variables that are not set. */
 export function loadEnvironment(): Environment {
   if (existsSync(".env")) process.loadEnvFile(".env");
   return process.env;
 }
 
-/** Validates `environment` against a class whose properties are named as its variables. */
-export function parseSettings<T extends object>(
-  settingsClass: ClassConstructor<T>,
-  environment: Environment,
-): T {
+function readSettings<T extends object>(settingsClass: SettingsClass<T>, environment: Environment) {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const settings = plainToInstance(settingsClass, variables, { enableImplicitConversion: true });
   const errors = validateSync(settings, { whitelist: true, stopAtFirstError: true });
-  if (errors.length > 0) {
-    throw new Error(
-      `Invalid settings: ${listValidationMessages(errors).join("; ")}. See .env.example.`,
-    );
-  }
-  return settings;
+  return { settings, errors };
+}
+
+/** Throws one error that names every missing or invalid variable of `settingsClasses`. */
+export function checkSettings(settingsClasses: SettingsClass[], environment: Environment): void {
+  const messages = settingsClasses.flatMap((settingsClass) =>
+    listValidationMessages(readSettings(settingsClass, environment).errors),
+  );
+  if (messages.length > 0)
+    throw new Error(["Missing or invalid settings (see .env.example):", ...messages].join("\n  "));
+}
+
+export function parseSettings<T extends object>(
+  settingsClass: SettingsClass<T>,
+  environment: Environment,
+): T {
+  checkSettings([settingsClass], environment);
+  return readSettings(settingsClass, environment).settings;
 }
 
 /** Makes `settingsClass` injectable. An invalid variable stops the server at start. */
-export function provideSettings<T extends object>(settingsClass: ClassConstructor<T>): Provider {
+export function provideSettings<T extends object>(settingsClass: SettingsClass<T>): Provider {
   return {
     provide: settingsClass,
     inject: [ConfigService],

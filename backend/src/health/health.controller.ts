@@ -1,5 +1,4 @@
 import { Controller, Get } from "@nestjs/common";
-import { ApiError } from "../common/api-error";
 import { Access } from "../common/caller";
 import { DatabaseService } from "../database/database.service";
 import { RecognitionService } from "../recognition/recognition.service";
@@ -14,9 +13,7 @@ export class HealthController {
   @Get()
   @Access("public")
   async checkHealth(): Promise<{ status: "ok" }> {
-    await this.database.pool.query("select 1").catch((cause: unknown) => {
-      throw new ApiError("SERVICE_UNAVAILABLE", "The database is unreachable.", {}, { cause });
-    });
+    await this.database.pool.query("select 1");
     await this.recognition.warmUp();
     return { status: "ok" };
   }

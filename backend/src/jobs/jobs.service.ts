@@ -6,6 +6,7 @@ import {
 } from "@nestjs/common";
 import { setTimeout as sleep } from "node:timers/promises";
 import PgBoss from "pg-boss";
+import { serializeError } from "../common/logging/serialize-error";
 import { DatabaseService, type Queryable } from "../database/database.service";
 import { createTransactionAdapter } from "./transaction-adapter";
 
@@ -82,8 +83,8 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
       // Deleted instead of archived, because `data` can identify a deleted user.
       await this.boss.deleteJob(queueName, job.id);
     } catch (error) {
-      this.logger.warn(`Job ${job.id} of queue "${queueName}" failed: ${String(error)}`);
-      await this.boss.fail(queueName, job.id, { message: String(error) });
+      this.logger.warn({ err: error, queueName, jobId: job.id }, "A job failed and is retried.");
+      await this.boss.fail(queueName, job.id, serializeError(error));
     }
     return true;
   }

@@ -1,0 +1,5 @@
+import type { OpenAPIObject } from "@nestjs/swagger";
+
+export type Operation = NonNullable<OpenAPIObject["paths"][string]["get"]>;
+export type Parameter = NonNullable<Operation["parameters"]>[number];
+export type Schema = NonNullable<NonNullable<OpenAPIObject["components"]>["schemas"]>[string];
