@@ -4,10 +4,11 @@ const MAX_BACKOFF_MS = 60_000;
 export type JobOutcome =
   { status: "none" } | { status: "finished" } | { status: "retry"; retryAfterSeconds?: number };
 
-/** Doubles with each failure. The jitter keeps a classroom of phones from retrying together. */
-function getBackoffMs(failureCount: number): number {
+/** The back-off doubles with each failure. Jitter keeps a classroom of phones from retrying together. */
+function getRetryDelayMs(failureCount: number, retryAfterSeconds?: number): number {
   const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
-  return backoffMs * (1 + Math.random() / 4);
+  const delayMs = retryAfterSeconds ? retryAfterSeconds * 1_000 : backoffMs;
+  return delayMs * (1 + Math.random() / 4);
 }
 
 /**
@@ -66,7 +67,7 @@ export class JobLane {
     this.clearTimers();
     this.failureCount += 1;
     this.isRetryAfterPending = Boolean(retryAfterSeconds);
-    const delayMs = retryAfterSeconds ? retryAfterSeconds * 1_000 : getBackoffMs(this.failureCount);
+    const delayMs = getRetryDelayMs(this.failureCount, retryAfterSeconds);
     this.retryTimer = setTimeout(() => {
       this.isRetryAfterPending = false;
       this.wakeLane();

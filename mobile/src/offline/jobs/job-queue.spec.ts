@@ -119,7 +119,7 @@ test("Retry-After holds the lane, even through a reconnect", async () => {
   await phone.reconnectAndSync();
   await jest.advanceTimersByTimeAsync(19_999);
   expect(runSend).toHaveBeenCalledTimes(1);
-  await jest.advanceTimersByTimeAsync(1);
+  await jest.advanceTimersByTimeAsync(5_001);
   expect(runSend).toHaveBeenCalledTimes(2);
 });
 
