@@ -8,6 +8,10 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_account_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "phone_codes" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"phone_hash" text NOT NULL,

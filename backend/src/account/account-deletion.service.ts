@@ -27,7 +27,7 @@ export class AccountDeletionService implements OnModuleInit {
   deleteAccount(userId: string): Promise<void> {
     return this.database.db.transaction(async (transaction) => {
       await transaction.update(users).set({ authId: null }).where(eq(users.id, userId));
-      await this.sessionService.revokeAllSessions(userId, transaction);
+      await this.sessionService.revokeDeletedAccountSessions(userId, transaction);
       await this.jobsService.enqueueJob(ERASE_USER_QUEUE, { userId }, { transaction });
     });
   }

@@ -88,7 +88,7 @@ describe("deletion", () => {
     const first = await signInUser(server);
     const second = await signInUser(server, first.phone);
     await first.client.delete("/account").expect(204);
-    expect((await second.client.get("/account")).body.code).toBe("UNAUTHENTICATED");
+    expect((await second.client.get("/account")).body.code).toBe("ACCOUNT_DELETED");
   });
 
   test("frees the number for a new account", async () => {

@@ -20,6 +20,11 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** The random ids of the sessions that an account's deletion ended, without a link to the user. */
+export const deletedAccountSessions = pgTable("deleted_account_sessions", {
+  id: uuid().primaryKey(),
+});
+
 /** One row for each code sent in the last 24 hours. The SMS limits count these rows. */
 export const phoneCodes = pgTable(
   "phone_codes",

@@ -4,7 +4,7 @@ import { eq } from "drizzle-orm";
 import { ApiError } from "../common/api-error";
 import { Clock } from "../common/clock";
 import { DatabaseService, type Queryable } from "../database/database.service";
-import { sessions } from "./auth.schema";
+import { deletedAccountSessions, sessions } from "./auth.schema";
 
 interface SessionClaims {
   sid: string;
@@ -30,12 +30,19 @@ export class SessionService {
 
   /** `authorization` is the value of the Authorization header. */
   async getUserId(authorization: string): Promise<string> {
+    const sessionId = this.readSessionId(authorization);
     const [session] = await this.database.db
       .select({ userId: sessions.userId })
       .from(sessions)
-      .where(eq(sessions.id, this.readSessionId(authorization)));
-    if (!session) throw new ApiError("UNAUTHENTICATED", "The session is revoked.");
-    return session.userId;
+      .where(eq(sessions.id, sessionId));
+    if (session) return session.userId;
+
+    // A phone erases its copy on ACCOUNT_DELETED, so the code requires a record of the deletion.
+    // The user's absence is no proof: a restored backup also lacks the newer users.
+    const isMatch = eq(deletedAccountSessions.id, sessionId);
+    if (await this.database.db.$count(deletedAccountSessions, isMatch))
+      throw new ApiError("ACCOUNT_DELETED", "The account is deleted.");
+    throw new ApiError("UNAUTHENTICATED", "The session is revoked.");
   }
 
   async revokeSession(authorization: string): Promise<void> {
@@ -43,8 +50,12 @@ export class SessionService {
     await this.database.db.delete(sessions).where(eq(sessions.id, sessionId));
   }
 
-  async revokeAllSessions(userId: string, transaction: Queryable): Promise<void> {
-    await transaction.delete(sessions).where(eq(sessions.userId, userId));
+  async revokeDeletedAccountSessions(userId: string, transaction: Queryable): Promise<void> {
+    const rows = await transaction
+      .delete(sessions)
+      .where(eq(sessions.userId, userId))
+      .returning({ id: sessions.id });
+    if (rows.length > 0) await transaction.insert(deletedAccountSessions).values(rows);
   }
 
   private readSessionId(authorization: string): string {

@@ -6,10 +6,10 @@ export async function updateProfile(api: ApiClient, profile: UpdateProfileReques
   await api.patch("/account", profile);
 }
 
-function isSessionRevoked(api: ApiClient): Promise<boolean> {
+function isAccountDeleted(api: ApiClient): Promise<boolean> {
   return api.get("/account").then(
     () => false,
-    (error: unknown) => hasErrorCode(error, "UNAUTHENTICATED"),
+    (error: unknown) => hasErrorCode(error, "ACCOUNT_DELETED"),
   );
 }
 
@@ -17,8 +17,8 @@ export async function deleteAccount(api: ApiClient): Promise<void> {
   try {
     await api.delete("/account");
   } catch (error) {
-    // If only the response was lost, the deletion has revoked the session.
+    // The deletion may have succeeded, with only its response lost.
     const hasNoResponse = hasErrorCode(error, "NETWORK_UNAVAILABLE", "NETWORK_TIMEOUT");
-    if (!hasNoResponse || !(await isSessionRevoked(api))) throw error;
+    if (!hasNoResponse || !(await isAccountDeleted(api))) throw error;
   }
 }

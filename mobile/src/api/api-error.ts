@@ -25,6 +25,10 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+export function isTokenRejection(error: unknown): boolean {
+  return hasErrorCode(error, "UNAUTHENTICATED", "ACCOUNT_DELETED");
+}
+
 /** Returns the code of an ApiError, and INTERNAL_ERROR for any other error. */
 export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : "INTERNAL_ERROR";

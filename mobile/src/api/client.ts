@@ -1,6 +1,6 @@
 import { DEVICE_ID_HEADER, TIME_ZONE_HEADER } from "@dogear/contract";
 import axios, { type AxiosInstance, isAxiosError } from "axios";
-import { ApiError, convertAxiosError } from "./api-error";
+import { ApiError, type ApiErrorCode, convertAxiosError, isTokenRejection } from "./api-error";
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const BEARER_PREFIX = "Bearer ";
@@ -16,7 +16,7 @@ export interface ApiClientOptions {
 export interface AccountCredentials {
   /** Returns null while the account is signed out. */
   getToken: () => string | null;
-  onTokenRejected?: (token: string) => void;
+  onTokenRejected?: (token: string, code: ApiErrorCode) => void;
 }
 
 /** Creates a client that rejects with ApiError. Without `credentials` it calls as the guest. */
@@ -47,9 +47,9 @@ export function createApiClient(
   client.interceptors.response.use(undefined, (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const apiError = convertAxiosError(error);
-    if (apiError.code === "UNAUTHENTICATED") {
+    if (isTokenRejection(apiError)) {
       const authorization = String(error.config?.headers.getAuthorization());
-      credentials?.onTokenRejected?.(authorization.slice(BEARER_PREFIX.length));
+      credentials?.onTokenRejected?.(authorization.slice(BEARER_PREFIX.length), apiError.code);
     }
     throw apiError;
   });

@@ -1,7 +1,7 @@
 import type { AccountResponse, SignInResponse } from "@dogear/contract";
 import { Mutex } from "async-mutex";
 import type { StoreApi } from "zustand/vanilla";
-import { ApiError } from "../api/api-error";
+import { ApiError, type ApiErrorCode } from "../api/api-error";
 import { cachedAccount, loadSessionState, type SessionStore } from "../stores/session";
 import { type StoredSession, writeStoredSession } from "../stores/session-secrets";
 import { moveSearchHistory } from "./move-search-history";
@@ -105,8 +105,8 @@ export class OfflineClient {
       this.networkStore.setState({ isOnline });
       this.resumeWork();
     };
-    this.scopes.events.on("tokenRejected", (token) =>
-      this.runInBackground(this.expireSession(token)),
+    this.scopes.events.on("tokenRejected", (token, code) =>
+      this.runInBackground(this.expireSession(token, code)),
     );
     this.stopListeners = [
       () => this.scopes.events.removeAllListeners(),
@@ -128,12 +128,14 @@ export class OfflineClient {
     return this.mutex.runExclusive(() => this.scopes.closeScopes());
   }
 
-  private expireSession(rejectedToken: string): Promise<void> {
+  private expireSession(rejectedToken: string, code: ApiErrorCode): Promise<void> {
     return this.mutex.runExclusive(async () => {
       // The 401 can be a late reply to an earlier session.
       if (this.scopes.activeSession?.token !== rejectedToken) return;
+      const { user } = this.scopes.activeSession;
       await this.switchSession(null);
-      this.sessionStore.setState({ isSessionExpired: true });
+      if (code === "ACCOUNT_DELETED") await this.scopes.eraseScope(user.id);
+      else this.sessionStore.setState({ isSessionExpired: true });
     });
   }
 

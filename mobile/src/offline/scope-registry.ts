@@ -1,4 +1,5 @@
 import { EventEmitter } from "eventemitter3";
+import type { ApiErrorCode } from "../api/api-error";
 import { type ApiClientOptions, createApiClient } from "../api/client";
 import type { StoredSession } from "../stores/session-secrets";
 import { Scope, type ScopeOptions } from "./scope";
@@ -10,7 +11,7 @@ export type ScopeRegistryOptions = ApiClientOptions & Omit<ScopeOptions, "userId
  * stays open after sign-out, so that a late reply is stored in the scope that asked for it.
  */
 export class ScopeRegistry {
-  readonly events = new EventEmitter<{ tokenRejected: [token: string] }>();
+  readonly events = new EventEmitter<{ tokenRejected: [token: string, code: ApiErrorCode] }>();
   private readonly scopesByUserId = new Map<string | null, Scope>();
 
   constructor(
@@ -38,7 +39,8 @@ export class ScopeRegistry {
   private openScope(userId: string | null): Promise<Scope> {
     const credentials = {
       getToken: () => (this.activeSession?.user.id === userId ? this.activeSession.token : null),
-      onTokenRejected: (token: string) => this.events.emit("tokenRejected", token),
+      onTokenRejected: (token: string, code: ApiErrorCode) =>
+        this.events.emit("tokenRejected", token, code),
     };
     const api = createApiClient(this.options, userId === null ? undefined : credentials);
     return Scope.openScope({ ...this.options, userId, api });

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { hasErrorCode } from "../api/api-error";
+import { isTokenRejection } from "../api/api-error";
 import { type ApiClientOptions, createApiClient } from "../api/client";
 import type { SecretStore } from "../device/storage/storage-services";
 import { readSignedOutTokens, writeSignedOutTokens } from "../stores/session-secrets";
@@ -22,7 +22,7 @@ export class TokenRevoker {
     for (const token of await readSignedOutTokens(this.secrets)) {
       const api = createApiClient(this.apiOptions, { getToken: () => token });
       await api.post("/auth/signout").catch((error: unknown) => {
-        if (!hasErrorCode(error, "UNAUTHENTICATED")) throw error;
+        if (!isTokenRejection(error)) throw error;
       });
       await this.updateTokens((tokens) => tokens.filter((other) => other !== token));
     }

@@ -59,6 +59,10 @@ export const englishErrors = {
     title: "The purchase wasn't confirmed",
     message: "The store's receipt didn't check out. If you were charged, use Restore purchases.",
   },
+  ACCOUNT_DELETED: {
+    title: "This account was deleted",
+    message: "Its work has been removed from this phone too. Sign in to start a new account.",
+  },
   UNAUTHENTICATED: {
     title: "Please sign in again",
     message: "You've been signed out. Your unsent work is kept until you sign back in.",

@@ -59,6 +59,10 @@ export const chineseErrors = {
     title: "购买未通过验证",
     message: "商店凭证无效。如果已扣款，请点“恢复购买”。",
   },
+  ACCOUNT_DELETED: {
+    title: "这个账号已注销",
+    message: "本机上该账号的内容也已清除。重新登录可以创建新账号。",
+  },
   UNAUTHENTICATED: {
     title: "请重新登录",
     message: "你已退出登录，未同步的内容会保留到你再次登录。",
