@@ -19,11 +19,13 @@ interface CropBoxProps {
   frame: Size;
   /** In fractions of `frame`. */
   crop: Rectangle;
+  /** The smallest width and height to which the box can be dragged. */
+  minFraction?: number;
   onChange: (crop: Rectangle) => void;
 }
 
 /** Dims its parent outside a box that the user moves, and resizes by its corners. */
-export function CropBox({ frame, crop, onChange }: CropBoxProps) {
+export function CropBox({ frame, crop, minFraction, onChange }: CropBoxProps) {
   const styles = useStyles();
   const dragStart = useRef({ crop, x: 0, y: 0 });
 
@@ -37,7 +39,9 @@ export function CropBox({ frame, crop, onChange }: CropBoxProps) {
       .onUpdate(({ absoluteX, absoluteY }) => {
         const deltaX = (absoluteX - dragStart.current.x) / frame.width;
         const deltaY = (absoluteY - dragStart.current.y) / frame.height;
-        onChange(dragCrop(dragStart.current.crop, { horizontal, vertical, deltaX, deltaY }));
+        onChange(
+          dragCrop(dragStart.current.crop, { horizontal, vertical, deltaX, deltaY, minFraction }),
+        );
       });
 
   const box = {
@@ -52,6 +56,8 @@ export function CropBox({ frame, crop, onChange }: CropBoxProps) {
     borderRightWidth: Math.max(0, frame.width - box.left - box.width),
     borderBottomWidth: Math.max(0, frame.height - box.top - box.height),
   };
+  // On a box of one line, the touch targets move apart so that they do not cover each other.
+  const handleOffset = Math.max(0, (MIN_TARGET_SIZE - box.height) / 2);
 
   return (
     <>
@@ -62,10 +68,11 @@ export function CropBox({ frame, crop, onChange }: CropBoxProps) {
       {CORNERS.map(({ name, horizontal, vertical }) => {
         const left = box.left + (horizontal === "end" ? box.width : 0) - MIN_TARGET_SIZE / 2;
         const top = box.top + (vertical === "end" ? box.height : 0) - MIN_TARGET_SIZE / 2;
+        const offset = vertical === "end" ? handleOffset : -handleOffset;
         return (
           <GestureDetector key={name} gesture={createDragGesture(horizontal, vertical)}>
-            <View testID={`crop-${name}`} style={[styles.handle, { left, top }]}>
-              <View style={styles.handleDot} />
+            <View testID={`crop-${name}`} style={[styles.handle, { left, top: top + offset }]}>
+              <View style={[styles.handleDot, { top: -offset }]} />
             </View>
           </GestureDetector>
         );

@@ -16,6 +16,7 @@ export interface CropDrag {
   vertical: DraggedEnds;
   deltaX: number;
   deltaY: number;
+  minFraction?: number;
 }
 
 export function isLandscape({ width, height }: Size): boolean {
@@ -31,17 +32,30 @@ function dragInterval(
   length: number,
   ends: DraggedEnds,
   delta: number,
+  minFraction = MIN_CROP_FRACTION,
 ): [start: number, length: number] {
   if (ends === "both") return [clampValue(start + delta, 0, 1 - length), length];
-  const minLength = Math.min(length, MIN_CROP_FRACTION);
+  const minLength = Math.min(length, minFraction);
   if (ends === "end") return [start, clampValue(length + delta, minLength, 1 - start)];
   const nextStart = clampValue(start + delta, 0, start + length - minLength);
   return [nextStart, start + length - nextStart];
 }
 
 export function dragCrop(crop: Rectangle, drag: CropDrag): Rectangle {
-  const [x, width] = dragInterval(crop.x, crop.width, drag.horizontal, drag.deltaX);
-  const [y, height] = dragInterval(crop.y, crop.height, drag.vertical, drag.deltaY);
+  const [x, width] = dragInterval(
+    crop.x,
+    crop.width,
+    drag.horizontal,
+    drag.deltaX,
+    drag.minFraction,
+  );
+  const [y, height] = dragInterval(
+    crop.y,
+    crop.height,
+    drag.vertical,
+    drag.deltaY,
+    drag.minFraction,
+  );
   return { x, y, width, height };
 }
 
