@@ -203,3 +203,10 @@ CREATE TABLE `stored_questions` (
 	`question_id` text PRIMARY KEY NOT NULL,
 	`detail` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `page_searches` (
+	`image_key` text PRIMARY KEY NOT NULL,
+	`result` text,
+	`searched_at` integer NOT NULL,
+	`counted_at` integer
+);
