@@ -12,7 +12,11 @@ export function AddMistakeSheet({ isVisible, onClose }: Pick<SheetProps, "isVisi
   const { navigate } = useRootNavigation();
   const methods = [
     { name: "snap", icon: Camera, openScreen: () => navigate("CaptureQuestion") },
-    { name: "scan", icon: ScanLine, openScreen: () => navigate("Scan", { mode: "pages" }) },
+    {
+      name: "scan",
+      icon: ScanLine,
+      openScreen: () => navigate("Scan", { mode: "pages", nextScreen: "PickQuestions" }),
+    },
     { name: "type", icon: Keyboard, openScreen: () => navigate("NewMistake") },
   ] as const;
   return (

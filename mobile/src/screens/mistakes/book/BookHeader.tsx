@@ -2,6 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Column } from "../../../components/Stack";
+import { SolutionBacklogBanner } from "../../pick/SolutionBacklogBanner";
 import { ReviewOverviewCard } from "../../review/ReviewOverviewCard";
 import { QuotaBanner } from "../../sync/QuotaBanner";
 import { ListTitle } from "../lists/ListTitle";
@@ -31,6 +32,7 @@ export function BookHeader({ onStartSelecting, ...filterProps }: BookHeaderProps
         onStartSelecting={hasEntries ? onStartSelecting : undefined}
       />
       <QuotaBanner />
+      <SolutionBacklogBanner />
       {hasEntries && (
         <Column gap="lg">
           <ReviewOverviewCard />
