@@ -45,9 +45,13 @@ export function readRecognition({ records }: Pick<Scope, "records">, pageId: str
   return records.getRecord("recognition", deriveRecordId("recognition", pageId));
 }
 
-/** Returns the language of the page's unfinished recognition job, if it has one. */
-export async function readQueuedLanguage({ db }: Pick<Scope, "db">, pageId: string) {
-  const job = await db.select().from(queuedJobs).where(matchPageJobs(pageId)).get();
+/** Returns the page's unfinished recognition job, if it has one. */
+export function readQueuedJob({ db }: Pick<Scope, "db">, pageId: string) {
+  return db.select().from(queuedJobs).where(matchPageJobs(pageId)).get();
+}
+
+export async function readQueuedLanguage(scope: Pick<Scope, "db">, pageId: string) {
+  const job = await readQueuedJob(scope, pageId);
   return job && payloadSchema.parse(job.payload).language;
 }
 
