@@ -1,7 +1,9 @@
+import { NotesScreen } from "./NotesScreen";
+
 export type NotesParamList = {
   Notes: { documentId: string; pageId?: string };
 };
 
 export const notesScreens = {
-  Notes: () => () => null,
+  Notes: () => NotesScreen,
 };
