@@ -11,6 +11,8 @@ const BRACKETED_TEXT = /[(（][^)）]*[)）]?/g;
 const SECTION_WORDING = /每小?[题空]|小题|^\p{Script=Han}{2,5}题(?!\p{Script=Han})/u;
 /** Instructions that the questions under them do not need, unlike "Solve" or "Simplify". */
 const GENERIC_INSTRUCTION = /^(?:填空|选择|判断|应用|解答|解决问题|填一填|选一选)题?[。.:：]?$/;
+const UNNUMBERED_HEADING =
+  /^[^\p{L}\d]{0,2}(?:(?:选择|填空|判断|计算|解答|应用|实验)题|(?:基础|能力|思维|拓展|综合)(?:巩固|练习|提升|拓展|训练|探究|应用))(?:[(（】]|$)/u;
 const MAX_HEADING_LENGTH = 16;
 const MIN_SENTENCE_LENGTH = 10;
 
@@ -47,9 +49,26 @@ function sortNumbers(numbers: NumberedLine[]): NumberedLine[] {
   );
 }
 
+/** Workbooks often print headings without a number. Such a heading gets an empty `label`. */
+function findUnnumberedHeadings(rows: Row[]): NumberedLine[] {
+  const heading = {
+    style: "section",
+    value: 1,
+    label: "",
+    certainty: "clear",
+    prefixLength: 0,
+  } as const;
+  return rows
+    .filter(({ text }) => UNNUMBERED_HEADING.test(text))
+    .map((row) => ({ ...heading, row, box: row.lines[0] }));
+}
+
 /** Returns the numbers of every style, in reading order. */
 function findNumbers(rows: Row[], lineHeight: number): NumberedLine[] {
-  const sections = findNumberSequence(rows, "section", [], lineHeight).numbers;
+  const sections = [
+    ...findNumberSequence(rows, "section", [], lineHeight).numbers,
+    ...findUnnumberedHeadings(rows),
+  ];
   const arabic = findNumberSequence(rows, "arabic", sections, lineHeight);
   const outerNumbers = [...sections, ...arabic.numbers];
   const parts = findNumberSequence(rows, "parenthesized", outerNumbers, lineHeight).numbers;
@@ -76,7 +95,7 @@ function isHeading(number: NumberedLine, next: NumberedLine | undefined, rows: R
   const title = text.replace(BRACKETED_TEXT, "").trim();
   const childStyle = next && getDepth(next) > getDepth(number) ? next.style : null;
   if (style !== "section") return childStyle !== null && GENERIC_INSTRUCTION.test(title);
-  if (childStyle === "arabic") return true;
+  if (childStyle === "arabic" || label === "") return true;
 
   const namesSection = SECTION_WORDING.test(text) || /^\w/.test(label);
   if (childStyle)

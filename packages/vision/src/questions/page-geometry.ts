@@ -14,8 +14,9 @@ const MIN_FIGURE_SIZE = 1.8;
 const MAX_RULE_THICKNESS = 1;
 const MIN_PAGE_EDGE_DISTANCE = 0.3;
 const MIN_RULE_ASPECT_RATIO = 6;
-/** Of the page's height. A taller mark is a border or a fold. */
-const MAX_MARK_HEIGHT_SHARE = 0.7;
+const MAX_CLIPPED_FIGURE_ASPECT_RATIO = 3.5;
+/** Of the page's size. A longer mark is a border or a fold. */
+const MAX_MARK_SHARE = 0.7;
 
 /** A page in the deskewed frame of `measureLines`. */
 export interface PageGeometry {
@@ -79,24 +80,33 @@ function findInkBoxes(
   );
 }
 
+function isVerticalRule({ width, height }: Box, page: RecognizedPage, lineHeight: number): boolean {
+  const isThin = width < MAX_RULE_THICKNESS * lineHeight && height > MIN_RULE_ASPECT_RATIO * width;
+  return (isThin && height > lineHeight) || height > MAX_MARK_SHARE * page.height;
+}
+
+/** Ink at the photo's border is the desk or a shadow, unless it is shaped like a figure. */
+function isPageEdge(mark: Box, page: RecognizedPage, skewAngle: number, lineHeight: number) {
+  if (isFigure(mark, lineHeight) && mark.width < MAX_MARK_SHARE * page.width) {
+    const aspectRatio = Math.max(mark.width / mark.height, mark.height / mark.width);
+    if (aspectRatio <= MAX_CLIPPED_FIGURE_ASPECT_RATIO) return false;
+  }
+  return getPageCorners(mark, skewAngle).some((coordinate, index) => {
+    const pageSize = index % 2 === 0 ? page.width : page.height;
+    return Math.min(coordinate, pageSize - coordinate) < MIN_PAGE_EDGE_DISTANCE * lineHeight;
+  });
+}
+
 export function measurePage(image: PixelImage, page: RecognizedPage): PageGeometry {
   const skewAngle = getSkewAngle(page.lines);
   const lines = measureLines(page.lines);
   const lineHeight = getWidthWeightedMedian(lines, ({ height }) => height);
   if (lines.length === 0) return { skewAngle, lineHeight, lines, marks: [] };
 
-  const touchesPageEdge = (mark: Box) =>
-    getPageCorners(mark, skewAngle).some((coordinate, index) => {
-      const pageSize = index % 2 === 0 ? page.width : page.height;
-      return Math.min(coordinate, pageSize - coordinate) < MIN_PAGE_EDGE_DISTANCE * lineHeight;
-    });
-  const isVerticalRule = ({ width, height }: Box) =>
-    height > MAX_MARK_HEIGHT_SHARE * page.height ||
-    (width < MAX_RULE_THICKNESS * lineHeight &&
-      height > Math.max(lineHeight, MIN_RULE_ASPECT_RATIO * width));
   const marks = findInkBoxes(image, page, skewAngle, lineHeight)
     .filter(({ width, height }) => Math.max(width, height) >= MIN_MARK_SIZE * lineHeight)
     .filter((mark) => !lines.some((line) => isPartOfLine(mark, line)))
-    .filter((mark) => !isVerticalRule(mark) && !touchesPageEdge(mark));
+    .filter((mark) => !isVerticalRule(mark, page, lineHeight))
+    .filter((mark) => !isPageEdge(mark, page, skewAngle, lineHeight));
   return { skewAngle, lineHeight, lines, marks };
 }

@@ -93,6 +93,13 @@ describe("hierarchy", () => {
     expect(listQuestions(rows)).toEqual(["1: 求面积", "2: 求周长", "1: 求体积"]);
   });
 
+  test("a workbook's heading without a number belongs to no question", () => {
+    expect(listQuestions(["1. 求面积", "能力提升", "2. 求周长"])).toEqual([
+      "1: 求面积",
+      "2: 求周长",
+    ]);
+  });
+
   test("sub-questions stay with their question", () => {
     expect(listQuestions(["1. 解方程：", "(1) x+1=2", "(2) x-1=2", "2. 求周长"])).toEqual([
       "1: 解方程：|(1) x+1=2|(2) x-1=2",

@@ -1,3 +1,4 @@
+import { getMeanConfidence } from "../ocr/text-line";
 import type { NumberedLine } from "./number-sequence";
 import type { PageGeometry } from "./page-geometry";
 import { formatLabel, type NumberStyle } from "./parse-number";
@@ -7,7 +8,11 @@ import { OPTION_LABEL, type Row } from "./rows";
 const GARBLED_NUMBER =
   /^(?:[Xx×√区](?=\s?[A-Z\p{Script=Han}])|[^A-H\p{Script=Han}]{0,3}?[、)）]|[Xx×√]?[.．])\s*/u;
 const WORDS = /\p{Script=Han}{2}|[a-z]{3}/u;
+const ANSWER_LABEL = /^(?:解|答|证明)[:：]/;
 const MAX_NUMBER_LENGTH = 2;
+const MIN_STEM_LENGTH = 7;
+/** Handwriting is usually read with less. */
+const MIN_PRINT_CONFIDENCE = 0.88;
 /** In line heights. */
 const MAX_OFFSET = 1;
 
@@ -17,11 +22,17 @@ function formatChineseNumeral(value: number): string {
   return tens + digits[value % 10];
 }
 
+function mayStartQuestion({ text, lines }: Row): boolean {
+  const confidence = getMeanConfidence(lines.flatMap(({ line }) => line.characters));
+  const isPrintedProse =
+    confidence >= MIN_PRINT_CONFIDENCE && text.length >= MIN_STEM_LENGTH && WORDS.test(text);
+  return isPrintedProse && !OPTION_LABEL.test(text) && !ANSWER_LABEL.test(text);
+}
+
 /** Returns the length of the text that an unread number left at `numberX`, or null if none is there. */
 function findUnreadPrefix(row: Row, numberX: number, { marks, lineHeight }: PageGeometry) {
   const [{ line, start, width }] = row.lines;
   const maxOffset = MAX_OFFSET * lineHeight;
-  if (!WORDS.test(row.text) || OPTION_LABEL.test(row.text)) return null;
   if (Math.abs(start.x - numberX) < maxOffset) {
     if (line.text.length <= MAX_NUMBER_LENGTH && row.lines.length > 1) return line.text.length;
     const garbledNumber = GARBLED_NUMBER.exec(line.text);
@@ -55,7 +66,7 @@ export function findUnreadNumbers(
   geometry: PageGeometry,
 ): NumberedLine[] {
   const sequence = numbers.filter((number) => number.style === style);
-  const starts = rows.flatMap((row) => {
+  const starts = rows.filter(mayStartQuestion).flatMap((row) => {
     const neighbor = sequence
       .filter((number) => number.row.column === row.column && number.box === number.row.lines[0])
       .sort(
