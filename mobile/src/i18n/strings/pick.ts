@@ -33,7 +33,7 @@ export const pickStrings = defineStrings({
       missed: "Missed one? Drag over it to box it.",
       cost_one: "Uses today's last search.",
       cost_other: "Uses 1 of your {{count}} searches.",
-      adjust: "Drag the corners so the whole question, with its figure, is inside.",
+      adjust: "Fit the whole question and its figure inside.",
     },
     add: {
       prompt: "Pick the questions you got wrong",
@@ -60,7 +60,7 @@ export const pickStrings = defineStrings({
     },
   },
   zh: {
-    title: "选错题",
+    title: "挑选错题",
     pageImage: "扫描的页面",
     pagePosition: "{{number}}/{{total}}",
     previousPage: "上一页",

@@ -9,7 +9,7 @@ import type { Size } from "../capture/crop-geometry";
 import type { QuestionBox } from "./question-boxes";
 
 export const STATUS_ICONS = { unselected: Plus, selected: Check, added: BookCheck };
-const BADGE_SIZE = 18;
+const BADGE_SIZE = 16;
 
 interface BoxOutlineProps extends Pick<QuestionBox, "box" | "status"> {
   /** The size of the page, in points. */
@@ -30,7 +30,7 @@ export function BoxOutline({ box, status, frame }: BoxOutlineProps) {
       <View style={[styles.badge, styles[`${status}Badge`]]}>
         <Icon
           icon={STATUS_ICONS[status]}
-          size={12}
+          size={11}
           color={status === "added" ? "paper" : "onAction"}
         />
       </View>
@@ -42,12 +42,12 @@ const useStyles = createUseStyles(({ colors }) => ({
   box: {
     position: "absolute",
     alignItems: "flex-end",
-    justifyContent: "center",
+    justifyContent: "flex-end",
     pointerEvents: "none",
   },
   rounded: { borderRadius: spacing.xs, borderColor: colors.onAction },
   unselectedFill: {},
-  selectedFill: { backgroundColor: colors.action, opacity: 0.35 },
+  selectedFill: { backgroundColor: colors.action, opacity: 0.28 },
   addedFill: { backgroundColor: colors.onAction, opacity: 0.14 },
   unselectedBorder: { borderWidth: 1, borderStyle: "dashed", opacity: 0.55 },
   selectedBorder: { borderWidth: 1.5 },
@@ -55,7 +55,7 @@ const useStyles = createUseStyles(({ colors }) => ({
   badge: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,
-    marginRight: spacing.xs - BADGE_SIZE,
+    marginRight: -spacing.xs,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,

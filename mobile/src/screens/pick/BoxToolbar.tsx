@@ -1,9 +1,9 @@
 import Crop from "lucide-react-native/icons/crop";
 import SquarePlus from "lucide-react-native/icons/square-plus";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
+import { ChipScroller } from "../../components/ChipScroller";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Stack";
 import { Touchable } from "../../components/Touchable";
@@ -46,16 +46,7 @@ export function BoxToolbar({ editor }: { editor: BoxEditor }) {
 
   return (
     <>
-      {boxes.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.numbers}
-        >
-          {boxes.map(renderNumber)}
-        </ScrollView>
-      )}
+      {boxes.length > 0 && <ChipScroller>{boxes.map(renderNumber)}</ChipScroller>}
       <Row wrap justify="space-between">
         <Button
           variant="text"
@@ -81,8 +72,6 @@ export function BoxToolbar({ editor }: { editor: BoxEditor }) {
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  scroller: { marginHorizontal: -spacing.lg },
-  numbers: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   number: {
     flexDirection: "row",
     alignItems: "center",

@@ -57,6 +57,11 @@ export function createBoxBetween(start: Point, end: Point): Rectangle {
   return { x, y, width, height };
 }
 
+/** Centers the page along one axis, or its `focusFraction` if the page does not fit. */
+function getOffset(pageLength: number, viewportLength: number, focusFraction: number): number {
+  return viewportLength / 2 - pageLength * (pageLength <= viewportLength ? 0.5 : focusFraction);
+}
+
 /** Returns the page's position, in points, that fits `focus` and its surroundings into `viewport`. */
 export function getPageFrame(page: Size, viewport: Size, padding: number, focus = WHOLE_PHOTO) {
   const visible = createBoxBetween(
@@ -69,8 +74,8 @@ export function getPageFrame(page: Size, viewport: Size, padding: number, focus 
   );
   const [width, height] = [visibleSize.width / visible.width, visibleSize.height / visible.height];
   return {
-    left: (viewport.width - visibleSize.width) / 2 - visible.x * width,
-    top: (viewport.height - visibleSize.height) / 2 - visible.y * height,
+    left: getOffset(width, viewport.width, visible.x + visible.width / 2),
+    top: getOffset(height, viewport.height, visible.y + visible.height / 2),
     width,
     height,
   };
