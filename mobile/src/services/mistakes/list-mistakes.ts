@@ -1,5 +1,5 @@
 import { type Subject, SUBJECTS } from "@dogear/contract";
-import { and, count, desc, eq, inArray, or, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, exists, inArray, or, type SQL, sql } from "drizzle-orm";
 import { mistakeMatchRecords, mistakeRecords } from "../../offline/records/tables/mistake.schema";
 import type { Scope } from "../../offline/scope";
 import { listMistakeEntries, type MistakeEntry } from "./mistake-entry";
@@ -36,17 +36,18 @@ function matchTag(tag: string): SQL {
 }
 
 function matchPattern({ db }: Scope, pattern: string): SQL | undefined {
-  const attachedMistakeIds = db
-    .select({ id: mistakeMatchRecords.parentId })
+  const { parentId, searchText } = mistakeMatchRecords;
+  const attachedMatches = db
+    .select({ parentId })
     .from(mistakeMatchRecords)
-    .where(sql`${mistakeMatchRecords.searchText} glob ${pattern}`);
+    .where(and(eq(parentId, mistakeRecords.id), sql`${searchText} glob ${pattern}`));
   const storedQuestionIds = db
     .select({ id: storedQuestions.questionId })
     .from(storedQuestions)
     .where(sql`${storedQuestions.detail} ->> '$.question.stem' glob ${pattern}`);
   return or(
     sql`${mistakeRecords.searchText} glob ${pattern}`,
-    inArray(mistakeRecords.id, attachedMistakeIds),
+    exists(attachedMatches),
     inArray(mistakeRecords.questionId, storedQuestionIds),
   );
 }

@@ -1,8 +1,7 @@
 import type { Subject } from "@dogear/contract";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import { ChipGroup } from "../../../components/Chip";
-import { spacing } from "../../../theme";
+import { ChipScroller } from "../../../components/ChipScroller";
 
 interface SubjectFilterProps {
   subjects: Subject[];
@@ -19,19 +18,8 @@ export function SubjectFilter({ subjects, value, onChange }: SubjectFilterProps)
     label: subject ? t(`common:subjects.${subject}`) : t("allSubjects"),
   }));
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScroller>
       <ChipGroup label={t("fields.subject")} options={options} value={value} onChange={onChange} />
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { paddingHorizontal: spacing.lg },
-});
