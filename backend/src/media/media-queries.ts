@@ -23,7 +23,7 @@ export function matchLiveFiles(userId: string, condition?: SQL): SQL | undefined
   return and(eq(mediaFiles.userId, userId), isNull(mediaFiles.releasedAt), condition);
 }
 
-export const isReferenceToFile = and(
+const isReferenceToFile = and(
   eq(mediaReferences.userId, mediaFiles.userId),
   eq(mediaReferences.key, mediaFiles.key),
 );

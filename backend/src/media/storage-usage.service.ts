@@ -10,10 +10,29 @@ import { sql, sum } from "drizzle-orm";
 import { ApiError } from "../common/api-error";
 import { DatabaseService, type Queryable } from "../database/database.service";
 import { MembershipService } from "../membership/membership.service";
-import { isReferenceToFile, matchLiveFiles } from "./media-queries";
+import { matchLiveFiles } from "./media-queries";
 import { mediaFiles, mediaReferences } from "./media.schema";
 
 const totalBytes = sum(mediaFiles.byteCount).mapWith(Number);
+
+/**
+ * A file counts toward the first of `STORAGE_KINDS` among its references. Grouping both tables by
+ * key reads each once, whereas a join can make one index look-up for every file.
+ */
+async function sumBytesByKind(db: Queryable, userId: string) {
+  const kinds = sql`(${sql.param(STORAGE_KINDS)}::text[])`;
+  const { rows } = await db.execute<{ kind: StorageKind | null; totalBytes: number }>(sql`
+    with entries as (
+      select key, byte_count, null as kind_index from ${mediaFiles} where ${matchLiveFiles(userId)}
+      union all
+      select key, 0, array_position(${kinds}, kind) from ${mediaReferences} where user_id = ${userId}
+    ), files as (
+      select max(byte_count) as byte_count, min(kind_index) as kind_index from entries group by key
+    )
+    select ${kinds}[kind_index] as kind, sum(byte_count)::float8 as "totalBytes"
+    from files group by kind_index`);
+  return rows;
+}
 
 @Injectable()
 export class StorageUsageService {
@@ -24,20 +43,7 @@ export class StorageUsageService {
 
   async getUsage(userId: string): Promise<StorageUsage> {
     const { db } = this.database;
-    const firstReference = db
-      .select({ kind: mediaReferences.kind })
-      .from(mediaReferences)
-      .where(isReferenceToFile)
-      .orderBy(sql`array_position(${sql.param(STORAGE_KINDS)}, ${mediaReferences.kind})`)
-      .limit(1)
-      .as("first_reference");
-    const rows = await db
-      .select({ kind: firstReference.kind, totalBytes })
-      .from(mediaFiles)
-      .leftJoinLateral(firstReference, sql`true`)
-      .where(matchLiveFiles(userId))
-      .groupBy(firstReference.kind);
-
+    const rows = await sumBytesByKind(db, userId);
     const bytesByKind: Record<StorageKind, number> = {
       documents: 0,
       mistakes: 0,
