@@ -5,6 +5,8 @@ import { createTruncatedImageError, inspectImage } from "./inspect-image";
 
 const JPEG_QUALITY = 88;
 const OUTLINE_SAMPLE_SIZE_PX = 256;
+/** A JPEG that is shrunk this far decodes at an eighth of its size. */
+const VALIDATION_SIZE_PX = 64;
 
 // Each upload is decoded once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
@@ -47,6 +49,13 @@ async function convertImage(file: Buffer, setOutputFormat: (image: Sharp) => Sha
 export async function decodeImage(file: Buffer): Promise<PixelImage> {
   const { data, info } = await convertImage(file, (image) => image.raw());
   return { width: info.width, height: info.height, channels: 3, data };
+}
+
+/** Reads all of an upload's pixel data, and throws as `decodeImage` does. */
+export async function validateImage(file: Buffer): Promise<void> {
+  await convertImage(file, (image) =>
+    image.resize(VALIDATION_SIZE_PX, VALIDATION_SIZE_PX, { fit: "fill" }).raw(),
+  );
 }
 
 /** Returns an upload as a JPEG without EXIF or other metadata. Throws as `decodeImage` does. */

@@ -11,7 +11,7 @@ import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { ApiError } from "../common/api-error";
-import { decodeImage, reencodeImage } from "../images/decode-image";
+import { reencodeImage, validateImage } from "../images/decode-image";
 import { inspectImage } from "../images/inspect-image";
 
 export interface PreparedUpload {
@@ -32,7 +32,7 @@ async function computeSha256(filePath: string): Promise<string> {
 async function removeMetadata(upload: PreparedUpload, photo: Buffer): Promise<PreparedUpload> {
   const { exif, xmp, iptc, comments } = await inspectImage(photo);
   if (!exif && !xmp && !iptc && !comments) {
-    await decodeImage(photo);
+    await validateImage(photo);
     return upload;
   }
   const jpeg = await reencodeImage(photo);
