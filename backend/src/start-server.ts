@@ -18,6 +18,8 @@ const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 function configureHttp(app: NestExpressApplication, settings: ServerSettings): void {
   app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+  // No client revalidates a response, so hashing each body would be wasted.
+  app.set("etag", false);
   app.set("trust proxy", settings.TRUSTED_PROXY_COUNT);
   // These two come first, so that they also see the requests that the body parser refuses.
   app.use(createRequestLogger(settings));

@@ -1,6 +1,6 @@
 import { listSyncedMediaKeys, type SyncChange, type SyncPullResponse } from "@dogear/contract";
 import { Injectable } from "@nestjs/common";
-import { and, between, eq, getTableColumns, lt, sql } from "drizzle-orm";
+import { and, between, eq, lt, sql } from "drizzle-orm";
 import { Clock } from "../common/clock";
 import { DatabaseService } from "../database/database.service";
 import { MediaService } from "../media/media.service";
@@ -55,10 +55,11 @@ export class PullService {
   private async readPage(userId: string, firstSequence: number, lastSequence: number) {
     if (firstSequence > lastSequence) return [];
     const { db } = this.database;
-    const { dataLength, sequence } = syncRecords;
+    const { type, id, updatedAt, deleted, data, version, sequence, dataLength } = syncRecords;
+    const columns = { type, id, updatedAt, deleted, data, version, sequence };
     const precedingLength = sql`sum(${dataLength}) over (order by ${sequence}) - ${dataLength}`;
     const page = db
-      .select({ ...getTableColumns(syncRecords), precedingLength: precedingLength.as("preceding") })
+      .select({ ...columns, precedingLength: precedingLength.as("preceding") })
       .from(syncRecords)
       .where(and(eq(syncRecords.userId, userId), between(sequence, firstSequence, lastSequence)))
       .orderBy(sequence)

@@ -5,9 +5,6 @@ import { isAnyOf } from "../media/media-queries";
 import type { ServerRecord } from "./server-record";
 import { syncCommits, syncRecords } from "./sync.schema";
 
-/** Keeps an insert below PostgreSQL's limit of 65,535 parameters. */
-const MAX_INSERT_ROW_COUNT = 1_000;
-
 const UPSERT_OPTIONS = {
   target: [syncRecords.userId, syncRecords.id, syncRecords.type],
   set: {
@@ -19,6 +16,27 @@ const UPSERT_OPTIONS = {
     data: sql`excluded.data`,
   },
 };
+
+/**
+ * Selects `records` in the column order of `syncRecords`, with sequences after `lastSequence`.
+ * One array for each column is several times faster to build than one parameter for each value.
+ */
+function selectRows(userId: string, records: ServerRecord[], lastSequence: number): SQL {
+  const bindColumn = (getValue: (record: ServerRecord) => unknown) =>
+    sql.param(records.map(getValue));
+  return sql`
+    select ${userId}::uuid, id, type, ${lastSequence}::bigint + ordinal,
+      updated_at, version, deleted, parent_id, data
+    from unnest(
+      ${bindColumn(({ id }) => id)}::uuid[],
+      ${bindColumn(({ type }) => type)}::text[],
+      ${bindColumn(({ updatedAt }) => updatedAt.toISOString())}::timestamptz[],
+      ${bindColumn(({ version }) => JSON.stringify(version))}::json[],
+      ${bindColumn(({ deleted }) => deleted)}::boolean[],
+      ${bindColumn(({ type, data }) => getParentId(type, data))}::uuid[],
+      ${bindColumn(({ data }) => JSON.stringify(data))}::json[]
+    ) with ordinality as records(id, type, updated_at, version, deleted, parent_id, data, ordinal)`;
+}
 
 /** The records that one push reads and writes. `transaction` holds the lock of `lockUserData`. */
 export class PushTransaction {
@@ -73,28 +91,12 @@ export class PushTransaction {
   }
 
   async writeStagedRecords(): Promise<void> {
-    const rows = [...this.stagedRecords.values()].map((record, index) => {
-      const { type, id, updatedAt, version, deleted, data } = record;
-      const sequence = this.lastSequence + index + 1;
-      const parentId = getParentId(type, data);
-      return {
-        userId: this.userId,
-        type,
-        id,
-        updatedAt,
-        version,
-        deleted,
-        data,
-        sequence,
-        parentId,
-      };
-    });
-    this.lastSequence += rows.length;
+    const records = [...this.stagedRecords.values()];
+    if (records.length === 0) return;
+    const rows = selectRows(this.userId, records, this.lastSequence);
+    this.lastSequence += records.length;
     this.stagedRecords.clear();
-    for (let start = 0; start < rows.length; start += MAX_INSERT_ROW_COUNT) {
-      const chunk = rows.slice(start, start + MAX_INSERT_ROW_COUNT);
-      await this.transaction.insert(syncRecords).values(chunk).onConflictDoUpdate(UPSERT_OPTIONS);
-    }
+    await this.transaction.insert(syncRecords).select(rows).onConflictDoUpdate(UPSERT_OPTIONS);
   }
 
   async writeCommit(): Promise<void> {
