@@ -4,6 +4,8 @@ import type { Rectangle } from "./geometry";
 export interface OcrLine {
   text: string;
   confidence: number;
+  /** The confidence of the least certain letter or digit. */
+  minConfidence?: number;
   /** In fractions of the photo's width and height. */
   box: Rectangle;
 }

@@ -9,6 +9,7 @@ import type { ReadingProfile } from "../ocr/reading-profiles";
 import { readWithPaddle } from "../ocr/recognize-page";
 import { padRegion, type Region } from "../ocr/region";
 import { getMeanConfidence, readTextLines, readWithRetries, type TextLine } from "../ocr/text-line";
+import type { RecognizedLine } from "../recognized-page";
 import { detectLanguage } from "./detect-language";
 import { LanguageUnavailableError, type MultilingualEngine } from "./multilingual-engine";
 
@@ -73,6 +74,11 @@ async function readInLanguage(
   return rereadDoubtfulLines(image, lines, engine.readLines);
 }
 
+function getMinConfidence({ characters, confidence }: RecognizedLine): number {
+  const lettersAndDigits = characters.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  return Math.min(confidence, ...lettersAndDigits.map((character) => character.confidence));
+}
+
 /** Reads a page of running text. Throws LanguageUnavailableError if no engine can spell it. */
 export async function recognizeText(
   image: PixelImage,
@@ -87,6 +93,7 @@ export async function recognizeText(
   const lines = page.lines.map((line) => ({
     text: line.text,
     confidence: line.confidence,
+    minConfidence: getMinConfidence(line),
     box: getPhotoBox(page, [line]),
   }));
   return { text: formatPageText(page.lines), lang, lines };

@@ -1,5 +1,6 @@
 import type { OcrLine, OcrResponse, TextRange } from "@dogear/contract";
 
+/** For every character, since one misread digit barely lowers the mean of a long line. */
 const MIN_TRUSTED_CONFIDENCE = 0.9;
 
 /** Returns the ranges of a recognition's text whose lines may be misread. */
@@ -10,7 +11,7 @@ export function findDoubtfulRanges({ text, lines }: OcrResponse): TextRange[] {
     const start = text.indexOf(line.text, end);
     if (start === -1) continue;
     end = start + line.text.length;
-    if (line.confidence < MIN_TRUSTED_CONFIDENCE) ranges.push({ start, end });
+    if ((line.minConfidence ?? line.confidence) < MIN_TRUSTED_CONFIDENCE) ranges.push({ start, end });
   }
   return ranges;
 }
