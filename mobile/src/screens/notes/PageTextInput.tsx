@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAppServices } from "../../services/app-services";
 import type { PageTextEditor } from "../../services/notes/page-text-editor";
 import { editPageText, type PageText, splitMarkedSpans } from "../../services/notes/text/page-text";
-import { createUseStyles, NO_LIGATURES, spacing, typography, useTheme } from "../../theme";
+import { createUseStyles, spacing, typography, useTheme } from "../../theme";
 import { NoticeBar } from "./NoticeBar";
 import { useMarkStyles } from "./useMarkStyles";
 
@@ -81,7 +81,6 @@ export function PageTextInput({
 const useStyles = createUseStyles(({ colors }) => ({
   input: {
     ...typography.body,
-    ...NO_LIGATURES,
     lineHeight: 28,
     padding: spacing.md,
     color: colors.text,

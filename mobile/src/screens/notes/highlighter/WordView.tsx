@@ -36,6 +36,7 @@ export const WordView = memo(function WordView({
   return (
     <>
       <AppText
+        accessible
         role="checkbox"
         aria-checked={isHighlighted}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
