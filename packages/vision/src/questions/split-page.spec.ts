@@ -79,11 +79,13 @@ describe("numbering", () => {
   });
 
   test("a number under a teacher's cross is inferred from its neighbors", () => {
-    expect(listQuestions(["4. 求面积。", "X求周长。", "6. 求体积。"])[1]).toBe("5: 求周长。");
+    expect(listQuestions(["4. 求面积。", "X求这个圆的周长。", "6. 求体积。"])[1]).toBe(
+      "5: 求这个圆的周长。",
+    );
   });
 
   test("a skipped number that left no ink is not invented", () => {
-    expect(listQuestions(["4. 求面积。", "再求周长。", "6. 求体积。"])).toHaveLength(2);
+    expect(listQuestions(["4. 求面积。", "再求这个圆的周长。", "6. 求体积。"])).toHaveLength(2);
   });
 });
 

@@ -5,9 +5,9 @@ import { getPhotoBox } from "../ocr/assemble-page";
 import type { LineBox } from "../ocr/layout/line-boxes";
 import type { RecognizedPage } from "../recognized-page";
 import { applyFigureCaptions } from "./figures";
-import { createOwnerFinder } from "./find-owner";
+import { createOwnerFinder, type Ownership } from "./find-owner";
 import { removeHeaderAndFooter } from "./header-footer";
-import { findOutline } from "./outline";
+import { findOutline, type OutlineItem } from "./outline";
 import { getLineBounds, getPageCorners, isFigure, measurePage } from "./page-geometry";
 import { removeNumber } from "./parse-number";
 import type { QuestionRegion } from "./question-region";
@@ -15,6 +15,15 @@ import type { QuestionRegion } from "./question-region";
 // These lengths are in line heights.
 const MAX_MARK_GAP = 2;
 const BOX_PADDING = 0.15;
+
+type OwnedInk<Ink> = Partial<Ownership> & { box: Ink };
+
+/** One rectangle cannot hold the part of a question that runs on in the next column. */
+function selectBoxedInk<Ink>(ownedInk: OwnedInk<Ink>[], question: OutlineItem): Ink[] {
+  return ownedInk
+    .filter(({ item, isOverflow }) => item === question && !isOverflow)
+    .map(({ box }) => box);
+}
 
 /** Returns the figures, and the small marks that connect to them or to `lines`. Others are specks. */
 function selectAttachedMarks(lines: LineBox[], marks: Box[], lineHeight: number): Box[] {
@@ -50,12 +59,12 @@ export function splitPage(image: PixelImage, page: RecognizedPage): QuestionRegi
   return items
     .filter(({ isHeading }) => !isHeading)
     .map((question) => {
-      const selectBoxed = <T>(owned: { box: T; item?: unknown; isOverflow?: boolean }[]) =>
-        owned
-          .filter(({ item, isOverflow }) => item === question && !isOverflow)
-          .map(({ box }) => box);
-      const boxedLines = [question.box, ...selectBoxed(ownedLines)];
-      const marks = selectAttachedMarks(boxedLines, selectBoxed(ownedMarks), lineHeight);
+      const boxedLines = [question.box, ...selectBoxedInk(ownedLines, question)];
+      const marks = selectAttachedMarks(
+        boxedLines,
+        selectBoxedInk(ownedMarks, question),
+        lineHeight,
+      );
       const inkBox = getPhotoBox(page, [
         ...boxedLines.map(({ line }) => line),
         ...marks.map((mark) => ({ corners: getPageCorners(mark, skewAngle) })),
