@@ -10,6 +10,7 @@ import { eq } from "drizzle-orm";
 import { users } from "../account/users.schema";
 import { ApiError } from "../common/api-error";
 import type { Caller } from "../common/caller";
+import { LoggableError } from "../common/logging/loggable-error";
 import { DatabaseService } from "../database/database.service";
 import { type ModelCall, ModelServerService } from "../model-server/model-server.service";
 import { convertMarkdown } from "./convert-markdown";
@@ -40,7 +41,7 @@ export class ExplanationService {
     return this.modelServer.runTask(call, "EXPLANATION_UNAVAILABLE", async (generateText) => {
       const explanation = convertMarkdown(await generateText(prompt));
       if (!explanation || isRefusal(explanation))
-        throw new Error("The reply is empty or a refusal.");
+        throw new LoggableError("The reply is empty or a refusal.");
       return { explanation };
     });
   }

@@ -1,10 +1,10 @@
 import { z } from "zod";
+import { LoggableError } from "../common/logging/loggable-error";
 import type { ModelServerSettings } from "./model-server.settings";
 
 /** Low, since both tasks have one right answer, but above 0 so that a retry can differ. */
 const TEMPERATURE = 0.2;
 const MAX_REPLY_TOKEN_COUNT = 2_048;
-const MAX_LOGGED_BODY_LENGTH = 300;
 
 /** The first character of a tag or of a chat template's token: `</input>`, `<|im_end|>`, `[INST]`. */
 const CONTROL_TOKEN_START = /<(?=[|｜]|\/?[a-z_]+\|?>)|\[(?=\/?[A-Z_]{4,}\])/g;
@@ -44,18 +44,19 @@ function readReply(body: unknown, contextTokenCount: number): string {
   const { choices, usage } = completionSchema.parse(body);
   // Ollama reports no error for a full context: it discards the start, which has the instructions.
   if (usage && usage.total_tokens >= contextTokenCount)
-    throw new Error(
+    throw new LoggableError(
       `usage.total_tokens is ${usage.total_tokens}, which fills MODEL_CONTEXT_TOKENS.`,
     );
   const [{ finish_reason: finishReason, message }] = choices;
-  if (finishReason !== "stop") throw new Error(`finish_reason is "${finishReason}", not "stop".`);
-  if (message.refusal) throw new Error("message.refusal is set.");
+  if (finishReason !== "stop")
+    throw new LoggableError(`finish_reason is "${finishReason}", not "stop".`);
+  if (message.refusal) throw new LoggableError("message.refusal is set.");
   const reply = (message.content ?? "")
     .replace(CLOSED_REASONING, "")
     .replace(UNCLOSED_REASONING, "")
     .replace(/<\/?(?:input|output)>/g, "")
     .trim();
-  if (!reply) throw new Error("message.content is empty apart from reasoning.");
+  if (!reply) throw new LoggableError("message.content is empty apart from reasoning.");
   return reply;
 }
 
@@ -88,6 +89,7 @@ export async function requestChatCompletion(
     signal,
   });
   if (response.ok) return readReply(await response.json(), MODEL_CONTEXT_TOKENS);
-  const body = (await response.text()).slice(0, MAX_LOGGED_BODY_LENGTH);
-  throw new Error(`The model server responded with status ${response.status}: ${body}`);
+  // The body is not logged, because it can quote the prompt.
+  await response.body?.cancel();
+  throw new LoggableError(`The model server responded with status ${response.status}.`);
 }

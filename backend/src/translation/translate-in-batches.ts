@@ -1,4 +1,5 @@
 import type { TranslateRequest } from "@dogear/contract";
+import { LoggableError } from "../common/logging/loggable-error";
 import type { GenerateText } from "../model-server/model-server.service";
 import { findTranslationFault } from "./find-translation-fault";
 import { groupIntoBatches, joinPieces, type Piece, splitIntoPieces } from "./pieces";
@@ -16,12 +17,15 @@ async function translateBatch(
   const reply = (await generateText(createTranslationPrompt({ ...request, text }))).normalize();
   const fault = await findTranslationFault(reply, text, request.targetLang);
   if (fault)
-    throw new Error(`The reply for targetLang "${request.targetLang}" is invalid: ${fault}.`);
+    throw new LoggableError(
+      `The reply for targetLang "${request.targetLang}" is invalid: ${fault}.`,
+    );
 
   const lines = reply.split(LINE_BREAK).filter((line) => line.trim() !== "");
   if (lines.length === batch.length)
     return batch.map((piece, index) => ({ ...piece, text: lines[index].trim() }));
-  if (batch.length === 1) throw new Error(`The reply to one line has ${lines.length} lines.`);
+  if (batch.length === 1)
+    throw new LoggableError(`The reply to one line has ${lines.length} lines.`);
 
   const middleIndex = Math.ceil(batch.length / 2);
   return [
