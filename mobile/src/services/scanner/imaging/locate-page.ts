@@ -16,7 +16,9 @@ export function locatePage(
   photo: SkImage,
   spreadIndex?: 0 | 1,
 ): PageEdges {
-  const image = workspace.readPixels(workspace.shrinkImage(photo, STILL_LONG_EDGE));
+  // An exact halving as the last step keeps edges sharper than one resampling of a mipmap.
+  const doubleSizeImage = workspace.shrinkImage(photo, 2 * STILL_LONG_EDGE);
+  const image = workspace.readPixels(workspace.shrinkImage(doubleSizeImage, STILL_LONG_EDGE));
   let { corners, isConfident } = detectPageEdges(image, { isSpread: spreadIndex !== undefined });
   if (spreadIndex !== undefined) {
     const spread = splitSpread(image, corners);
