@@ -4,7 +4,7 @@ import { launchSignedIn } from "../support/app-sign-in";
 import { expect, test } from "../support/app-test";
 import { receiveSharedFile } from "../support/pdf-download";
 import { FULL_FRAME, renderPagePhoto } from "./page-photos";
-import { getTile, readTileOrder } from "./scanner-driver";
+import { dragTile, getTile, readTileOrder } from "./scanner-driver";
 import { pushDocument, uploadPageImage } from "./seed-document";
 
 let images: Buffer[];
@@ -15,7 +15,7 @@ test.beforeAll(async () => {
   images = await Promise.all([1, 2, 3].map((number) => renderPagePhoto(number, FULL_FRAME)));
 });
 
-/** Opens a Library with a three-page exam paper and an e-book of `bookPageCount` pages. */
+/** Opens a Library with a recovered three-page exam paper and an e-book of `bookPageCount` pages. */
 async function openLibrary(app: AppDriver, bookPageCount = 3) {
   const { client } = await launchSignedIn(app);
   await app.setAirplaneMode(true);
@@ -24,7 +24,7 @@ async function openLibrary(app: AppDriver, bookPageCount = 3) {
     ...pages[index % pages.length],
     ocrText: index === 1 ? "Plants make sugar by photosynthesis." : null,
   }));
-  await pushDocument(client, { kind: "pages", title: "Midterm" }, pages);
+  await pushDocument(client, { kind: "pages", title: "Midterm", recoveryReason: "deleted" }, pages);
   await pushDocument(client, { kind: "ebook", title: "Biology" }, bookPages);
   await app.setAirplaneMode(false);
   await app.openTab("Library");
@@ -100,6 +100,15 @@ test("chosen pages are shared as a PDF, in the order that the buttons gave them"
   expect(firstOffset).toBe(-1);
   expect(thirdOffset).toBeGreaterThan(0);
   expect(secondOffset).toBeGreaterThan(thirdOffset);
+});
+
+test("a drag lifts the right page after the recovery notice is dismissed", async ({ app }) => {
+  await openLibrary(app);
+  await getRows(app, "Midterm").click();
+  await app.getButton("Got it").click();
+  await expect(app.getText("These pages were recovered")).toBeHidden();
+  await dragTile(app, 1, 3);
+  await expect.poll(() => readTileOrder(app)).toEqual([2, 3, 1]);
 });
 
 test("a swipe turns the page unless it is zoomed", async ({ app, page }) => {

@@ -1,6 +1,5 @@
 import type { Locator } from "@playwright/test";
 import type { AppDriver } from "../support/app-driver";
-import { expect } from "../support/app-test";
 import { inspectImage } from "./page-photos";
 
 export function getTiles({ page }: AppDriver) {
@@ -20,11 +19,7 @@ export async function importPhotos(app: AppDriver, photos: Buffer[]) {
   await app.pickFromGallery("Choose from gallery", files);
 }
 
-export async function waitForProcessing({ page }: AppDriver) {
-  await expect(page.getByLabel("Processing the page")).toHaveCount(0, { timeout: 60_000 });
-}
-
-export async function inspectShownImage(image: Locator) {
+async function inspectShownImage(image: Locator) {
   const bytes = await image.evaluate(async ({ src }: HTMLImageElement) =>
     (await fetch(src)).bytes(),
   );
@@ -48,4 +43,13 @@ export async function readTileOrder(app: AppDriver) {
 export async function getCenter(locator: Locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+export async function dragTile(app: AppDriver, sourceNumber: number, targetNumber: number) {
+  const target = await getCenter(getTile(app, targetNumber));
+  await getTile(app, sourceNumber).hover();
+  await app.page.mouse.down();
+  await app.page.getByTestId("page-drop-target").waitFor();
+  await app.page.mouse.move(target.x, target.y, { steps: 4 });
+  await app.page.mouse.up();
 }

@@ -108,7 +108,7 @@ export const libraryStrings = defineStrings({
     read: "阅读",
     sharePdf: "分享为 PDF",
     pickQuestions: "挑选错题",
-    gridHint: "点按页面可编辑，长按拖动可调整顺序。",
+    gridHint: "点按可编辑，长按可拖动排序。",
     guest: { title: "把书本装进口袋", message: "登录后可以扫描课本、试卷和笔记，没有网络也能看。" },
     empty: {
       title: "资料库还是空的",

@@ -42,11 +42,8 @@ function MeasuredPageGrid({
   layout,
 }: PageGridProps & { layout: GridLayout }) {
   const styles = useStyles();
-  const { listRef, gesture, pointer, draggedPage, previewPages } = usePageDrag(
-    pages,
-    layout,
-    onReorder,
-  );
+  const { listRef, gesture, pointer, draggedPage, previewPages, handleScroll, handleHeaderLayout } =
+    usePageDrag(pages, layout, onReorder);
   const { tileSize, columnCount } = layout;
 
   const dragStyle = useAnimatedStyle(() => ({
@@ -82,7 +79,9 @@ function MeasuredPageGrid({
           scrollEnabled={!draggedPage}
           renderItem={renderTile}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={header}
+          onScroll={handleScroll}
+          scrollEventThrottle={16}
+          ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
           ListEmptyComponent={emptyState}
           contentContainerStyle={styles.content}
         />

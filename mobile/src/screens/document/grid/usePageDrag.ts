@@ -1,8 +1,10 @@
 import type { Point } from "@dogear/vision/edges";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
+import { useLayoutSize } from "../../../components/useLayoutSize";
 import { playCaptureHaptic } from "../../../device/haptics";
 import { movePage } from "../../../services/documents/page-order";
 import type { PageRecord } from "../../../services/documents/read-document";
@@ -19,15 +21,16 @@ export function usePageDrag(
   onReorder: (pages: PageRecord[]) => void,
 ) {
   const listRef = useRef<FlashListRef<PageRecord>>(null);
+  const scrollOffset = useRef(0);
+  // FlashList's own `getFirstItemOffset` goes stale when a banner in the header appears or goes.
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
+  const headerHeight = headerSize?.height ?? 0;
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
   const [draggedPage, setDraggedPage] = useState<PageRecord | null>(null);
   const [targetIndex, setTargetIndex] = useState(0);
 
-  const getScrollOffset = () => listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
-  const findTileIndex = ({ x, y }: Point) => {
-    const headerHeight = listRef.current?.getFirstItemOffset() ?? 0;
-    return getTileIndex({ x, y: y + getScrollOffset() - headerHeight }, layout);
-  };
+  const findTileIndex = ({ x, y }: Point) =>
+    getTileIndex({ x, y: y + scrollOffset.current - headerHeight }, layout);
   const findTargetIndex = (point: Point) => clampValue(findTileIndex(point), 0, pages.length - 1);
 
   const movePointer = ({ x, y }: Point) => {
@@ -38,7 +41,7 @@ export function usePageDrag(
   const scrollNearEdge = useEffectEvent(() => {
     const step = getAutoScrollStep(pointer.get().y, layout);
     if (step === 0) return;
-    listRef.current?.scrollToOffset({ offset: getScrollOffset() + step, animated: false });
+    listRef.current?.scrollToOffset({ offset: scrollOffset.current + step, animated: false });
     setTargetIndex(findTargetIndex(pointer.get()));
   });
   useEffect(() => {
@@ -65,6 +68,10 @@ export function usePageDrag(
       setDraggedPage(null);
     });
 
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    scrollOffset.current = nativeEvent.contentOffset.y;
+  };
+
   const previewPages = draggedPage ? movePage(pages, draggedPage.id, targetIndex) : pages;
-  return { listRef, gesture, pointer, draggedPage, previewPages };
+  return { listRef, gesture, pointer, draggedPage, previewPages, handleScroll, handleHeaderLayout };
 }

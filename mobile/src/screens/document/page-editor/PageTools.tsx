@@ -4,6 +4,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Column, Row } from "../../../components/Stack";
@@ -16,6 +17,7 @@ import { useScope } from "../../../offline/react/useSession";
 import type { PageRecord } from "../../../services/documents/read-document";
 import { hasLocalOriginal, rotatePages, setPageFilter } from "../../../services/scanner/edit-pages";
 import { processPageJob, readPendingEdit } from "../../../services/scanner/page-job";
+import { spacing } from "../../../theme";
 import { PageFilterChips } from "../PageFilterChips";
 import { ToolButton } from "../ToolButton";
 
@@ -29,7 +31,7 @@ export function PageTools({ page, onDelete }: { page: PageRecord; onDelete: () =
   const { data: hasOriginal = true } = useLiveQuery([], hasLocalOriginal, page.originalKey);
   return (
     <>
-      <Column align="center">
+      <Column align="center" style={styles.filters}>
         {hasOriginal ? (
           <PageFilterChips
             value={pendingEdit?.filter ?? page.filter ?? "original"}
@@ -69,3 +71,6 @@ export function PageTools({ page, onDelete }: { page: PageRecord; onDelete: () =
     </>
   );
 }
+
+// The negative margin keeps the chips on one line on a narrow phone.
+const styles = StyleSheet.create({ filters: { marginHorizontal: -spacing.md } });
