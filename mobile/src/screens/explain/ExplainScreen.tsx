@@ -24,9 +24,9 @@ export function ExplainScreen({ route, navigation }: ScreenProps<"Explain">) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const [text, setText] = useState(search.ocrText);
-  const { mutate, isPending, isSuccess, error } = useMutation({
+  const { mutate, reset, isPending, isSuccess, error } = useMutation({
     mutationFn: () => requestExplanation(scope, search, text.trim()),
-    onMutate: Keyboard.dismiss,
+    onMutate: () => Keyboard.dismiss(),
   });
 
   // Waits until the guard allows it and the photo viewer, if it is open, has closed.
@@ -59,6 +59,8 @@ export function ExplainScreen({ route, navigation }: ScreenProps<"Explain">) {
         value={text}
         readOnly={isPending}
         onChangeText={setText}
+        // Above the keyboard, the footer's error would cover the field.
+        onFocus={error ? reset : undefined}
         multiline
         autoCorrect={false}
         autoCapitalize="none"

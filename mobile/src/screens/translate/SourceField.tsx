@@ -1,39 +1,53 @@
 import { MAX_TRANSLATION_LENGTH } from "@dogear/contract";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Field } from "../../components/Field";
-import { Column } from "../../components/Stack";
 import { useMedia } from "../../offline/react/useMedia";
+import { spacing } from "../../theme";
 import { PhotoPreview } from "../photo/PhotoPreview";
 import type { TranslateForm } from "./useTranslateForm";
 
-const PHOTO_HEIGHT = 88;
+const THUMBNAIL_SIZE = { width: 54, height: 72 };
 
 export function SourceField({ form }: { form: TranslateForm }) {
-  const { t } = useTranslation(["translate", "search"]);
+  const { t } = useTranslation("translate");
   const { text } = form.request;
-  const photoKey = form.translation?.photoKey ?? "";
-  // The photo stays on the phone that took it.
-  const hasPhoto = useMedia(photoKey).status === "local";
+  const photoKey = form.translation?.photoKey;
   return (
-    <Column>
-      {hasPhoto && (
-        <PhotoPreview mediaKey={photoKey} label={t("search:yourPhoto")} height={PHOTO_HEIGHT} />
-      )}
-      <Field
-        label={t("textLabel")}
-        placeholder={photoKey ? undefined : t("placeholder")}
-        value={text}
-        onChangeText={form.changeText}
-        multiline
-        autoCorrect={false}
-        hint={form.submitted?.isTextRecognized && text ? t("recognizedHint") : undefined}
-        counter={{ length: [...text].length, limit: MAX_TRANSLATION_LENGTH }}
-        style={styles.input}
-      />
-    </Column>
+    <Field
+      label={t("textLabel")}
+      placeholder={photoKey ? t("photoPlaceholder") : t("placeholder")}
+      value={text}
+      onChangeText={form.changeText}
+      multiline
+      autoCorrect={false}
+      trailing={photoKey ? <Thumbnail photoKey={photoKey} /> : null}
+      hint={form.submitted?.isTextRecognized && text ? t("recognizedHint") : undefined}
+      counter={{ length: [...text].length, limit: MAX_TRANSLATION_LENGTH }}
+      style={styles.input}
+    />
   );
 }
 
-// A long text scrolls inside the field, so that its translation stays within reach.
-const styles = StyleSheet.create({ input: { maxHeight: 240 } });
+function Thumbnail({ photoKey }: { photoKey: string }) {
+  const { t } = useTranslation("search");
+  const { status } = useMedia(photoKey);
+  // The photo stays on the phone that took it.
+  if (status !== "local") return null;
+  return (
+    <View style={styles.thumbnail}>
+      <PhotoPreview mediaKey={photoKey} label={t("yourPhoto")} height={THUMBNAIL_SIZE.height} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long text scrolls inside the field, so that its translation stays on screen.
+  input: { maxHeight: 240 },
+  thumbnail: {
+    alignSelf: "flex-start",
+    width: THUMBNAIL_SIZE.width,
+    marginTop: spacing.sm,
+    marginRight: spacing.sm,
+  },
+});

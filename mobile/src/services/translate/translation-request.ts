@@ -13,15 +13,15 @@ export function matchesRequest(translation: TranslationRecord, request: Translat
   return shallow(getRequest(translation), request);
 }
 
-/** Reverses `request`. If `translation` answers it, its result becomes the text to translate. */
+/** Returns the changes that reverse a request. The result of its `translation` becomes the text. */
 export function swapLanguages(
-  { sourceLang, targetLang, text }: TranslateRequest,
+  { sourceLang, targetLang }: TranslateRequest,
   translation: TranslationRecord | null,
-): TranslateRequest {
+): Partial<TranslateRequest> {
   const fallbackLang: Language = targetLang === "en" ? "zh" : "en";
   return {
     sourceLang: targetLang,
     targetLang: sourceLang === "auto" ? (translation?.detectedLang ?? fallbackLang) : sourceLang,
-    text: translation?.resultText || text,
+    ...(translation?.resultText ? { text: translation.resultText } : {}),
   };
 }
