@@ -7,6 +7,8 @@ import { expect, test } from "../support/app-test";
 const SENTENCE = "The library opens at eight and closes before dinner.";
 /** The stand-in translates nothing: it says so in the target language. */
 const VIETNAMESE_NOTICE = "Đây không phải là bản dịch";
+/** The server's first photo also loads its models. */
+const RECOGNITION_TIMEOUT_MS = 60_000;
 
 test.beforeEach(async ({ app }) => {
   await launchSignedIn(app);
@@ -47,7 +49,7 @@ test("acceptance 7: a photographed English sentence gets Vietnamese text from th
 }) => {
   await photographSentence(app);
 
-  await expect(getTextField(app)).toHaveValue(SENTENCE);
+  await expect(getTextField(app)).toHaveValue(SENTENCE, { timeout: RECOGNITION_TIMEOUT_MS });
   await expect(page.getByTestId("translation")).toContainText(VIETNAMESE_NOTICE);
   await app.getButton("Detected English").click();
   await expect(page.getByRole("radio", { name: "Vietnamese" })).toBeDisabled();

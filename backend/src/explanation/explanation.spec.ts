@@ -3,6 +3,7 @@ import { signInUser } from "../../../test/support/test-accounts";
 import { createGuestClient } from "../../../test/support/test-server";
 import { waitUntil } from "../../../test/support/wait-until";
 import { setUpScriptedModel } from "../../../test/translate/scripted-model";
+import { ModelServerSettings } from "../model-server/model-server.settings";
 
 const UNAVAILABLE = { statusCode: 503, code: "EXPLANATION_UNAVAILABLE" };
 
@@ -63,6 +64,11 @@ test.each([
 test("an error of the model server makes the explanation unavailable", async () => {
   model.createReply = () => Promise.reject(new Error("Out of memory."));
   expect(await postExplain()).toMatchObject(UNAVAILABLE);
+});
+
+test("without a model server the explanation is unavailable", async () => {
+  jest.replaceProperty(server.app.get(ModelServerSettings), "MODEL_SERVER_URL", undefined);
+  expect(await postExplain()).toEqual({ ...UNAVAILABLE, message: "MODEL_SERVER_URL is not set." });
 });
 
 test("a method without an answer is not a refusal", async () => {
