@@ -1,7 +1,10 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { buildInterfaceFonts } = require("./build-interface-fonts");
 
 /** Returns the Metro configuration that the app and its dev entry points share. */
 exports.createMetroConfig = function createMetroConfig(projectRoot) {
+  // Every bundle loads this file first, including those that Xcode and Gradle make.
+  buildInterfaceFonts();
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push("wasm", "onnx", "bin");
   config.resolver.sourceExts.push("sql");

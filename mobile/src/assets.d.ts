@@ -3,3 +3,8 @@ declare module "*.png" {
   const moduleId: number;
   export default moduleId;
 }
+
+declare module "*.ttf" {
+  const moduleId: number;
+  export default moduleId;
+}

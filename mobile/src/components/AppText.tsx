@@ -1,5 +1,5 @@
 import { Text, type TextProps } from "react-native";
-import { type ColorName, NO_LIGATURES, type TextVariant, typography, useTheme } from "../theme";
+import { type ColorName, type TextVariant, typography, useTheme } from "../theme";
 
 /** Large headings scale less than body text, as the system's own text styles do. */
 const HEADING_MAX_FONT_SCALE = 1.35;
@@ -24,7 +24,7 @@ export function AppText({
       maxFontSizeMultiplier={
         HEADING_VARIANTS.includes(variant) ? HEADING_MAX_FONT_SCALE : undefined
       }
-      style={[typography[variant], NO_LIGATURES, { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );

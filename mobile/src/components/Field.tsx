@@ -3,7 +3,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps } from "react-native";
-import { createUseStyles, NO_LIGATURES, radii, spacing, typography, useTheme } from "../theme";
+import { createUseStyles, radii, spacing, typography, useTheme } from "../theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -126,7 +126,6 @@ const useStyles = createUseStyles(({ colors }) => ({
   focused: { borderColor: colors.link },
   invalid: { borderColor: colors.error },
   input: {
-    ...NO_LIGATURES,
     flex: 1,
     minWidth: 0,
     minHeight: 48,
