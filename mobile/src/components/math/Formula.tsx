@@ -55,12 +55,15 @@ export function Formula({ run, lineWidth, variant, color }: FormulaProps) {
         testID={run.isMarked ? MARKED_RUN_TEST_ID : undefined}
         style={[styles.graphic, run.isMarked && styles.marked]}
       >
-        <SvgXml
-          xml={formula.svg}
-          width={width}
-          height={ascent + descent}
-          color={colors[run.isMarked ? "onAction" : color]}
-        />
+        {/* On a phone, SvgXml truncates a numeric size to whole points, which shrinks a symbol. */}
+        <View style={{ width, height: ascent + descent }}>
+          <SvgXml
+            xml={formula.svg}
+            width="100%"
+            height="100%"
+            color={colors[run.isMarked ? "onAction" : color]}
+          />
+        </View>
       </View>
     </View>
   );

@@ -16,3 +16,14 @@ test("table rules have a stroke width", () => {
 test.each(["\\frac{1}", "\\unknowncommand", "x^{2"])("returns null for %s", (tex) => {
   expect(typesetFormula(tex)).toBeNull();
 });
+
+test.each(["\\overline{AB}", "\\overrightarrow{AB}", "\\begin{cases}a\\\\b\\\\c\\\\d\\end{cases}"])(
+  "%s has no nested svg, which a phone would misplace",
+  (tex) => {
+    expect(typesetFormula(tex)?.svg.match(/<svg/g)).toHaveLength(1);
+  },
+);
+
+test("an overline is clipped to the width of its letters", () => {
+  expect(typesetFormula("\\overline{AB}")?.svg).toMatch(/<clipPath [^>]*><rect [^>]*width="1509"/);
+});
