@@ -10,19 +10,24 @@ function deleteEntry(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** Creates missing parent directories. A failed write leaves no partial file. */
+export function writeWholeFile(file: File, bytes: Uint8Array): void {
+  try {
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+    // When the disk fills, Android writes what fits and reports no error.
+    if (file.size !== bytes.length)
+      throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to "${file.name}".`);
+  } catch (error) {
+    // iOS reports a full disk only in a localized message.
+    const isDiskFull = Paths.availableDiskSpace < bytes.length;
+    deleteEntry(file);
+    throw isDiskFull ? new ApiError("DEVICE_STORAGE_FULL", String(error)) : error;
+  }
+}
+
 export const phoneFileStore: FileStore = {
-  async writeFile(path, bytes) {
-    const file = getFile(path);
-    try {
-      file.create({ intermediates: true, overwrite: true });
-      file.write(bytes);
-    } catch (error) {
-      // iOS reports a full disk only in a localized message.
-      const isDiskFull = Paths.availableDiskSpace < bytes.length;
-      deleteEntry(file);
-      throw isDiskFull ? new ApiError("DEVICE_STORAGE_FULL", String(error)) : error;
-    }
-  },
+  writeFile: async (path, bytes) => writeWholeFile(getFile(path), bytes),
 
   readUri: (uri) => new File(uri).bytes(),
 
