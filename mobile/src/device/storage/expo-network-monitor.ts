@@ -11,8 +11,19 @@ export const expoNetworkMonitor: NetworkMonitor = {
   isOnline: async () => isConnected(await getNetworkStateAsync()),
 
   subscribeToConnectivity(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
-    return () => subscription.remove();
+    let wasConnected: boolean | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android also reports each change of signal strength or bandwidth.
+      if (isConnected(state) === wasConnected) return;
+      wasConnected = isConnected(state);
+      listener(wasConnected);
+    });
+    // Events can be missed in the background, so the last one is no longer a valid baseline.
+    const appSubscription = AppState.addEventListener("change", () => (wasConnected = undefined));
+    return () => {
+      subscription.remove();
+      appSubscription.remove();
+    };
   },
 
   subscribeToForeground(listener) {
