@@ -115,6 +115,12 @@ export class SimulatedStorage implements StorageServices {
     getSecret: async (name) => this.secretsByName.get(name) ?? null,
     setSecret: async (name, value) => void this.secretsByName.set(name, value),
   };
+  /** Assigning false simulates a new installation on an iPhone, which keeps the secrets. */
+  hasInstallationMarker = false;
+  readonly installation = {
+    hasMarker: () => this.hasInstallationMarker,
+    createMarker: () => void (this.hasInstallationMarker = true),
+  };
   readonly crypto = {
     createUuid: (): string => randomUUID(),
     computeSha256: (bytes: Uint8Array) => subtle.digest("SHA-256", bytes),

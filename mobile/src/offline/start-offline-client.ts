@@ -1,7 +1,11 @@
 import { createStore } from "zustand/vanilla";
 import type { StorageServices } from "../device/storage/storage-services";
 import { loadSessionState } from "../stores/session";
-import { loadDeviceId, readStoredSession } from "../stores/session-secrets";
+import {
+  loadDeviceId,
+  readStoredSession,
+  signOutPreviousInstallation,
+} from "../stores/session-secrets";
 import type { JobHandler } from "./jobs/job-type";
 import { OfflineClient } from "./offline-client";
 import { ScopeRegistry } from "./scope-registry";
@@ -21,6 +25,7 @@ export interface OfflineClientOptions {
 /** Restores the session from the phone's storage, without waiting for the network. */
 export async function startOfflineClient(options: OfflineClientOptions): Promise<OfflineClient> {
   const { storage } = options;
+  await signOutPreviousInstallation(storage);
   const [deviceId, session] = await Promise.all([
     loadDeviceId(storage),
     readStoredSession(storage.secrets),

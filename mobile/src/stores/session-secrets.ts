@@ -35,3 +35,14 @@ export async function readSignedOutTokens(secrets: SecretStore): Promise<string[
 export function writeSignedOutTokens(secrets: SecretStore, tokens: string[]): Promise<void> {
   return secrets.setSecret(SIGNED_OUT_TOKENS_SECRET, JSON.stringify(tokens));
 }
+
+/** Ends the session that a deleted installation left in the keychain. The device id is kept. */
+export async function signOutPreviousInstallation({ secrets, installation }: StorageServices) {
+  if (!installation || installation.hasMarker()) return;
+  const session = await readStoredSession(secrets);
+  if (session) {
+    await writeSignedOutTokens(secrets, [...(await readSignedOutTokens(secrets)), session.token]);
+    await writeStoredSession(secrets, null);
+  }
+  installation.createMarker();
+}

@@ -35,6 +35,12 @@ export interface SecretStore {
   setSecret(name: string, value: string): Promise<void>;
 }
 
+/** A flag that is deleted with the app. The iOS keychain outlives it. */
+export interface InstallationMarker {
+  hasMarker(): boolean;
+  createMarker(): void;
+}
+
 /** Each `subscribe` function returns the function that unsubscribes. */
 export interface NetworkMonitor {
   isOnline(): Promise<boolean>;
@@ -51,6 +57,8 @@ export interface StorageServices {
   sqlite: SqliteService;
   files: FileStore;
   secrets: SecretStore;
+  /** Absent where the secrets are always deleted together with the files. */
+  installation?: InstallationMarker;
   network: NetworkMonitor;
   crypto: CryptoService;
 }
