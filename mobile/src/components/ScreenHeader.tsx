@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +7,7 @@ import { spacing } from "../theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stack";
+import { useBackButton } from "./useBackButton";
 
 interface ScreenHeaderProps {
   title: string;
@@ -17,9 +18,11 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = onBack ?? navigation.goBack;
+  useBackButton(useIsFocused() && onBack !== undefined, goBack);
   return (
     <Row gap="xs" style={styles.header}>
-      <IconButton icon={ArrowLeft} label={t("back")} onPress={onBack ?? navigation.goBack} />
+      <IconButton icon={ArrowLeft} label={t("back")} onPress={goBack} />
       <AppText
         role={title ? "heading" : undefined}
         variant="subheading"

@@ -55,7 +55,12 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? "none" : "default",
+          // From iOS 26, any drag to the right would go back, including one that crops or draws.
+          fullScreenGestureEnabled: false,
+        }}
         screenLayout={({ route, children }) => (
           <ErrorBoundary canGoBack={route.name !== "Tabs"}>{children}</ErrorBoundary>
         )}

@@ -22,6 +22,7 @@ export function CaptureQuestionScreen() {
   const camera = useCamera();
   const [previewSize, handlePreviewLayout] = useLayoutSize();
   const { draft, setDraft, isBusy, error, ...capture } = useQuestionCapture(camera, previewSize);
+  const discardDraft = () => setDraft(null);
 
   const draftTools = draft && (
     <>
@@ -44,7 +45,7 @@ export function CaptureQuestionScreen() {
       {error && <InlineError error={error} />}
       {draft ? (
         <Row gap="md">
-          <Button variant="outlined" label={t("retake")} onPress={() => setDraft(null)} />
+          <Button variant="outlined" label={t("retake")} onPress={discardDraft} />
           <Column fill>
             <Button
               icon={Search}
@@ -71,6 +72,7 @@ export function CaptureQuestionScreen() {
       <Screen
         layout="full"
         title={draft ? t("cropTitle") : t("title")}
+        onBack={draft ? discardDraft : undefined}
         headerActions={draftTools}
         footer={footer}
       >

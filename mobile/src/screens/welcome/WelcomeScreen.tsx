@@ -10,6 +10,7 @@ import { Icon } from "../../components/Icon";
 import { Logo } from "../../components/Logo";
 import { Screen } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
+import { useBackButton } from "../../components/useBackButton";
 import { createUseStyles, MIN_TARGET_SIZE, radii, spacing } from "../../theme";
 
 const SLIDES = [
@@ -25,6 +26,7 @@ export function WelcomeScreen({ onFinish }: { onFinish: () => void }) {
   const [slideIndex, setSlideIndex] = useState(0);
   const { name, icon } = SLIDES[slideIndex];
   const isLastSlide = slideIndex === SLIDES.length - 1;
+  useBackButton(slideIndex > 0, () => setSlideIndex(slideIndex - 1));
 
   return (
     <Screen

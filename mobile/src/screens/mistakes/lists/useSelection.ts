@@ -1,20 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useCallback, useState } from "react";
+import { useBackButton } from "../../../components/useBackButton";
 
 /** The multi-select mode of a list. `selectedIds` is in selection order, and null outside the mode. */
 export function useSelection() {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const handlesBackButton = useIsFocused() && selectedIds !== null && Platform.OS === "android";
-
-  useEffect(() => {
-    if (!handlesBackButton) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setSelectedIds(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handlesBackButton]);
+  const stopSelecting = () => setSelectedIds(null);
+  useBackButton(useIsFocused() && selectedIds !== null, stopSelecting);
 
   const toggleId = useCallback((id: string) => {
     setSelectedIds((currentIds) => {
@@ -28,6 +20,6 @@ export function useSelection() {
     selectedIds,
     toggleId,
     selectIds: (ids: string[]) => setSelectedIds(new Set(ids)),
-    stopSelecting: () => setSelectedIds(null),
+    stopSelecting,
   };
 }
