@@ -1,6 +1,6 @@
 import type { Rectangle } from "@dogear/contract";
 import { useRef } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { createUseStyles, MIN_TARGET_SIZE, radii } from "../../theme";
 import { dragCrop, type DraggedEnds, type Size } from "./crop-geometry";
@@ -50,18 +50,21 @@ export function CropBox({ frame, crop, minFraction, onChange }: CropBoxProps) {
     width: crop.width * frame.width,
     height: crop.height * frame.height,
   };
-  const scrimBorders: ViewStyle = {
-    borderLeftWidth: box.left,
-    borderTopWidth: box.top,
-    borderRightWidth: Math.max(0, frame.width - box.left - box.width),
-    borderBottomWidth: Math.max(0, frame.height - box.top - box.height),
-  };
+  // Four plain views, since iOS would redraw unequal borders as a full-screen bitmap on each move.
+  const scrimAreas: ViewStyle[] = [
+    { left: 0, right: 0, top: 0, height: box.top },
+    { left: 0, right: 0, top: box.top + box.height, bottom: 0 },
+    { left: 0, width: box.left, top: box.top, height: box.height },
+    { left: box.left + box.width, right: 0, top: box.top, height: box.height },
+  ];
   // On a box of one line, the touch targets move apart so that they do not cover each other.
   const handleOffset = Math.max(0, (MIN_TARGET_SIZE - box.height) / 2);
 
   return (
     <>
-      <View style={[StyleSheet.absoluteFill, styles.scrim, scrimBorders]} />
+      {scrimAreas.map((area, index) => (
+        <View key={index} style={[styles.scrim, area]} />
+      ))}
       <GestureDetector gesture={createDragGesture("both", "both")}>
         <View testID="crop-box" style={[styles.box, box]} />
       </GestureDetector>
@@ -82,7 +85,7 @@ export function CropBox({ frame, crop, minFraction, onChange }: CropBoxProps) {
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  scrim: { borderColor: colors.scrim, pointerEvents: "none" },
+  scrim: { position: "absolute", backgroundColor: colors.scrim, pointerEvents: "none" },
   box: { position: "absolute", borderWidth: 2, borderColor: colors.action },
   handle: {
     position: "absolute",

@@ -14,7 +14,7 @@ export type Camera = ReturnType<typeof useCamera>;
 
 /** Asks for the camera permission and holds the state of one CameraView. */
 export function useCamera() {
-  const ref = useRef<CameraView>(null);
+  const mountedView = useRef<CameraView>(null);
   const captureMutex = useRef(new Mutex());
   const isFocused = useIsFocused();
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
@@ -29,19 +29,20 @@ export function useCamera() {
     return () => subscription.remove();
   }, [refreshPermission]);
 
-  // The view unmounts without focus, and a capture that it had started may never settle.
-  useEffect(() => {
-    if (isFocused) return;
-    setViewStatus("starting");
+  const ref = useCallback((view: CameraView | null) => {
+    mountedView.current = view;
+    if (view) return;
+    // The next view has to start again, and a capture of the unmounted one may never settle.
+    setViewStatus((status) => (status === "ready" ? "starting" : status));
     captureMutex.current = new Mutex();
-  }, [isFocused]);
+  }, []);
 
   /** Runs one capture at a time, because iOS refuses overlapping ones. */
   const runCapture = useCallback(
     <Result>(capture: (view: CameraView) => Promise<Result>) =>
       captureMutex.current.runExclusive(() => {
-        if (!ref.current) throw new Error("runCapture requires a mounted CameraView.");
-        return capture(ref.current);
+        if (!mountedView.current) throw new Error("runCapture requires a mounted CameraView.");
+        return capture(mountedView.current);
       }),
     [],
   );

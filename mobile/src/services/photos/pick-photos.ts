@@ -4,11 +4,15 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 import { flattenTransparency } from "./flatten-transparency";
 import { type Photo, PhotoError } from "./photo";
 
-/** Below 1 the picker re-encodes, which keeps an ordinary phone photo under MAX_PHOTO_BYTES. */
-const PICKER_QUALITY = 0.8;
+/**
+ * Below 1 the picker re-encodes, which keeps an iPhone's photo under MAX_PHOTO_BYTES. Android
+ * reports the original's size either way, and would decode each photo before any limit is checked.
+ */
+const PICKER_QUALITY = Platform.OS === "android" ? 1 : 0.8;
 const MIME_TYPES_WITH_ALPHA = ["image/png", "image/webp", "image/gif"];
 
 /** Opens the gallery. Returns no assets when the user cancels. */
