@@ -25,11 +25,13 @@ export interface SheetProps {
   title: string;
   /** Called for the close button, the backdrop and Android's back button. */
   onClose: () => void;
+  /** Called once the system has presented the sheet. */
+  onShow?: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet. It is a modal, so it covers the tab bar and toasts; show its errors inside it. */
-export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
+export function Sheet({ isVisible, title, onClose, onShow, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -43,6 +45,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <GestureHandlerRootView>
         <Pressable

@@ -18,6 +18,7 @@ export function ExportProgressSheet({ fileExport }: { fileExport: FileExport }) 
       isVisible={state.status !== "idle"}
       title={state.status === "failed" ? t("progress.failed") : t("progress.title")}
       onClose={fileExport.cancelExport}
+      onShow={fileExport.reportSheetShown}
     >
       {state.status === "running" && (
         <>

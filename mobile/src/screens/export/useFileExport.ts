@@ -17,6 +17,7 @@ export interface FileExport {
   store: StoreApi<FileExportState>;
   startExport: (buildFile: FileBuilder) => void;
   cancelExport: () => void;
+  reportSheetShown: () => void;
 }
 
 /** Builds a file and opens the share sheet with it. Render `ExportProgressSheet` with the result. */
@@ -24,6 +25,8 @@ export function useFileExport(): FileExport {
   const { sharing, storage } = useAppServices();
   const [store] = useState(() => createStore<FileExportState>(() => ({ status: "idle" })));
   const activeController = useRef<AbortController>(null);
+  const sheetPresentation = useRef<Promise<void>>(null);
+  const resolvePresentation = useRef<() => void>(null);
   useEffect(() => () => activeController.current?.abort(), []);
 
   const runExport = async (buildFile: FileBuilder, signal: AbortSignal) => {
@@ -37,6 +40,8 @@ export function useFileExport(): FileExport {
         loadFont: createBundledFontLoader(storage.files),
         reportProgress: createProgressReporter(signal, showProgress),
       });
+      // iOS cannot present the share sheet from a modal that is still appearing.
+      await sheetPresentation.current;
       if (signal.aborted) return;
       // The progress sheet stays open, since iOS closes a share sheet with the modal below it.
       showProgress(1);
@@ -48,7 +53,10 @@ export function useFileExport(): FileExport {
   };
 
   const startExport = (buildFile: FileBuilder) => {
-    if (store.getState().status === "running") return;
+    const { status } = store.getState();
+    if (status === "running") return;
+    if (status === "idle")
+      sheetPresentation.current = new Promise((resolve) => (resolvePresentation.current = resolve));
     activeController.current = new AbortController();
     void runExport(buildFile, activeController.current.signal);
   };
@@ -58,5 +66,7 @@ export function useFileExport(): FileExport {
     store.setState({ status: "idle" }, true);
   };
 
-  return { store, startExport, cancelExport };
+  const reportSheetShown = () => resolvePresentation.current?.();
+
+  return { store, startExport, cancelExport, reportSheetShown };
 }
