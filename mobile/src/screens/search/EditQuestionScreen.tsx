@@ -10,6 +10,7 @@ import { Screen } from "../../components/Screen";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import type { ScreenProps } from "../../navigation/types";
 import { useScope } from "../../offline/react/useSession";
+import { useStoredDraft } from "../../offline/react/useStoredDraft";
 import { startTextSearch } from "../../services/search/searches";
 import { PhotoPreview } from "../photo/PhotoPreview";
 
@@ -17,7 +18,15 @@ export function EditQuestionScreen({ route: { params }, navigation }: ScreenProp
   const { t } = useTranslation("search");
   const scope = useScope();
   const initialText = params?.text ?? "";
-  const [text, setText] = useState(initialText);
+  const { restoredDraft, saveDraft } = useStoredDraft<{ text: string }>(
+    `question:${params?.searchId ?? "new"}`,
+  );
+  const [typedText, setTypedText] = useState<string>();
+  const text = typedText ?? restoredDraft?.text ?? initialText;
+  const changeText = (nextText: string) => {
+    setTypedText(nextText);
+    saveDraft({ text: nextText });
+  };
   const submission = useMutation({
     mutationFn: () => startTextSearch(scope, text.trim(), params?.searchId),
   });
@@ -51,7 +60,7 @@ export function EditQuestionScreen({ route: { params }, navigation }: ScreenProp
       <Field
         label={t("yourQuestion")}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         multiline
         autoFocus
         autoCorrect={false}

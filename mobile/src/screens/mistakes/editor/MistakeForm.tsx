@@ -1,4 +1,5 @@
 import { type Subject, SUBJECTS } from "@dogear/contract";
+import { useEffect } from "react";
 import { type Control, useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
@@ -19,20 +20,38 @@ type TextFieldName = Exclude<keyof MistakeFormValues, "subject">;
 interface MistakeFormProps {
   title: string;
   initialValues: MistakeFormValues;
+  /** A stored draft, which replaces `initialValues` and counts as unsaved. */
+  restoredValues?: MistakeFormValues;
   /** With a photo, the question's text is optional. */
   photoKey?: string | null;
   questionHint?: string;
   focusedField?: TextFieldName;
+  onChange: (values: MistakeFormValues) => void;
   saveValues: (values: MistakeFormValues) => Promise<unknown>;
   onSaved: () => void;
 }
 
-export function MistakeForm({ title, photoKey, focusedField, ...props }: MistakeFormProps) {
+export function MistakeForm({
+  title,
+  photoKey,
+  focusedField,
+  restoredValues,
+  onChange,
+  ...props
+}: MistakeFormProps) {
   const { t } = useTranslation(["mistakes", "common"]);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: props.initialValues });
+  const { control, handleSubmit, formState, subscribe } = useForm({
+    defaultValues: restoredValues ?? props.initialValues,
+  });
   const { field: subjectField } = useController({ control, name: "subject" });
   const saving = useSaveAndClose(props.saveValues, props.onSaved);
   const submitForm = handleSubmit((values) => saving.mutate(values));
+  const hasChanges = formState.isDirty || restoredValues !== undefined;
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }),
+    [subscribe, onChange],
+  );
 
   const footer = (
     <>
@@ -70,7 +89,7 @@ export function MistakeForm({ title, photoKey, focusedField, ...props }: Mistake
         placeholder={t("editor.notePlaceholder")}
         autoFocus={focusedField === "myNote"}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty && !saving.isSuccess} />
+      <UnsavedChangesGuard hasUnsavedChanges={hasChanges && !saving.isSuccess} />
     </Screen>
   );
 }
