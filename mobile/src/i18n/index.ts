@@ -28,6 +28,7 @@ void i18n.use(initReactI18next).init({
   resources: { en: collectResources("en"), zh: collectResources("zh") },
   defaultNS: "common",
   initAsync: false,
+  showSupportNotice: false,
   // React Native renders strings as text, so HTML escaping would show as entities.
   interpolation: { escapeValue: false },
 });

@@ -82,7 +82,7 @@ export const englishErrors = {
   QUOTA_EXCEEDED: {
     title: "Your storage is full",
     message:
-      "This stays on your phone and uploads once there is room. Delete something, or get 20 GB with Membership.",
+      "This stays on your phone and uploads once there is room. Delete something to free up space.",
   },
   FILE_TOO_LARGE: {
     title: "That file is too large",

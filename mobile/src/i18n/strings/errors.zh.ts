@@ -81,7 +81,7 @@ export const chineseErrors = {
   },
   QUOTA_EXCEEDED: {
     title: "云端空间已满",
-    message: "内容仍保存在手机上，有空间后会自动上传。请删除一些内容，或开通会员获得 20 GB。",
+    message: "内容仍保存在手机上，有空间后会自动上传。请删除一些内容来腾出空间。",
   },
   FILE_TOO_LARGE: {
     title: "文件太大了",

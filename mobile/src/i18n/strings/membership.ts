@@ -81,8 +81,7 @@ export const membershipStrings = defineStrings({
       title: "Storage",
       usage: "{{used}} of {{quota}} used",
       full: "Your storage is full",
-      fullDetail:
-        "Nothing is deleted. New pages stay on this phone until you free some space or get Premium.",
+      fullDetail: "Nothing is deleted. New pages stay on this phone and upload once there is room.",
       kinds: {
         documents: "Library",
         mistakes: "Mistake book",
@@ -163,7 +162,7 @@ export const membershipStrings = defineStrings({
       title: "存储空间",
       usage: "已用 {{used}}，共 {{quota}}",
       full: "存储空间已满",
-      fullDetail: "内容不会被删除。新页面会留在这台手机上，清理空间或开通会员后自动上传。",
+      fullDetail: "内容不会被删除。新页面会留在这台手机上，有空间后自动上传。",
       kinds: {
         documents: "资料库",
         mistakes: "错题本",

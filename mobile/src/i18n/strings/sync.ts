@@ -28,6 +28,8 @@ export const syncStrings = defineStrings({
     blockedFiles_other: "{{count, number}} files waiting for room",
     refusedTitle_one: "{{count, number}} item couldn't be saved to your account",
     refusedTitle_other: "{{count, number}} items couldn't be saved to your account",
+    quotaMessageWithOffer:
+      "This stays on your phone and uploads once there is room. Delete something, or get 20 GB with Membership.",
     refusedMessage:
       "Nothing is lost from this phone. Shorten any very long text, and tell us in Feedback if this stays.",
     media: {
@@ -80,6 +82,8 @@ export const syncStrings = defineStrings({
     unsentFiles_other: "{{count}} 个文件待上传",
     blockedFiles_other: "{{count}} 个文件等待空间",
     refusedTitle_other: "{{count}} 项内容没能保存到账号",
+    quotaMessageWithOffer:
+      "内容仍保存在手机上，有空间后会自动上传。请删除一些内容，或开通会员获得 20 GB。",
     refusedMessage:
       "手机上的内容不会丢失。请缩短特别长的文字；如果仍未解决，请通过意见反馈告诉我们。",
     media: {
