@@ -29,6 +29,21 @@ const importZones = [
   ),
 ];
 
+/** Chromium and Node have these, so no test would notice their absence. */
+const MISSING_ON_PHONES = [
+  { property: "toSorted" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+  { object: "WebAssembly" },
+  { object: "Buffer" },
+  ...["getRandomValues", "randomUUID", "subtle"].map((property) => ({
+    object: "crypto",
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: "It cannot be relied on in Hermes." }));
+
 export default defineConfig(
   globalIgnores([
     "**/dist/",
@@ -67,6 +82,14 @@ export default defineConfig(
       "no-restricted-imports": ["error", { patterns: ["@dogear/dev-*"] }],
       "no-restricted-globals": ["error", "__DEV__"],
     },
+  },
+  {
+    files: [
+      "mobile/src/**/*.{ts,tsx}",
+      "packages/{contract/src,text/src,vision/src/edges}/**/*.ts",
+    ],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-properties": ["error", ...MISSING_ON_PHONES] },
   },
   {
     files: ["{mobile,dev/app}/**/*.{ts,tsx}"],
