@@ -11,6 +11,14 @@ test.each([1, 12, 123])("the sibling with the number %i comes first", (count) =>
   expect(matches.map((match) => match.verdict)).toEqual(["same", "differs", "differs"]);
 });
 
+test("mistyped text finds its own stem before shorter stems that it contains", () => {
+  const ending = "with a tree at each end. How many trees are planted?";
+  const stem = `Trees are planted every 4 m along one side of a path 985 m long, ${ending}`;
+  const shorterStems = Array.from("ABCDEFGHIJ", (letter) => `${letter} ${ending}`);
+  const text = `Trees are planed every 4 m along one side of a pth 985 m long, ${ending}`;
+  expect(rankStems({ text }, [...shorterStems, stem])[0].candidate.stem).toBe(stem);
+});
+
 test("the central question outranks a neighbor that is read better and has many siblings", () => {
   const query = createRecognizedQuery(
     `2. ${createBookStem(80)}\n3. ${ROPE.replace("平均", "平")}\n4. 求下面各数`,
