@@ -9,7 +9,7 @@ const ELLIPSIS_AFTER_DIGIT = /(?<=\d)\s*\.{2,}/g;
 const TRAILING_DECIMAL_ZEROS = /(?<=\d)(?:(\.\d*[1-9])|\.)0+(?!\d)/g;
 const REDUNDANT_PARENTHESES = /\((\d+\/\d+)\)|(?<=[√^])\((\d+)\)/g;
 const EMPTY_BLANK_OR_DOLLAR_SIGN = /\(\s*\)|\$/g;
-const RATIO_COLON = /(?<=\d)\s*[:∶]\s*(?=\d)/g;
+const RATIO_COLON = /(?<=\d)\s*:\s*(?=\d)/g;
 /** A period before a digit is a decimal point unless it ends a word, so `.5` never reads as `5`. */
 const PUNCTUATION = /(?:[\s,。;:?"_]|\.(?!\d)|(?<=[a-z.])\.)+/g;
 

@@ -4,7 +4,7 @@ const ENGLISH_NUMBER_WORD =
 const CHINESE_DECIDING_WORD =
   /[不没无非最多少大小加减乘除和差积商增正负奇偶长短宽高低快慢对错前后左右内外升降米克吨元角分时秒]/;
 const ENGLISH_DECIDING_WORD =
-  /\b(?:no[rt]?|none|never|neither|cannot|except|more|most|less|least|few\w*|\w+est|last|(?:in|de)creas\w+|m(?:ax|in)\w*|sum|difference|product|quotient|odd|even|true|false|(?:in)?correct|before|after|area|perimeter|\w*met(?:er|re)s?|\w*grams?|[ckm]?[mgl])\b/i;
+  /\b(?:no[rt]?|none|never|neither|cannot|except|more|most|less|least|few\w*|\w+est|older|lower|last|(?:in|de)creas\w+|m(?:ax|in)\w*|sum|difference|product|quotient|odd|even|true|false|(?:in)?correct|before|after|area|perimeter|\w*met(?:er|re)s?|\w*grams?|[ckm]?[mgl])\b/i;
 
 export function hasNumberWord(text: string): boolean {
   return CHINESE_NUMERAL.test(text) || ENGLISH_NUMBER_WORD.test(text);

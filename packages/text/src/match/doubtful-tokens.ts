@@ -6,7 +6,6 @@ import { joinTokens, type Token } from "./tokens";
 const MIN_DIGIT_CONFIDENCE = 0.5;
 /** Recognition can lose these without any drop in confidence. */
 const FAINT_MARKS = /[.^/√()'-]/g;
-const BARE_CALCULATION = /^\d+[+\-x÷][\d.+\-x÷()=]+$/;
 const FLATTENED_POWER_OF_TEN = /(?<=\dx10)[1-9](?![\d.])/g;
 
 /** Twins have the same skeleton: they differ only in digits and faint marks. */
@@ -34,12 +33,6 @@ function listContestedIndexes(twin: Comparison): number[] {
     : edits.filter(couldBeMisreading).map((edit) => edit.queryRange.start);
 }
 
-/** Some books print 3.14 with a gap, so `3. 14×25` on its own may not be question 3. */
-function mayStartInsideDecimal({ stem, query, block }: Comparison): boolean {
-  const numberedLines = query.lines.filter((line) => line.questionNumber !== null);
-  return block.start > 0 && numberedLines.length === 1 && BARE_CALCULATION.test(stem.keys);
-}
-
 /**
  * Lists the matched tokens, of both texts, whose agreement may be an accident of recognition: a
  * digit read with low confidence, or `104` where the paper may have `10⁴`.
@@ -55,7 +48,6 @@ export function listDoubtfulTokens(comparison: Comparison, rivals: Comparison[])
     ...twins.flatMap(listContestedIndexes),
     ...Array.from(query.keys.matchAll(FLATTENED_POWER_OF_TEN), (match) => match.index),
   ]);
-  if (mayStartInsideDecimal(comparison)) contestedIndexes.add(runs[0].queryStart);
   const isDoubtful = (index: number) => {
     const { kind, confidence } = query.tokens[index];
     // An exponent is small, and a raised 3 is often read as a 2.

@@ -32,7 +32,12 @@ export interface Edit {
 
 const CONTEXT_LENGTH = 6;
 
-function getTextBetween({ foldedText, tokens }: TokenizedText, start: number, end: number): string {
+/** Returns the folded text after the token at `start - 1` and before the token at `end`. */
+export function getTextBetween(
+  { foldedText, tokens }: TokenizedText,
+  start: number,
+  end: number,
+): string {
   return foldedText.slice((tokens[start - 1]?.offset ?? -1) + 1, tokens[end]?.offset);
 }
 

@@ -1,4 +1,5 @@
 import type { VerdictReason } from "@dogear/contract";
+import { BLANK } from "./blanks";
 import type { Comparison } from "./comparison";
 import { hasNumberWord } from "./deciding-words";
 import { type Edit, getEditedWords } from "./edits";
@@ -22,7 +23,7 @@ function extendsFormula({ stemTokens, queryTokens, tokensBefore, tokensAfter }: 
 }
 
 function fillsBlank({ stemTokens, stemText }: Edit): boolean {
-  return stemTokens.length === 0 && /\(\s*\)|__/.test(stemText);
+  return stemTokens.length === 0 && BLANK.test(stemText);
 }
 
 function getReason(edit: Edit, comparison: Comparison): VerdictReason {

@@ -11,16 +11,23 @@ export interface FoldedText {
 
 /** Most characters fold to themselves, and testing for them is faster than NFKC. */
 const CANONICAL_CHARACTER = /[\w ,.\u4e00-\u9fff]/;
+const VULGAR_FRACTION = /[¼-¾⅐-⅞]/;
 /** These keep a change of level visible once NFKC has flattened it. */
-const LEVEL_OPENERS = { superscript: "^(", subscript: "_(", baseline: "" };
+const LEVEL_OPENERS = { superscript: "^(", subscript: "_(", circled: "(", baseline: "" };
 type Level = keyof typeof LEVEL_OPENERS;
 
 function getLevel(character: string): Level {
   if (/[¹²³⁰-ⁿʰ-ʸˡ-ˣᴬ-ᵡᶜᶠᶻ]/.test(character)) return "superscript";
-  return /[₀-ₜ]/.test(character) ? "subscript" : "baseline";
+  if (/[₀-ₜ]/.test(character)) return "subscript";
+  return /[①-⑳]/.test(character) ? "circled" : "baseline";
 }
 
-/** Folds `runs` character by character. `x²` becomes `x^(2)`, and `a₁` becomes `a_(1)`. */
+/** NFKC alone would turn `2½` into `21/2`. */
+function foldCharacter(character: string): string {
+  return foldCharacters(character.replace(VULGAR_FRACTION, " $& "));
+}
+
+/** Folds `runs` character by character: `x²` to `x^(2)`, `a₁` to `a_(1)` and `①` to `(1)`. */
 export function foldRuns(runs: PrintedRun[]): FoldedText {
   const folded: FoldedText = { text: "", sources: [] };
   const appendText = (text: string, source: TextRange) => {
@@ -40,7 +47,7 @@ export function foldRuns(runs: PrintedRun[]): FoldedText {
         if (previousLevel !== "baseline") appendText(")", folded.sources[folded.text.length - 1]);
         appendText(LEVEL_OPENERS[level], source);
       }
-      appendText(isCanonical ? character : foldCharacters(character), source);
+      appendText(isCanonical ? character : foldCharacter(character), source);
       start += character.length;
       previousLevel = level;
     }

@@ -5,8 +5,8 @@ import { isMisspelledWord } from "./misspellings";
 import { isSpeck } from "./specks";
 import { joinTokens, type Token } from "./tokens";
 
-/** Recognition often drops these, and the text around them means the same without them. */
-const REDUNDANT_SIGN = /^[£€¥∠⊙△]$/;
+/** Recognition often drops the sign of `£5` or `△ABC`, which is redundant. That of `3△4` is not. */
+const REDUNDANT_SIGN = /^(?:[£€¥∠]\d|[∠⊙△][A-Z])$/;
 
 function removeSeparators<T extends Token>(tokens: T[]): T[] {
   return tokens.filter((token) => token.kind !== "separator");
@@ -34,15 +34,23 @@ function isDroppedRedundantSign({
   const sign = joinTokens(stemTokens);
   // In `1+2++9`, the adjacent operators show where the ellipsis was.
   const isBetweenSigns = tokensBefore.at(-1)?.kind === "sign" && tokensAfter[0]?.kind === "sign";
-  return REDUNDANT_SIGN.test(sign) || (sign === "…" && isBetweenSigns);
+  const isRedundant =
+    stemTokens.length === 1 && REDUNDANT_SIGN.test(sign + joinTokens(tokensAfter.slice(0, 1)));
+  return isRedundant || (sign === "…" && isBetweenSigns);
 }
 
 /** A period read as a raised dot, or one bracket of a blank. */
-function isStrayPunctuation({ stemTokens, queryTokens, stemText }: Edit): boolean {
+function isStrayPunctuation(
+  { stemTokens, queryTokens, stemText }: Edit,
+  { block }: Comparison,
+): boolean {
+  const reading = joinTokens(queryTokens);
   if (stemTokens.length > 0) return false;
-  return queryTokens.every(({ character }) =>
-    character === "×" ? /[.。]/.test(stemText) : "()".includes(character) && /[(_]/.test(stemText),
-  );
+  if (/^×+$/.test(reading)) return /[.。]/.test(stemText);
+  if (!/^[()]$/.test(reading) || !/[(_]/.test(stemText)) return false;
+  const blockText = joinTokens(block.tokens);
+  // Two extra brackets that pair up are a group, as in `5×(__+__)`.
+  return blockText.split("(").length !== blockText.split(")").length;
 }
 
 /** An ellipsis read as loose dots, or the brace that print puts before a system of equations. */
@@ -57,6 +65,15 @@ function isLayoutMark(
     stem.tokens[stemRange.end]?.start,
   );
   return /^[({]$/.test(reading) && source.includes("\\begin");
+}
+
+/** `②③` read as `2③`, where only the query separates the two. */
+function isBetweenCircledNumbers(
+  { stemTokens, queryTokens, stemRange }: Edit,
+  { stem, stemSource }: Comparison,
+): boolean {
+  if (stemTokens.length > 0 || joinTokens(queryTokens) !== " ") return false;
+  return /^[①-⑳]{2}/.test(stemSource.slice(stem.tokens[stemRange.start - 1]?.start));
 }
 
 /** A question number whose period was lost or smeared. No stem begins with the unit of a missing number. */
@@ -75,8 +92,9 @@ export function isHarmlessMisreading(edit: Edit, comparison: Comparison): boolea
   return (
     hasOnlyLookalikes(edit, comparison) ||
     isDroppedRedundantSign(edit) ||
-    isStrayPunctuation(edit) ||
+    isStrayPunctuation(edit, comparison) ||
     isLayoutMark(edit, comparison) ||
+    isBetweenCircledNumbers(edit, comparison) ||
     isSpeck(edit, comparison) ||
     isBareQuestionNumber(edit) ||
     isMisspelledWord(edit, comparison)

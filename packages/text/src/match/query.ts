@@ -20,6 +20,8 @@ export interface SearchQuery {
 export interface QueryLine extends TextRange {
   /** The number of the question that the line seems to begin, such as 12 for `12. Find…`. */
   questionNumber: number | null;
+  /** True for `2)`, which below `1.` is a part or a condition rather than the next question. */
+  hasBracketedNumber: boolean;
   /** The offset at which the text after that number starts. */
   contentStart: number;
   /** From the crop's center to the nearest point of the line, in fractions of the crop. */
@@ -40,6 +42,8 @@ export interface PreparedQuery extends TokenizedText {
 
 const QUESTION_NUMBER =
   /^\s*(?:Q|例|第)?([\d０-９]{1,3})\s*(?:[.．](?![\d０-９])|[.．](?=\d{4}年|\d\d世纪)|[、，,)）题](?!\s*[\d０-９]))/;
+/** The 2 of `2, -4, 8` or `2，x，8` is an item of the list. */
+const LEADING_LIST = /^\s*\d+\s*[、，,]\s*[-−+√a-z][\d./]*\s*[、，,]/;
 
 function getCenterDistance({ x, y, width, height }: Rectangle): number {
   const horizontalGap = Math.max(0, x - 0.5, 0.5 - x - width);
@@ -59,11 +63,13 @@ function splitTypedLines(text: string): PhotoLine[] {
 }
 
 function createQueryLine(text: string, { start, end, box }: PhotoLine): QueryLine {
-  const numberMatch = QUESTION_NUMBER.exec(text.slice(start, end));
+  const lineText = text.slice(start, end);
+  const numberMatch = LEADING_LIST.test(lineText) ? null : QUESTION_NUMBER.exec(lineText);
   return {
     start,
     end,
     questionNumber: numberMatch ? Number(numberMatch[1].normalize("NFKC")) : null,
+    hasBracketedNumber: /[)）]$/.test(numberMatch?.[0] ?? ""),
     contentStart: start + (numberMatch?.[0].length ?? 0),
     centerDistance: getCenterDistance(box),
   };

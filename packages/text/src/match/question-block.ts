@@ -11,10 +11,29 @@ export interface QuestionBlock extends TextRange {
   centerDistance: number;
   /** True when the center of the crop is on another question. */
   isNeighbor: boolean;
+  /** Text outside the block that applies to it, such as "Round to the nearest ten". */
+  instructionTokens: QueryToken[];
 }
 
 function getMinCenterDistance(lines: QueryLine[]): number {
   return Math.min(...lines.map((line) => line.centerDistance));
+}
+
+function isLaterQuestion(line: QueryLine, firstLine: QueryLine): boolean {
+  const isPart = line.hasBracketedNumber && !firstLine.hasBracketedNumber;
+  return !isPart && (line.questionNumber ?? 0) > (firstLine.questionNumber ?? 0);
+}
+
+/**
+ * Text above question 1 is an instruction for every question. Above a higher number it may be the
+ * end of the previous question in a photo, but nobody types that.
+ */
+function listInstructionTokens(query: PreparedQuery, blockStart: number): QueryToken[] {
+  const listStartLine = query.lines.find(({ questionNumber, start }) => {
+    const isListStart = query.isPhoto ? questionNumber === 1 : questionNumber !== null;
+    return isListStart && start < blockStart;
+  });
+  return query.tokens.filter((token) => token.start < (listStartLine?.start ?? 0));
 }
 
 /**
@@ -31,12 +50,11 @@ export function findQuestionBlock(query: PreparedQuery, runs: CommonRun[]): Ques
   const firstLine = lines
     .filter((line) => line.questionNumber !== null && line.contentStart <= firstToken.start)
     .at(-1);
-  const ownNumber = firstLine?.questionNumber ?? null;
   const nextQuestionLine = lines
     .slice(lastToken.lineIndex + 1)
-    .find(({ questionNumber }) => ownNumber !== null && (questionNumber ?? 0) > ownNumber);
-  // What precedes question 1 is not a neighbor but an instruction, such as "Round to the nearest ten".
-  const hasInstruction = ownNumber === 1 && firstLine !== lines[0];
+    .find((line) => firstLine && isLaterQuestion(line, firstLine));
+  // No neighbor precedes question 1, so the text above it is part of it.
+  const hasInstruction = firstLine?.questionNumber === 1 && firstLine !== lines[0];
   const start = firstLine && !hasInstruction ? firstLine.contentStart : 0;
   const end = nextQuestionLine?.start ?? Infinity;
 
@@ -49,5 +67,6 @@ export function findQuestionBlock(query: PreparedQuery, runs: CommonRun[]): Ques
     matchedLineIndexes,
     centerDistance: getMinCenterDistance([...matchedLineIndexes].map((index) => lines[index])),
     isNeighbor: getMinCenterDistance(blockLines) > getMinCenterDistance(lines),
+    instructionTokens: listInstructionTokens(query, start),
   };
 }

@@ -3,9 +3,14 @@ import { getCharacterWeight } from "../shingles";
 import type { PrintedRun } from "../tex/printed-runs";
 import { foldRuns } from "./folded-text";
 import { maskFormatting } from "./mask-formatting";
+import { OPERAND_END, OPERAND_START } from "./operand-patterns";
 
-const OPERAND_END = /(?:\d|(?<![A-Za-z])[a-z])$/;
-const OPERAND_START = /^(?:[\d-]|(?!a [a-z\d])[a-z](?![a-z]))/;
+const PRECEDING_OPERAND = new RegExp(`${OPERAND_END}$`);
+const FOLLOWING_OPERAND = new RegExp(`^${OPERAND_START}`);
+const MIXED_NUMBER = /^\d {1,2}\d+\/\d/;
+/** Chinese writes this between the parts of a mixed number. */
+const MIXED_NUMBER_SEPARATOR = "又";
+const GENOTYPE = /^(?:([a-z])\1)+$/i;
 
 /** A `separator` stands between two operands, so that `1, 2` is not `12` and `x, y` is not `xy`. */
 export type TokenKind = "digit" | "separator" | "sign" | "letter" | "ideograph";
@@ -28,7 +33,6 @@ export interface TokenizedText {
 
 function getKind(character: string): TokenKind {
   if (character >= "0" && character <= "9") return "digit";
-  if (character === " ") return "separator";
   if (character >= "\u3040") return "ideograph";
   return /\p{L}/u.test(character) ? "letter" : "sign";
 }
@@ -39,21 +43,28 @@ function getKey({ character }: Token): string {
 
 /** True when the masked text from `start` to `end` keeps two operands apart. */
 function isSeparator(foldedText: string, start: number, end: number): boolean {
-  if (/\d/.test(foldedText[start - 1]) && /\d/.test(foldedText[end])) return true;
+  const adjacentCharacters = foldedText[start - 1] + foldedText[end];
+  if (/^\d\d$/.test(adjacentCharacters)) return true;
+  // A capital forms one operand only with another capital, so `AB=3 BC=4` needs no comma.
+  const hasOneCapital = adjacentCharacters.replace(/[A-Z]/g, "").length === 1;
   return (
     /[,;]/.test(foldedText.slice(start, end)) &&
-    OPERAND_END.test(foldedText.slice(Math.max(0, start - 2), start)) &&
-    OPERAND_START.test(foldedText.slice(end, end + 3))
+    !hasOneCapital &&
+    PRECEDING_OPERAND.test(foldedText.substring(start - 2, start)) &&
+    FOLLOWING_OPERAND.test(foldedText.slice(end, end + 3))
   );
+}
+
+/** Distinguishes the mixed number `2 1/3` from the list `2, 1/3`. */
+function getSeparatorCharacter(foldedText: string, start: number): string {
+  return MIXED_NUMBER.test(foldedText.slice(start - 1)) ? MIXED_NUMBER_SEPARATOR : " ";
 }
 
 export function tokenizeRuns(runs: PrintedRun[]): TokenizedText {
   const { text: foldedText, sources } = foldRuns(runs);
   const maskedText = maskFormatting(foldedText).replace(/\s/g, " ");
   const tokens: Token[] = [];
-  const addToken = (offset: number) => {
-    const character = maskedText[offset];
-    const kind = getKind(character);
+  const addToken = (offset: number, character: string, kind: TokenKind) => {
     const weight = kind === "separator" ? 0 : getCharacterWeight(character.charCodeAt(0));
     const { start, end } = sources[offset];
     tokens.push({ character, kind, weight, offset, start, end });
@@ -63,8 +74,10 @@ export function tokenizeRuns(runs: PrintedRun[]): TokenizedText {
     if (maskedText[offset] === " ") continue;
     const previous = tokens.at(-1);
     const gapStart = previous ? previous.offset + 1 : offset;
-    if (gapStart < offset && isSeparator(foldedText, gapStart, offset)) addToken(gapStart);
-    addToken(offset);
+    if (gapStart < offset && isSeparator(foldedText, gapStart, offset)) {
+      addToken(gapStart, getSeparatorCharacter(foldedText, gapStart), "separator");
+    }
+    addToken(offset, maskedText[offset], getKind(maskedText[offset]));
   }
   return { foldedText, tokens, keys: tokens.map(getKey).join("") };
 }
@@ -100,4 +113,9 @@ export function findWordEnd(text: string, offset: number): number {
 /** Returns the run of Latin letters that contains `token`. */
 export function getWord({ foldedText }: TokenizedText, { offset }: Token): string {
   return foldedText.slice(findWordStart(foldedText, offset), findWordEnd(foldedText, offset));
+}
+
+/** True for pairs of alleles such as `Aabb`, which look like a word but depend on every letter's case. */
+export function isGenotype(word: string): boolean {
+  return GENOTYPE.test(word);
 }

@@ -1,4 +1,6 @@
 import type { MatchDifferences, Verdict, VerdictReason } from "@dogear/contract";
+import { listAmbiguousTokens } from "./ambiguous-notation";
+import { listMovedBlankTokens } from "./blanks";
 import type { Comparison } from "./comparison";
 import { listDoubtfulTokens } from "./doubtful-tokens";
 import type { Edit } from "./edits";
@@ -7,11 +9,17 @@ import { hasFigureReference } from "./figure-reference";
 import { classifyEdit, type Finding } from "./findings";
 import { markDifferences } from "./marks";
 import { isHarmlessMisreading } from "./misreadings";
+import type { Token } from "./tokens";
 
 export interface Assessment {
   verdict: Verdict;
   reason: VerdictReason | null;
   differences: MatchDifferences;
+}
+
+interface Doubt {
+  reason: VerdictReason;
+  tokens: Token[];
 }
 
 /** The first of these that applies is the reason given. */
@@ -35,6 +43,21 @@ function listMaterialEdits(comparison: Comparison): Edit[] {
   );
 }
 
+/** Lists what may distinguish the two questions where their tokens agree. */
+function listDoubts(comparison: Comparison, rivals: Comparison[]): Doubt[] {
+  const { query, block } = comparison;
+  const doubts: Doubt[] = [
+    { reason: "unreadable", tokens: listDoubtfulTokens(comparison, rivals) },
+    { reason: "extra_parts", tokens: block.instructionTokens },
+    {
+      reason: query.isPhoto ? "unreadable" : "values_differ",
+      tokens: listAmbiguousTokens(comparison),
+    },
+    { reason: "missing_parts", tokens: listMovedBlankTokens(comparison) },
+  ];
+  return doubts.filter(({ tokens }) => tokens.length > 0);
+}
+
 /** The verdict is `same` only when no material edit remains, and nothing else is in doubt. */
 export function assessComparison(
   comparison: Comparison,
@@ -47,8 +70,9 @@ export function assessComparison(
     findings.push({ verdict: "unsure", reason: "figure" });
   }
   if (comparison.block.isNeighbor) findings.push({ verdict: "unsure", reason: "extra_parts" });
-  const doubtfulTokens = listDoubtfulTokens(comparison, rivals);
-  if (doubtfulTokens.length > 0) findings.push({ verdict: "unsure", reason: "unreadable" });
+  const doubts = listDoubts(comparison, rivals);
+  for (const { reason } of doubts) findings.push({ verdict: "unsure", reason });
+  const doubtfulTokens = doubts.flatMap(({ tokens }) => tokens);
 
   const decidingFinding = findings.sort(compareFindings).at(0) ?? { verdict: "same", reason: null };
   return { ...decidingFinding, differences: markDifferences(comparison, edits, doubtfulTokens) };
