@@ -1,6 +1,6 @@
 import type { InterfaceLanguage, Solution } from "@dogear/contract";
 import { solveFamilyQuestion } from "@dogear/curriculum";
-import { mayStartWithDecimal, solveProblem } from "@dogear/curriculum/solver";
+import { mayHaveCubeRoot, mayStartWithDecimal, solveProblem } from "@dogear/curriculum/solver";
 import { convertQueryToPlainText } from "@dogear/text";
 import type { RecognizedPage } from "@dogear/vision";
 import { isReadingDoubtful } from "@dogear/vision/math-layout";
@@ -21,8 +21,8 @@ export function findSolution(
     const plainText = page ? text : convertQueryToPlainText(text);
     const solution = solveProblem(plainText, language) ?? solveFamilyQuestion(text);
     if (!solution) return null;
-    const needsConfirmation = page ? isReadingDoubtful(page.lines) : mayStartWithDecimal(text);
-    return { ...solution, needsConfirmation };
+    const isDoubtful = page ? isReadingDoubtful(page.lines) : mayStartWithDecimal(text);
+    return { ...solution, needsConfirmation: isDoubtful || mayHaveCubeRoot(plainText) };
   } catch (error) {
     logger.error(error);
     return null;

@@ -1,2 +1,2 @@
-export { mayStartWithDecimal } from "./reading/question-number";
+export { mayHaveCubeRoot, mayStartWithDecimal } from "./reading/second-reading";
 export { solveProblem } from "./solve-problem";

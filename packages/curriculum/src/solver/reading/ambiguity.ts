@@ -6,6 +6,12 @@ import { assertSupported } from "../unsupported-problem";
 const NON_VARIABLE_LETTER = /[eilo]|[fg] ?\(/;
 const VARIABLE_PRODUCT = /^(?:[abcdmnpqxyz]{2,4}|rs|st|uv|k[xy])$/;
 const UNITS = new Set(["cm", "dm", "mm", "nm", "pm", "yd"]);
+/** `2^2x` may be `2^(2x)`, and `8^2/3` may be `8^(2/3)`. */
+const UNDELIMITED_EXPONENT = /\d\)? ?\^ ?-?\d+(?:[a-z]|\/\d)/;
+/** `200-15%` is 170 on a calculator. */
+const AMOUNT_AND_PERCENTAGE = /^\d{2,}(?:\.\d+)? ?[-+] ?[\d.]+ ?%[ =□]*$/;
+const CUBE_ROOT_BEFORE_BAR = /∛ ?-?\d+ ?\//;
+const RADICAND_BEFORE_BAR = /(?<=√ ?)\d+(?= ?\/ ?\d)/g;
 
 /** Rejects words and units, which the grammar would read as products of variables. */
 export function assertLettersAreVariables(math: string): void {
@@ -15,6 +21,20 @@ export function assertLettersAreVariables(math: string): void {
     const isProduct = VARIABLE_PRODUCT.test(letters) && !UNITS.has(letters) && !hasRepeatedLetter;
     assertSupported(isProduct, `"${letters}" is a word or a unit.`);
   }
+}
+
+/** Rejects notation that has a conventional reading, but that pupils often type for another. */
+export function assertClearNotation(math: string): void {
+  assertSupported(!UNDELIMITED_EXPONENT.test(math), "An exponent may include what follows it.");
+  assertSupported(!AMOUNT_AND_PERCENTAGE.test(math), "A percentage may be a share of the amount.");
+  // A printed problem has no `√9` over 16, so `√9/16` probably means `√(9/16)`.
+  const hasSquareNumerator = Array.from(math.matchAll(RADICAND_BEFORE_BAR)).some(([radicand]) =>
+    Number.isInteger(Math.sqrt(Number(radicand))),
+  );
+  assertSupported(
+    !hasSquareNumerator && !CUBE_ROOT_BEFORE_BAR.test(math),
+    "A root may include the denominator.",
+  );
 }
 
 /** `6÷2(1+2)` has two readings. Textbooks agree only on monomials, as in `6x²÷2x`. */
@@ -36,6 +56,8 @@ export function assertClearJuxtaposition(left: Expression, right: Expression): v
   const content = removeGroup(right);
   // `(2)` after an expression may be the question's marks, and `0.1(6)` a recurring decimal.
   assertSupported(content.kind !== "number", "A bracketed number may not be a factor.");
+  const mayBeLabel = left.kind === "group" && removeGroup(left).kind === "number";
+  assertSupported(!mayBeLabel, "A bracketed number may be the label of an equation.");
   const mayBeMixedNumber =
     left.kind === "number" && content.kind === "fraction" && !hasVariable(content);
   assertSupported(!mayBeMixedNumber, "A bracketed fraction may be part of a mixed number.");

@@ -42,6 +42,7 @@ const PHRASES: Phrase[] = [
   { source: `求?解${FOLLOWING}(?:[一二]元[一二]次)?(?:方程组?|不等式|比例)|求解`, task: "solve" },
   { source: "求(?:未知数)?\\s*([a-z])\\s*(?:的值|$|(?=[:：。.\\n]))", task: "solve" },
   { source: "(?:则|那么)\\s*([a-z])\\s*[=＝]\\s*(?:[(（]\\s*[)）]|[_＿]+)?", task: "solve" },
+  { source: "[,，;；\\s]([a-z])\\s*[=＝]\\s*(?:[(（]\\s*[)）]|[_＿]+|[?？])?$", task: "solve" },
   { source: "(?:solve )?for ([a-z])(?: and [a-z])?", task: "solve" },
   {
     source:
@@ -53,7 +54,10 @@ const PHRASES: Phrase[] = [
     source: `[用列]?(?:竖式|脱式|递等式|简便方法|简便)?(?:计算|运算)${FOLLOWING}[题式]?`,
     task: "calculate",
   },
-  { source: `[口笔]算|算一算|直接写出?得数|求(?:${FOLLOWING}[式比]的)?比?值`, task: "calculate" },
+  {
+    source: `[口笔简巧]算|算一算|直接写出?得数|求(?:${FOLLOWING}[式比]的)?比?值`,
+    task: "calculate",
+  },
   {
     source: `(?:work out|calculate|evaluate|compute|find|what is|what's)(?: the value of)?${EXPRESSION}`,
     task: "calculate",
@@ -62,7 +66,8 @@ const PHRASES: Phrase[] = [
     source: "填空题?|填一填|在(?:括号|方框|横线|□|[(（]\\s*[)）])[里上中内]填上?(?:合适|适当)的数",
   },
   { source: "(?:fill in|fill|find) the (?:blanks?|box|gap|missing (?:number|value)s?)|fill in" },
-  { source: "请|已知|如果|若|并|(?:等于|是)(?:多少|几)|能简算的要简算|检验|验算" },
+  { source: "请|已知|如果|若|并|(?:等于|是)(?:多少|几)|等于$|能简算的要简算|检验|验算" },
+  { source: "[把将](?:它的|其)?解集(?:在数轴上表示(?:出来)?|表示在数轴上)" },
   {
     source:
       "please|fully|completely|and|if|when|show (?:all )?your work(?:ing)?|without (?:using )?a calculator",

@@ -5,13 +5,21 @@ import { assertSupported } from "../unsupported-problem";
 const SUPERSCRIPT = /⁻?[⁰¹²³⁴-⁹]+/g;
 const VULGAR_FRACTION = /(\d?)\s*([¼-¾⅐-⅞])/g;
 const EQUATION_LABEL = /(?:[….·]{2,}|…)?\s*[①②]|[ \t]{2,}[(（][12][)）][ \t]*$/gm;
-const BLANK_FORMS = /\(\s*[?_]*\s*\)|\[\s*\??\s*\]|_+|[?☐▢⬜◻口]/g;
+/** The `(1)` before the first equation has been removed as a question number. */
+const SECOND_EQUATION_LABEL = /(?<=[=＝].*[\n,，;；]\s*)[(（]2[)）]/;
+/** These never group thousands, so `3，125×8` is not 3125×8. */
+const CHINESE_COMMA = /[，、]/g;
+const CUBE_ROOT = /(?<![\da-z)）\]])³√/g;
+const BLANK_FORMS = /\(\s*[?_]*\s*\)|\[\s*\??\s*\]|_+|[?☐▢⬜◻口○△☆]|几|多少/g;
 const GROUPED_THOUSANDS = /(?<![\d.,])[1-9]\d{0,2}(?:,\d{3})+(?![\d,])/g;
 
 /** Rewrites what NFKC would corrupt: it turns `10⁴` into `104` and `2½` into `21/2`. */
 function foldNumerals(text: string): string {
   const rewritten = text
     .replace(EQUATION_LABEL, ";")
+    .replace(SECOND_EQUATION_LABEL, "")
+    .replace(CHINESE_COMMA, ";")
+    .replace(CUBE_ROOT, "∛")
     .replace(SUPERSCRIPT, (exponent) => `^(${foldCharacters(exponent)})`)
     .replace(VULGAR_FRACTION, (_, digit: string, fraction: string) =>
       digit ? `${digit} ${foldCharacters(fraction)}` : `(${foldCharacters(fraction)})`,
@@ -56,7 +64,6 @@ export function normalizeMath(text: string): string {
     .replace(BLANK_FORMS, BLANK)
     .replaceAll("<=", "≤")
     .replaceAll(">=", "≥")
-    .replaceAll("∶", ":")
     .replaceAll("sqrt", "√")
     .replace(/(?<=\d)又(?=\d)/g, " ")
     .replace(/(?<=[\d□] ?)(?:\.{3,6}|remainder|[rR余])(?= ?[\d□])/g, "…")

@@ -24,15 +24,18 @@ const NUMBER_OR_DECIMAL = /^\d{1,2}．\d/;
 
 const NUMBER_OR_MINUEND = /^[(（]\d{1,2}[)）][-−－][(（]/;
 
+/** Without its "number", `(a)(a+1)` or `(2)(x+3)=10` would have brackets that serve no purpose. */
+const NUMBER_OR_FACTOR = /^\s*\((?:\d+|[a-z])\) ?\([^()]*\)\s*(?:[=＝]|$)/;
+
+/** Below `1.x+y=5`, the line `2.3x-y=1` may start with its own number. */
+const SECOND_NUMBER_OR_DECIMAL = /^\s*1[.．]\D.*\n\s*2[.．]\d/;
+
 /** Removes leading question numbers, such as `3.`, `(2)` and `3. (a)`. */
 export function removeQuestionNumbers(text: string): string {
+  assertSupported(!NUMBER_OR_FACTOR.test(text), "A question number could be a factor.");
+  assertSupported(!SECOND_NUMBER_OR_DECIMAL.test(text), "A decimal could be a question number.");
   const remainder = text.trim().replace(QUESTION_NUMBER, "").replace(QUESTION_NUMBER, "");
   assertSupported(!NUMBER_OR_DECIMAL.test(remainder), "A question number could be a decimal.");
   assertSupported(!NUMBER_OR_MINUEND.test(remainder), "A question number could be a minuend.");
   return remainder;
-}
-
-/** `3. 14×2` is read as question 3, but Chinese textbooks print 3.14 with the same gap. */
-export function mayStartWithDecimal(text: string): boolean {
-  return /^\s*\d{1,3}[.．] \d/.test(text);
 }

@@ -12,6 +12,7 @@ test.each([
   "Solve2x+3=7",
   "If 2x+3=7, find the value of x.",
   "已知2x+3=7，则x=（ ）",
+  "2x+3=7, x=?",
 ])("reads the equation in %s", (text) => {
   expect(solveProblem(text)?.answer).toBe("$x = 2$");
 });
@@ -27,11 +28,35 @@ test.each([
   ["(3) - (-2)", "$5$"],
   ["(3)-2+5", "$3$"],
   ["What is 9 − 4?", "$5$"],
+  ["what is 7 times 8", "$56$"],
+  ["56除以7等于几", "$8$"],
+  ["3+5=多少", "$8$"],
+  ["简算 99×2", "$198$"],
+  ["³√8+1", "$3$"],
 ])("reads %s as the calculation of %s", (text, expected) => {
   expect(solveProblem(text)?.answer).toBe(expected);
 });
 
+test("does not read an equation's label as a coefficient", () => {
+  expect(solveProblem("(1)2x+y=5\n(2)x-y=1")?.answer).toBe("$x = 2$, $y = 1$");
+});
+
+test("reads a shape as a blank", () => {
+  expect(solveProblem("○+5=9")?.answer).toContain("= 4");
+});
+
+test("solves an inequality that is also to be drawn", () => {
+  expect(solveProblem("解不等式2x<6，并把解集在数轴上表示出来。")?.answer).toBe("$x < 3$");
+});
+
 describe.each([
+  ["an undelimited exponent or root", ["2^2x=16", "8^2/3", "4^-1/2", "√9/16", "∛8/27"]],
+  ["a percentage added to an amount", ["200-15%", "50+10%="]],
+  ["ambiguous operator words", ["3加5乘2", "7除56"]],
+  [
+    "a question number that may be math",
+    ["3，125×8", "(a)(a+1)", "(2)(x+3)=10", "1.x+y=5\n2.3x-y=1", "2x+y=5\n(3)x-y=1"],
+  ],
   [
     "ambiguous notation",
     [

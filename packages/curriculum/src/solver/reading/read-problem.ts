@@ -12,9 +12,10 @@ import {
 } from "../math/traversal";
 import type { Problem } from "../problem";
 import { assertSupported } from "../unsupported-problem";
-import { assertLettersAreVariables } from "./ambiguity";
+import { assertClearNotation, assertLettersAreVariables } from "./ambiguity";
 import { type InstructedMath, splitInstructions } from "./instructions";
 import { normalizeMath } from "./normalize-math";
+import { replaceOperatorWord } from "./operator-words";
 import { type ParsedMath, parseMath } from "./parse-math";
 
 const MAX_TEXT_LENGTH = 300;
@@ -101,8 +102,9 @@ export function readProblem(text: string): { problem: Problem; language?: Interf
     `The text has over ${MAX_TEXT_LENGTH} characters.`,
   );
   const instructed = splitInstructions(text);
-  const math = normalizeMath(instructed.math);
+  const math = normalizeMath(replaceOperatorWord(instructed.math));
   assertLettersAreVariables(math);
+  assertClearNotation(math);
   const problem = classifyMath(parseMath(math), { ...instructed, math });
   return { problem, language: instructed.language };
 }
