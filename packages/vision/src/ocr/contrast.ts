@@ -4,7 +4,7 @@ const PAPER_LEVEL = 245;
 const INK_LEVEL = 10;
 
 /** Returns a function from a fraction to that quantile of `levels`, which range from 0 to 255. */
-function createQuantileLookup(levels: Float32Array): (fraction: number) => number {
+export function createQuantileLookup(levels: Float32Array): (fraction: number) => number {
   const histogram = new Uint32Array(256);
   for (let index = 0; index < levels.length; index++) histogram[levels[index] | 0]++;
   return (fraction) => {

@@ -1,5 +1,6 @@
 import { findConnectedComponents, type ScalarImage } from "../connected-components";
 import type { LineDetector } from "../engine";
+import { fadePenStrokes } from "../pen-strokes";
 import { getAspectRatio, getRegionPoint, type Point, type Region } from "../region";
 import { sampleRegion } from "../sample-region";
 import { getMean, getSum, getWidthWeightedMedian } from "../statistics";
@@ -12,6 +13,7 @@ const INPUT_STRIDE = 32;
 const MIN_INPUT_MARGIN = 8;
 /** ImageNet's statistics, averaged over the channels. */
 const NORMALIZATION = { mean: 114.5, deviation: 57.6 };
+const TYPICAL_LINE_HEIGHT = 24;
 const MIN_KERNEL_PIXEL_COUNT = 12;
 /** The principal axis of a shorter kernel says nothing about its reading direction. */
 const MIN_DIRECTED_ASPECT_RATIO = 4;
@@ -80,7 +82,10 @@ export function createPaddleLineDetector(
     const width = getInputSide(area.width * scale);
     const height = getInputSide(area.height * scale);
     const paddedArea = { ...area, width: width / scale, height: height / scale };
-    const { data } = await runModel(sampleRegion(image, paddedArea, width, height), NORMALIZATION);
+    const input = sampleRegion(image, paddedArea, width, height);
+    // The network splits a line at a pen stroke, and drops the part under it.
+    fadePenStrokes(input, { lineHeight: TYPICAL_LINE_HEIGHT, opacity: 0 });
+    const { data } = await runModel(input, NORMALIZATION);
     return fitKernels(findKernels({ data, width, height }, thresholds))
       .map((kernel) => unclipRegion(kernel, thresholds.unclipRatio))
       .map((line) => ({

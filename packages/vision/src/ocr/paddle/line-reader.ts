@@ -1,5 +1,6 @@
 import { normalizeContrast } from "../contrast";
 import type { LineReader } from "../engine";
+import { fadePenStrokes } from "../pen-strokes";
 import { getAspectRatio } from "../region";
 import { sampleRegion } from "../sample-region";
 import { clamp } from "../statistics";
@@ -14,6 +15,8 @@ const FRAME_WIDTH = 8;
 /** Slightly narrowed text reads as accurately, keeps more of its spaces, and costs less. */
 const HORIZONTAL_SCALE = 0.85;
 const MAX_CONTRAST_GAIN = 3;
+/** Erasing a stroke damages the print under it, and would hide colored text that it touches. */
+const PEN_STROKE_OPACITY = 0.55;
 const MIN_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 400;
 
@@ -27,6 +30,7 @@ export function createPaddleLineReader(runModel: ModelRunner, dictionary: string
       );
       const width = clamp(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT) * FRAME_WIDTH;
       const input = sampleRegion(image, region, width, INPUT_HEIGHT);
+      fadePenStrokes(input, { lineHeight: INPUT_HEIGHT, opacity: PEN_STROKE_OPACITY });
       normalizeContrast(input.data, MAX_CONTRAST_GAIN);
       const output = await runModel(input, NORMALIZATION);
       lines.push(separateQuestionNumber(decodeCtc(output, dictionary), input));
