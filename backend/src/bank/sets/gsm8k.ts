@@ -20,7 +20,8 @@ const EXPLANATION_REPLACEMENTS: Replacement[] = [
   [/<<[^<>]*>>/g, ""],
   // Keyboard operators become the signs that schools use. An x without a number after it is a variable.
   [/\*|(?<=\d ?)x(?= ?\$?\.?\d)|(?<=[a-z)%] )x(?= \$?\.?\d)/g, "×"],
-  [/(?<=\S) \/ (?=\$?\.?\d)/g, " ÷ "],
+  // In `14 / 1 / 4`, one of the slashes may be a fraction bar, so both stay.
+  [/(?<=\S) \/ (?=\$?\.?\d)(?!\d+ \/ \d)(?<!\/ \d+ \/ )/g, " ÷ "],
   [/(?<=[\d)%])-(?=[$(]?\.?\d[\d.,$()%×+/ -]*=)/g, " - "],
   [/(?<![<>=])[=+×](?![<>=])/g, " $& "],
 ];

@@ -85,6 +85,11 @@ describe("GSM8K", () => {
     expect(convertGsm8kRecord(source, "test-0")).toMatchObject(expected);
   });
 
+  it("keeps slashes of which one may be a fraction bar", () => {
+    const answer = "It lasts 14 / 1 / 4 = 56 washes\n#### 56";
+    expect(convertGsm8kRecord({ ...source, answer }, "test-0").explanation).toContain("14 / 1 / 4");
+  });
+
   it("names only points that the curriculum has", () => {
     const pointIds = [findWordProblemPointId(""), ...POINT_RULES.map(([pointId]) => pointId)];
     expect(listKnowledgePoints().map(({ id }) => id)).toEqual(expect.arrayContaining(pointIds));
@@ -111,6 +116,10 @@ describe("GAOKAO", () => {
   it("removes headings and editorial remarks", () => {
     const analysis = "【解答】解：两数相加。\n故选： B。\n【点评】本题是基础题。";
     expect(convertExample({ analysis }).explanation).toBe("两数相加。\n故选：B。");
+  });
+
+  it("corrects 入 that the publisher misread as 人", () => {
+    expect(convertExample({ question: "年收人是多少？" }).stem).toBe("年收入是多少？");
   });
 
   it("shows a table as one line a row", () => {
