@@ -42,10 +42,12 @@ questions:
       steps: |
         “能否”包含能和不能两个方面，“身体健康”只有一个方面，前后不对应。
         不能坚持锻炼当然不是健康的保证，所以删去“能否”。
+        改法不止一种，也可以把后半句改成“是身体是否健康的关键”。
       answer: 坚持锻炼，是身体健康的保证。
     en:
       stem: "Correct this Chinese sentence: 能否坚持锻炼，是身体健康的保证。"
       steps: |
         能否 means "whether or not", which covers two cases, but the second half covers only one.
         Not exercising cannot guarantee health, so delete 能否.
+        Changing the second half to 是身体是否健康的关键 is also correct.
       answer: 坚持锻炼，是身体健康的保证。
