@@ -15,6 +15,11 @@ test("a tap on nested boxes selects the inner one", () => {
   expect(findTappedItem([HALF_PAGE, LINE], { x: 0.3, y: 0.21 })).toBe(LINE);
 });
 
+test("a tap on a badge selects its box, even where the next box overlaps it", () => {
+  const nextLine = { box: { x: 0, y: 0.48, width: 1, height: 0.05 } };
+  expect(findTappedItem([nextLine, HALF_PAGE], { x: 0.99, y: 0.49 })).toBe(HALF_PAGE);
+});
+
 test("a box that is dragged off the page ends at its edge", () => {
   expect(createBoxBetween({ x: 0.5, y: 0.5 }, { x: -0.2, y: 1.3 })).toEqual({
     x: 0,

@@ -29,7 +29,14 @@ function getDistance({ x, y, width, height }: Rectangle, point: Point): number {
   );
 }
 
-/** A one-line box is thinner than a finger, so a tap near it counts. Of nested boxes, the smallest wins. */
+function getBadgeDistance({ x, y, width, height }: Rectangle, point: Point): number {
+  return Math.hypot(x + width - point.x, y + height - point.y);
+}
+
+/**
+ * A one-line box is thinner than a finger, so a tap near it counts. Where boxes overlap, the one
+ * with the nearest badge wins, which for nested boxes is the inner one.
+ */
 export function findTappedItem<Item extends { box: Rectangle }>(
   items: Item[],
   point: Point,
@@ -39,7 +46,7 @@ export function findTappedItem<Item extends { box: Rectangle }>(
     .sort(
       (first, second) =>
         getDistance(first.box, point) - getDistance(second.box, point) ||
-        getArea(first.box) - getArea(second.box),
+        getBadgeDistance(first.box, point) - getBadgeDistance(second.box, point),
     )
     .at(0);
 }
