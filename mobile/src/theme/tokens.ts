@@ -14,9 +14,6 @@ export const fontFamilies = {
   extraBold: "PlusJakartaSans_800ExtraBold",
 } as const;
 
-/** The font's ligatures would draw the x of `3x-7` as a multiplication sign. */
-export const NO_LIGATURES: TextStyle = { fontVariant: ["no-common-ligatures", "no-contextual"] };
-
 export const typography = {
   display: { fontFamily: fontFamilies.extraBold, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 36 },
