@@ -1,6 +1,7 @@
 import Maximize from "lucide-react-native/icons/maximize";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Search from "lucide-react-native/icons/search";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { DarkScope } from "../../components/DarkScope";
@@ -9,6 +10,7 @@ import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { useLayoutSize } from "../../components/useLayoutSize";
+import type { ScreenProps } from "../../navigation/types";
 import { WHOLE_PHOTO } from "../../services/photos/photo";
 import { CameraControls } from "./CameraControls";
 import { CameraPreview } from "./CameraPreview";
@@ -17,12 +19,15 @@ import { PhotoCropper } from "./PhotoCropper";
 import { useCamera } from "./useCamera";
 import { useQuestionCapture } from "./useQuestionCapture";
 
-export function CaptureQuestionScreen() {
+export function CaptureQuestionScreen({ navigation }: ScreenProps<"CaptureQuestion">) {
   const { t } = useTranslation("capture");
   const camera = useCamera();
   const [previewSize, handlePreviewLayout] = useLayoutSize();
   const { draft, setDraft, isBusy, error, ...capture } = useQuestionCapture(camera, previewSize);
   const discardDraft = () => setDraft(null);
+
+  // The left handles lie where iOS starts its back swipe.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   const draftTools = draft && (
     <>
