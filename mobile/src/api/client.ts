@@ -1,5 +1,6 @@
 import { DEVICE_ID_HEADER, TIME_ZONE_HEADER } from "@dogear/contract";
 import axios, { type AxiosInstance, isAxiosError } from "axios";
+import { getDeviceTimeZone } from "../device/time-zone";
 import { ApiError, type ApiErrorCode, convertAxiosError, isTokenRejection } from "./api-error";
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -34,7 +35,7 @@ export function createApiClient(
   });
 
   client.interceptors.request.use((config) => {
-    config.headers.set(TIME_ZONE_HEADER, Intl.DateTimeFormat().resolvedOptions().timeZone);
+    config.headers.set(TIME_ZONE_HEADER, getDeviceTimeZone());
     config.headers.set("Accept-Language", getLanguage());
     if (!credentials) return config;
 
