@@ -1,4 +1,4 @@
-import { type MultilingualEngine, recognizeText } from "@dogear/vision/multilingual";
+import { type MultilingualEngine, recognizeTextInLanguage } from "@dogear/vision/multilingual";
 import { FAST_PROFILE } from "@dogear/vision/ocr";
 import {
   READY_MESSAGE_ID,
@@ -28,7 +28,7 @@ async function runRequest(request: RecognizerRequest): Promise<ResponseMessage["
     case "recognizePhoto": {
       if (!engine) throw new Error("loadEngine must precede recognizePhoto.");
       const image = await decodeImage(takeFile("photo"));
-      return recognizeText(image, request.language, engine, FAST_PROFILE);
+      return recognizeTextInLanguage(image, request.language, engine, FAST_PROFILE);
     }
   }
 }

@@ -1,4 +1,4 @@
 export * from "./language-support";
 export * from "./multilingual-engine";
-export { recognizeText } from "./recognize-text";
+export { recognizeText, recognizeTextInLanguage } from "./recognize-text";
 export * from "./tesseract-line-reader";

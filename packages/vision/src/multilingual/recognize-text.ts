@@ -79,6 +79,23 @@ function getMinConfidence({ characters, confidence }: RecognizedLine): number {
   return Math.min(confidence, ...lettersAndDigits.map((character) => character.confidence));
 }
 
+async function readRegions(
+  image: PixelImage,
+  regions: Region[],
+  lang: Language,
+  engine: MultilingualEngine,
+  profile: ReadingProfile,
+): Promise<OcrResponse> {
+  const page = assemblePage(image, await readInLanguage(image, regions, lang, engine, profile));
+  const lines = page.lines.map((line) => ({
+    text: line.text,
+    confidence: line.confidence,
+    minConfidence: getMinConfidence(line),
+    box: getPhotoBox(page, [line]),
+  }));
+  return { text: formatPageText(page.lines), lang, lines };
+}
+
 /** Reads a page of running text. Throws LanguageUnavailableError if no engine can spell it. */
 export async function recognizeText(
   image: PixelImage,
@@ -89,12 +106,16 @@ export async function recognizeText(
   const regions = await locateLines(image, engine.detectLines, profile.detectionPixelCount);
   const lang =
     sourceLanguage === "auto" ? await detectLanguage(image, regions, engine) : sourceLanguage;
-  const page = assemblePage(image, await readInLanguage(image, regions, lang, engine, profile));
-  const lines = page.lines.map((line) => ({
-    text: line.text,
-    confidence: line.confidence,
-    minConfidence: getMinConfidence(line),
-    box: getPhotoBox(page, [line]),
-  }));
-  return { text: formatPageText(page.lines), lang, lines };
+  return readRegions(image, regions, lang, engine, profile);
+}
+
+/** `recognizeText` without `auto`, so that a bundle can leave out the language detector's data. */
+export async function recognizeTextInLanguage(
+  image: PixelImage,
+  language: Language,
+  engine: MultilingualEngine,
+  profile: ReadingProfile,
+): Promise<OcrResponse> {
+  const regions = await locateLines(image, engine.detectLines, profile.detectionPixelCount);
+  return readRegions(image, regions, language, engine, profile);
 }
