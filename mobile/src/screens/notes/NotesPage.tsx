@@ -71,7 +71,7 @@ export function NotesPage({ page, pageNumber, editor, isHighlighting, isTyping }
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, gap: spacing.sm },
+  page: { flex: 1, gap: spacing.sm + spacing.xs },
   sideBySide: { flexDirection: "row", gap: spacing.lg },
   textColumn: { flex: 5 },
   textCard: { flex: 1, minHeight: 120, gap: 0, padding: 0 },

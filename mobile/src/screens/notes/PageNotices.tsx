@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { InlineError } from "../../components/ErrorState";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
@@ -51,11 +51,13 @@ export function PageNotices({ page, editor }: { page: PageRecord; editor: PageTe
       <QuotaBanner />
       <EarlierVersions type="page" recordId={pageId} createPatch={createRestorePatch} />
       <UnsavedChangesGuard hasUnsavedChanges={saveError !== undefined} />
+      {/* Adds a gap below the notices only when there are any. */}
+      <View />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { flexGrow: 0, marginBottom: spacing.sm },
+  viewport: { flexGrow: 0 },
   notices: { gap: spacing.sm },
 });
