@@ -82,7 +82,7 @@ test("deleting the selected search results can be undone", async ({ app, page })
     stemTexts.map((stemText) => createChange("mistake", { subject: "math", stemText })),
   );
   await app.openTab("Mistakes");
-  await page.getByLabel("Search your mistakes").fill("area");
+  await page.getByLabel("Search mistakes").fill("area");
   for (const name of ["Select", "Select all", "Delete", "Clear search"])
     await app.getButton(name).click();
 

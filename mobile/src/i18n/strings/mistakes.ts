@@ -3,7 +3,7 @@ import { defineStrings } from "../define-strings";
 export const mistakesStrings = defineStrings({
   en: {
     entryTitle: "Mistake",
-    search: "Search your mistakes",
+    search: "Search mistakes",
     photoQuestion: "Photo of a question",
     noSolution: "No solution yet",
     markMastered: "Mark as mastered",

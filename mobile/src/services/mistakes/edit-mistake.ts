@@ -1,4 +1,3 @@
-import type { RecordData } from "@dogear/contract";
 import { convertToPlainText } from "@dogear/text";
 import type { Scope } from "../../offline/scope";
 import type { MistakeEntry } from "./mistake-entry";
@@ -6,7 +5,7 @@ import type { MistakeEntry } from "./mistake-entry";
 export const MAX_MISTAKE_TEXT_LENGTH = 10_000;
 
 const FORM_FIELDS = ["subject", "stemText", "mySolution", "myNote"] as const;
-export type MistakeFormValues = Pick<RecordData<"mistake">, (typeof FORM_FIELDS)[number]>;
+export type MistakeFormValues = Pick<MistakeEntry, (typeof FORM_FIELDS)[number]>;
 
 export function getFormValues(entry: MistakeEntry): MistakeFormValues {
   const { subject, question, mySolution, myNote } = entry;

@@ -27,6 +27,7 @@ export interface MistakeQuestion extends DisplayText {
 /** A mistake with the question and the answer to show for it. */
 export interface MistakeEntry extends Omit<LocalRecord<"mistake">, "answer"> {
   question: MistakeQuestion;
+  mySolution: string;
   /** The verdict of a match compares it with `question`. */
   answer: Answer | null;
 }
@@ -41,7 +42,7 @@ function resolveEntry(
   attachedMatch: RecordData<"mistake_match"> | null,
   storedDetail: QuestionDetail | null,
 ): MistakeEntry {
-  const { stemText, initialStemText, photoKey } = mistake;
+  const { stemText, initialStemText, photoKey, mySolution = "" } = mistake;
   const storedAnswer: Answer | null = storedDetail && { kind: "question", detail: storedDetail };
   const savedAnswer = mistake.answer ?? attachedMatch?.answer ?? storedAnswer;
   const isTyped = stemText !== "" && stemText !== initialStemText;
@@ -56,7 +57,7 @@ function resolveEntry(
     const text = attachedMatch?.recognizedText || stemText;
     return { text, isPlainText: true, origin: "recognized" };
   };
-  return { ...mistake, answer, question: { ...selectText(), imageUrls } };
+  return { ...mistake, mySolution, answer, question: { ...selectText(), imageUrls } };
 }
 
 /** Returns the entries that exist among `ids`, in the order of `ids`. */

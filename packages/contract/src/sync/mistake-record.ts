@@ -27,10 +27,10 @@ export const mistakeRecord = defineRecord(
     mastered: z.boolean().default(false),
     /** Shows the covered photo if there is one, and otherwise the original. */
     thumbnailKey: mediaKeySchema,
-    mySolution: z.string().default(""),
+    mySolution: z.string().optional(),
     answer: createSnapshotSchema<Answer>().nullish(),
     /** The `stemText` that the app filled in. A `stemText` that differs from it was typed. */
-    initialStemText: z.string().default(""),
+    initialStemText: z.string().optional(),
     /** Identifies the search result that the entry was added from. */
     sourceKey: z.string().nullish(),
     photoEdit: photoEditSchema.nullish(),
