@@ -60,6 +60,7 @@ export function NotesPage({ page, pageNumber, editor, isHighlighting, isTyping }
               content={content}
               pageNumber={pageNumber}
               editor={editor}
+              isTyping={isTyping}
               caretOffset={caretOffset}
               onCaretChange={setCaretOffset}
             />

@@ -21,11 +21,7 @@ export function NoticeBar({ tone, title, detail, action, style }: NoticeBarProps
         <AppText variant="captionStrong" color={tone}>
           {title}
         </AppText>
-        {detail ? (
-          <AppText variant="caption" numberOfLines={2}>
-            {detail}
-          </AppText>
-        ) : null}
+        {detail ? <AppText variant="caption">{detail}</AppText> : null}
       </Column>
       <Button variant="text" shape="pill" {...action} />
     </Row>

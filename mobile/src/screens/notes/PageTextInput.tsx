@@ -12,6 +12,7 @@ interface PageTextInputProps {
   content: PageText;
   pageNumber: number;
   editor: PageTextEditor;
+  isTyping: boolean;
   caretOffset: number | undefined;
   onCaretChange: (caretOffset: number | undefined) => void;
 }
@@ -21,6 +22,7 @@ export function PageTextInput({
   content,
   pageNumber,
   editor,
+  isTyping,
   caretOffset = 0,
   onCaretChange,
 }: PageTextInputProps) {
@@ -31,7 +33,9 @@ export function PageTextInput({
   const { StyledTextInput } = useAppServices();
   const [confirmationCount, setConfirmationCount] = useState(0);
   const { doubtfulRanges } = content;
-  const rangeToCheck = doubtfulRanges.find(({ end }) => end >= caretOffset) ?? doubtfulRanges.at(0);
+  const rangeToCheck =
+    doubtfulRanges.findLast(({ start, end }) => start <= caretOffset && caretOffset <= end) ??
+    doubtfulRanges.at(0);
 
   const spans = splitMarkedSpans(content).map(({ text, isHighlighted, isDoubtful }) => ({
     text,
@@ -65,7 +69,7 @@ export function PageTextInput({
         onSelectionChange={({ nativeEvent }) => onCaretChange(nativeEvent.selection.start)}
         style={styles.input}
       />
-      {rangeToCheck && (
+      {rangeToCheck && !isTyping && (
         <NoticeBar
           tone="warning"
           title={t("doubtful.count", { count: doubtfulRanges.length })}
