@@ -94,6 +94,7 @@ export function CornerEditor({ page, photo }: { page: PageRecord; photo: skia.Sk
               <CornerHandle
                 key={name}
                 label={t(`corners.names.${name}`)}
+                isHidden={draggedIndex !== null && draggedIndex !== index}
                 position={points[index]}
                 onMove={(position) =>
                   setCorners((current) => moveCorner(current, index, position, viewport))

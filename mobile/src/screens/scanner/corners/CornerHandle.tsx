@@ -19,11 +19,19 @@ const MOVE_ACTIONS = [
 interface CornerHandleProps {
   label: string;
   position: Point;
+  /** True while another handle is dragged, so that this one cannot cover the magnifier. */
+  isHidden: boolean;
   onMove: (position: Point) => void;
   onDragChange: (isDragging: boolean) => void;
 }
 
-export function CornerHandle({ label, position, onMove, onDragChange }: CornerHandleProps) {
+export function CornerHandle({
+  label,
+  position,
+  isHidden,
+  onMove,
+  onDragChange,
+}: CornerHandleProps) {
   const styles = useStyles();
   const { t } = useTranslation("scanner");
   const touchOffset = useRef({ x: 0, y: 0 });
@@ -59,7 +67,7 @@ export function CornerHandle({ label, position, onMove, onDragChange }: CornerHa
         onAccessibilityAction={runMoveAction}
         style={[styles.target, offset]}
       >
-        <View style={styles.ring} />
+        {!isHidden && <View style={styles.ring} />}
       </View>
     </GestureDetector>
   );
