@@ -1,7 +1,14 @@
 import type { Corners } from "@dogear/contract";
-import { getFullFrameCorners, type Point, toCorners, toPoints } from "@dogear/vision/edges";
+import {
+  applyHomography,
+  getFullFrameCorners,
+  getPhotoToOutputHomography,
+  type Point,
+  toCorners,
+  toPoints,
+} from "@dogear/vision/edges";
 import sharp from "sharp";
-import { type Color, renderScene, type Scene, type Texture } from "../../bench/edges/page-scene";
+import { type Color, scaleColor, type Scene, type Texture } from "../../bench/edges/page-scene";
 import { getTextPageColor, WOOD_COLOR } from "../../bench/edges/page-textures";
 
 export const PHOTO_SIZE = { width: 360, height: 480 };
@@ -10,10 +17,10 @@ export const PAGE_ASPECT_RATIO = Math.SQRT1_2;
 export const RED: Color = [215, 35, 35];
 const BLUE: Color = [30, 60, 215];
 
-/** Where a test page has its blue squares, in fractions of the page, clockwise from the top left. */
+/** Where a test page has its blue dots, in fractions of the page, clockwise from the top left. */
 export const MARKER_POINTS = toPoints([0.2, 0.15, 0.8, 0.15, 0.8, 0.85, 0.2, 0.85]);
-const MARKER_RADIUS = 0.025;
-/** Page N has a red square this far down the page, N times. */
+const MARKER_RADIUS = 0.03;
+/** Page N has a red dot this far down the page, N times. */
 const NUMBER_MARK_PITCH = 0.2;
 
 /** An A4 page seen by a pinhole camera, turned 8° on the desk and tilted 25° away. */
@@ -33,16 +40,31 @@ export const TILTED_CORNERS = toCorners(
 function createMarkedTexture(pageNumber: number): Texture {
   return (point) => {
     const isNear = ({ x, y }: Point) =>
-      Math.max(Math.abs(point.x - x), Math.abs(point.y - y)) < MARKER_RADIUS;
+      (point.x - x) ** 2 + (point.y - y) ** 2 < MARKER_RADIUS ** 2;
     if (isNear({ x: 0.5, y: pageNumber * NUMBER_MARK_PITCH })) return RED;
     return MARKER_POINTS.some(isNear) ? BLUE : getTextPageColor(point);
   };
 }
 
-export function renderDeskPhoto(corners: Corners, texture: Texture, options: Partial<Scene> = {}) {
-  const scene = { size: PHOTO_SIZE, deskColor: WOOD_COLOR, layers: [{ corners, texture }] };
-  const { data, ...raw } = renderScene({ ...scene, ...options });
-  return sharp(data, { raw }).jpeg({ quality: 92 }).toBuffer();
+/** Takes one sample a pixel, because the benchmark's antialiased renderer is slow under Jest. */
+export function renderDeskPhoto(
+  corners: Corners,
+  texture: Texture,
+  { size = PHOTO_SIZE, getIllumination = () => 1 }: Partial<Scene> = {},
+) {
+  const homography = getPhotoToOutputHomography(corners, { width: 1, height: 1 });
+  const data = new Uint8Array(3 * size.width * size.height);
+  for (let y = 0; y < size.height; y++) {
+    for (let x = 0; x < size.width; x++) {
+      const point = applyHomography(homography, { x: x + 0.5, y: y + 0.5 });
+      const isOnPage = point.x >= 0 && point.x < 1 && point.y >= 0 && point.y < 1;
+      const color = (isOnPage && texture(point)) || WOOD_COLOR;
+      data.set(scaleColor(color, getIllumination({ x, y })), 3 * (y * size.width + x));
+    }
+  }
+  return sharp(data, { raw: { ...size, channels: 3 } })
+    .jpeg({ quality: 92 })
+    .toBuffer();
 }
 
 /** `pageNumber` is from 1 to 4. */
@@ -84,7 +106,7 @@ export async function inspectImage(jpeg: Uint8Array) {
     getColor,
     redCenter,
     pageNumber: Math.round(redCenter.y / NUMBER_MARK_PITCH),
-    /** The largest distance of a blue square from its position on a flat page. */
+    /** The largest distance of a blue dot from its position on a flat page. */
     maxMarkerError: Math.max(...markerErrors),
   };
 }
