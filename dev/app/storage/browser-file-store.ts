@@ -18,6 +18,7 @@ async function getFile(path: string): Promise<File> {
 /** Stores files in the origin private file system. */
 export function createBrowserFileStore(): FileStore {
   const objectUrls = new Map<string, string>();
+  const filesByUrl = new Map<string, File>();
 
   async function deleteEntry(path: string): Promise<void> {
     const { directory, name } = await resolvePath(path);
@@ -37,10 +38,18 @@ export function createBrowserFileStore(): FileStore {
       objectUrls.delete(path);
     },
 
-    readUri: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+    async readUri(uri) {
+      // Each fetch holds extra buffers until a garbage collection, which adds up over a long book.
+      const source = filesByUrl.get(uri) ?? (await fetch(uri));
+      return new Uint8Array(await source.arrayBuffer());
+    },
 
     async getFileUri(path) {
-      const objectUrl = objectUrls.get(path) ?? URL.createObjectURL(await getFile(path));
+      const existingUrl = objectUrls.get(path);
+      if (existingUrl) return existingUrl;
+      const file = await getFile(path);
+      const objectUrl = URL.createObjectURL(file);
+      filesByUrl.set(objectUrl, file);
       objectUrls.set(path, objectUrl);
       return objectUrl;
     },
