@@ -16,7 +16,8 @@ COPY backend backend
 RUN npm run build
 
 FROM manifests AS server
-ENV NODE_ENV=production MODELS_DIR=/models
+# By default, glibc keeps the freed memory of each thread apart, which costs over 100 MB.
+ENV NODE_ENV=production MODELS_DIR=/models MALLOC_ARENA_MAX=2
 RUN npm ci --omit=dev && npm cache clean --force && install -d -o node /models
 COPY scripts/run-command.js scripts/
 COPY backend/drizzle backend/drizzle

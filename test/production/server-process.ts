@@ -13,10 +13,12 @@ export const TEST_SERVER_ARGUMENTS = [
   path.join(__dirname, "test-entry-point.ts"),
 ];
 
-/** Empty values keep a developer's `.env` from connecting a test server to real services. */
 const DEFAULT_ENVIRONMENT = {
   HOST: "127.0.0.1",
   LOG_LEVEL: "info",
+  // As in `npm start`.
+  MALLOC_ARENA_MAX: "2",
+  // Empty values keep a developer's `.env` from connecting a test server to real services.
   MODEL_SERVER_URL: "",
   S3_ENDPOINT: "",
   SMTP_URL: "",

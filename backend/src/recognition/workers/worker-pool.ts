@@ -2,6 +2,9 @@ import { Logger } from "@nestjs/common";
 import path from "node:path";
 import Piscina from "piscina";
 
+/** A small young generation is collected often, which frees tensors and photos sooner. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 4 };
+
 type PoolOptions = ConstructorParameters<typeof Piscina>[0];
 /** The functions that a worker module exports. */
 type WorkerExports<Worker> = { [Name in keyof Worker]: (task: never) => Promise<unknown> };
@@ -37,7 +40,11 @@ export class WorkerPool<Worker extends WorkerExports<Worker>> {
   }
 
   private createPool(): Piscina {
-    const pool = new Piscina({ ...this.options, stricterFIFO: true });
+    const pool = new Piscina({
+      ...this.options,
+      resourceLimits: RESOURCE_LIMITS,
+      stricterFIFO: true,
+    });
     // Piscina replaces a crashed worker. Without a listener, the event would end the process.
     pool.on("error", (error) => this.logger.error(error));
     return pool;
