@@ -1,9 +1,7 @@
 import type { Request } from "express";
 import type { StorageEngine } from "multer";
 import { finished } from "node:stream";
-import { ApiError } from "../common/api-error";
-
-const BUSY_RETRY_AFTER_SECONDS = 5;
+import { createBusyError } from "../common/api-error";
 
 /**
  * Buffers uploads as multer's memory storage does, but refuses one with BUSY when those of the
@@ -18,11 +16,8 @@ export function createBoundedMemoryStorage(maxBytes: number): StorageEngine {
     try {
       // Destroying the stream would make multer report an AbortError instead of BUSY.
       for await (const chunk of file.stream.iterator({ destroyOnReturn: false })) {
-        if (totalBytes + chunk.length > maxBytes) {
-          throw new ApiError("BUSY", `The uploads in progress exceed ${maxBytes} bytes.`, {
-            retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS,
-          });
-        }
+        if (totalBytes + chunk.length > maxBytes)
+          throw createBusyError(`The uploads in progress exceed ${maxBytes} bytes.`);
         chunks.push(chunk);
         fileBytes += chunk.length;
         totalBytes += chunk.length;

@@ -10,11 +10,13 @@ import {
   HttpCode,
   Post,
   UploadedFile,
+  UseGuards,
   UseInterceptors,
 } from "@nestjs/common";
 import { ApiError } from "../common/api-error";
 import { type Caller, CurrentCaller } from "../common/caller";
 import { ImageUploadInterceptor } from "../images/image-upload.interceptor";
+import { RecognitionCapacityGuard } from "../recognition/recognition-capacity.guard";
 import { PreferredLanguage } from "../search/preferred-language";
 import { PageSearchDto } from "./page-search.dto";
 import { PageSearchService } from "./page-search.service";
@@ -25,6 +27,7 @@ export class PageSearchController {
 
   @Post()
   @HttpCode(200)
+  @UseGuards(RecognitionCapacityGuard)
   @UseInterceptors(ImageUploadInterceptor("photo"))
   searchPage(
     @CurrentCaller() caller: Caller,

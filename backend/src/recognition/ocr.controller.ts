@@ -6,11 +6,13 @@ import {
   HttpStatus,
   Post,
   UploadedFile,
+  UseGuards,
   UseInterceptors,
 } from "@nestjs/common";
 import { ApiError } from "../common/api-error";
 import { ImageUploadInterceptor } from "../images/image-upload.interceptor";
 import { OcrRequestDto } from "./ocr.dto";
+import { RecognitionCapacityGuard } from "./recognition-capacity.guard";
 import { RecognitionService } from "./recognition.service";
 
 @Controller("ocr")
@@ -19,6 +21,7 @@ export class OcrController {
 
   @Post()
   @HttpCode(HttpStatus.OK)
+  @UseGuards(RecognitionCapacityGuard)
   @UseInterceptors(ImageUploadInterceptor("photo"))
   recognizeText(
     @Body() { lang }: OcrRequestDto,

@@ -4,13 +4,11 @@ import { LanguageUnavailableError, recognizeText } from "@dogear/vision/multilin
 import { recognizePage, THOROUGH_PROFILE } from "@dogear/vision/ocr";
 import { Injectable } from "@nestjs/common";
 import pLimit from "p-limit";
-import { ApiError } from "../common/api-error";
+import { ApiError, createBusyError } from "../common/api-error";
 import { decodeImage } from "../images/decode-image";
 import { inspectImage } from "../images/inspect-image";
 import { PooledEngine, shareImage } from "./pooled-engine";
 import { RecognitionSettings } from "./recognition.settings";
-
-const BUSY_RETRY_AFTER_SECONDS = 5;
 
 @Injectable()
 export class RecognitionService {
@@ -33,6 +31,11 @@ export class RecognitionService {
       throw error;
     });
     return this.readiness;
+  }
+
+  isQueueFull(): boolean {
+    const { RECOGNITION_THREADS, RECOGNITION_QUEUE_SIZE } = this.settings;
+    return this.admittedPhotoCount >= RECOGNITION_THREADS + RECOGNITION_QUEUE_SIZE;
   }
 
   /** Reads a Chinese or English question. A photo without text gives a page without lines. */
@@ -67,12 +70,7 @@ export class RecognitionService {
   ): Promise<T> {
     // An invalid file is refused without waiting in the queue.
     await inspectImage(photo);
-    const capacity = this.settings.RECOGNITION_THREADS + this.settings.RECOGNITION_QUEUE_SIZE;
-    if (this.admittedPhotoCount >= capacity) {
-      throw new ApiError("BUSY", `Recognition is at its capacity of ${capacity} photos.`, {
-        retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS,
-      });
-    }
+    if (this.isQueueFull()) throw createBusyError("The recognition queue is full.");
     this.admittedPhotoCount++;
     try {
       await this.warmUp();

@@ -12,11 +12,13 @@ import {
   HttpCode,
   Post,
   UploadedFile,
+  UseGuards,
   UseInterceptors,
 } from "@nestjs/common";
 import { ApiError } from "../common/api-error";
 import { Access, type Caller, CurrentCaller } from "../common/caller";
 import { ImageUploadInterceptor } from "../images/image-upload.interceptor";
+import { RecognitionCapacityGuard } from "../recognition/recognition-capacity.guard";
 import { AllowanceService } from "./allowance/allowance.service";
 import { PreferredLanguage } from "./preferred-language";
 import { SearchDto } from "./search.dto";
@@ -32,6 +34,7 @@ export class SearchController {
 
   @Post()
   @HttpCode(200)
+  @UseGuards(RecognitionCapacityGuard)
   @UseInterceptors(ImageUploadInterceptor("photo"))
   searchQuestion(
     @CurrentCaller() caller: Caller,
