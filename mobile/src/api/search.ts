@@ -5,6 +5,9 @@ import {
 } from "@dogear/contract";
 import type { ApiClient } from "./client";
 
+/** Long enough to wait behind a whole class, since a retry would join the end of the queue. */
+const PHOTO_SEARCH_TIMEOUT_MS = 120_000;
+
 /** Requests with the same `searchId` count as one search toward the daily limit. */
 export async function postPhotoSearch(
   api: ApiClient,
@@ -13,7 +16,8 @@ export async function postPhotoSearch(
   signal: AbortSignal,
 ): Promise<SearchResponse> {
   const headers = { [IDEMPOTENCY_KEY_HEADER]: searchId };
-  return (await api.post<SearchResponse>("/search", form, { headers, signal })).data;
+  const options = { headers, signal, timeout: PHOTO_SEARCH_TIMEOUT_MS };
+  return (await api.post<SearchResponse>("/search", form, options)).data;
 }
 
 export async function postTextSearch(
