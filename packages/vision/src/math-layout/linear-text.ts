@@ -2,6 +2,7 @@ import type { ReadCharacter } from "./alignment";
 import { addDoubt, DOUBTFUL_CONFIDENCE } from "./doubt";
 import type { Element, Exponent } from "./elements";
 import type { Structure } from "./marks";
+import { markRecurringDigits } from "./recurring-digits";
 import type { Labels } from "./symbol-labels";
 import { createToken, type Token } from "./token";
 import { insertSpaces, resolveSaltires } from "./token-context";
@@ -80,6 +81,33 @@ function writeStructure(structure: Structure<Element>, labels: Labels): ReadChar
   return [...(hasKnownIndex ? sign : sign.map(addDoubt)), ...radicand];
 }
 
+function isRaisedFraction({ element }: Token, base: Token | undefined): boolean {
+  if (element.kind !== "fraction" || !base || !BASE.test(base.text)) return false;
+  return element.axis < base.element.top + 0.25 * base.element.height;
+}
+
+/** A fraction whose bar is level with the top of a symbol is its exponent, together with any minus sign. */
+function groupFractionalExponents(tokens: Token[]): Token[] {
+  const grouped: Token[] = [];
+  for (const token of tokens) {
+    const signCount = grouped.at(-1)?.text === "-" ? 1 : 0;
+    if (!isRaisedFraction(token, grouped.at(-1 - signCount))) {
+      grouped.push(token);
+      continue;
+    }
+    const { element } = token;
+    const parts = [...grouped.splice(grouped.length - signCount), token];
+    const exponent = createToken(
+      element,
+      parts.flatMap((part) => part.characters),
+    );
+    grouped.push(
+      createToken(element, [...createCharacters("^", element.left), ...addBrackets(exponent)]),
+    );
+  }
+  return grouped;
+}
+
 /** `1/2` before `x` becomes `(1/2)x`, since `1/2x` has two readings. */
 function bracketCoefficients(tokens: Token[]): Token[] {
   return tokens.map((token, index) => {
@@ -127,5 +155,6 @@ export function writeLinearText(
     if (characters.length > 0) tokens.push(createToken(element, characters));
   }
   const printed = tokens.filter((_, index) => !isStrayDot(tokens, index));
-  return insertSpaces(bracketCoefficients(resolveSaltires(printed)), startsLine);
+  const restored = markRecurringDigits(groupFractionalExponents(resolveSaltires(printed)));
+  return insertSpaces(bracketCoefficients(restored), startsLine);
 }

@@ -46,6 +46,8 @@ test.each([
   ["$\\sqrt{86-5}-4$", "√(86-5)-4"],
   ["$\\square\\div22=35$", "□÷22=35"],
   ["$\\begin{cases}2x+9y=74\\\\7x-3y=17\\end{cases}$", "2x+9y=74\n7x-3y=17"],
+  ["$4^{\\frac{1}{2}}+1$", "4^(1/2)+1"],
+  ["$4^{-\\frac{1}{2}}+1$", "4^(-1/2)+1"],
   ["3.25×4+16", "3.25×4+16"],
   ["先剪去$\\frac{2}{3}$米", "先剪去2/3米"],
 ])("reads %s as %s", async (source, expected) => {
@@ -69,6 +71,13 @@ test.each([
 ])("does not read %s as a fraction", async (_name, source) => {
   const { text } = await readPhoto(source);
   expect(text).toMatch(/^[^/]*48[^/]*$/);
+});
+
+test.each([
+  ["$0.\\dot{3}+0.5$", "0.3\u0307+0.5"],
+  ["$0.\\overline{12}+1$", "0.1\u03052\u0305+1"],
+])("keeps the recurring digits of %s", async (source, expected) => {
+  expect((await readPhoto(source)).text).toBe(expected);
 });
 
 test("restores a minus sign that the reader skips", async () => {

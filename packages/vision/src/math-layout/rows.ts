@@ -6,6 +6,8 @@ import type { PlacedCharacter } from "./prose";
 const MAX_GAP = 2.2;
 const MAX_BLANK_WIDTH = 6;
 const MAX_AXIS_OFFSET = 0.8;
+const MAX_DOT_SIZE = 0.3;
+const MAX_RECURRING_MARK_ELEVATION = 1.1;
 const MIN_BRACE_HEIGHT = 2.4;
 
 interface Row {
@@ -41,12 +43,27 @@ function isAtTopRight(mark: Box, base: Box, digitHeight: number): boolean {
   );
 }
 
+/** The dot or bar of a recurring decimal is flat, and lies just above the digits that follow a point. */
+function isRecurringMark(row: Row, mark: Mark, digitHeight: number): boolean {
+  const elevation = (row.axis - mark.centerY) / digitHeight;
+  const isPoint = ({ width, height, top }: Mark) =>
+    Math.max(width, height) < MAX_DOT_SIZE * digitHeight && top > row.axis;
+  return (
+    mark.height < MAX_DOT_SIZE * digitHeight &&
+    mark.left - row.right < digitHeight / 2 &&
+    elevation > 0 &&
+    elevation < MAX_RECURRING_MARK_ELEVATION &&
+    row.marks.some(isPoint)
+  );
+}
+
 function canContinueRow(row: Row, mark: Mark, digitHeight: number): boolean {
   const last = row.marks[row.marks.length - 1];
   const shape = last.kind === "glyph" ? last.shape : "other";
   if (mark.left - row.right > (shape === "opening" ? MAX_BLANK_WIDTH : MAX_GAP) * digitHeight)
     return false;
   if (shape === "closing" && isAtTopRight(mark, last, digitHeight)) return true;
+  if (isRecurringMark(row, mark, digitHeight)) return true;
   return Math.abs(getAxis(mark) - row.axis) < MAX_AXIS_OFFSET * digitHeight;
 }
 

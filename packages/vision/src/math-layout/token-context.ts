@@ -72,7 +72,7 @@ function hasSpaceAfter(tokens: Token[], index: number): boolean {
   const [token, next, afterNext] = tokens.slice(index);
   if (token.text === ".")
     return next.element.kind !== "symbol" || /^[^\d.·]/.test(next.text) || getGap(token, next) > 1;
-  if (next.element.kind === "exponent") return false;
+  if (next.element.kind === "exponent" || next.text.startsWith("^")) return false;
   // In `(3) -2+5`, the minus sign is nearer to its number than to the question number.
   if (token.text === ")" && next.text === "-" && afterNext) {
     return getGap(token, next) > getGap(next, afterNext) + MAX_DECIMAL_ASYMMETRY;

@@ -10,6 +10,8 @@ const UNITS = new Set(["cm", "dm", "mm", "nm", "pm", "yd"]);
 const UNDELIMITED_EXPONENT = /\d\)? ?\^ ?-?\d+(?:[a-z]|\/\d)/;
 /** `200-15%` is 170 on a calculator. */
 const AMOUNT_AND_PERCENTAGE = /^\d{2,}(?:\.\d+)? ?[-+] ?[\d.]+ ?%[ =□]*$/;
+/** Textbooks put square brackets only around round ones, so `[1-5]` is probably `|1-5|`. */
+const BRACKETS_OR_BARS = /\[[^()[\]]*-[^()[\]]*\]/;
 const CUBE_ROOT_BEFORE_BAR = /∛ ?-?\d+ ?\//;
 const RADICAND_BEFORE_BAR = /(?<=√ ?)\d+(?= ?\/ ?\d)/g;
 
@@ -27,6 +29,7 @@ export function assertLettersAreVariables(math: string): void {
 export function assertClearNotation(math: string): void {
   assertSupported(!UNDELIMITED_EXPONENT.test(math), "An exponent may include what follows it.");
   assertSupported(!AMOUNT_AND_PERCENTAGE.test(math), "A percentage may be a share of the amount.");
+  assertSupported(!BRACKETS_OR_BARS.test(math), "Square brackets may be misread bars.");
   // A printed problem has no `√9` over 16, so `√9/16` probably means `√(9/16)`.
   const hasSquareNumerator = Array.from(math.matchAll(RADICAND_BEFORE_BAR)).some(([radicand]) =>
     Number.isInteger(Math.sqrt(Number(radicand))),

@@ -61,6 +61,7 @@ describe.each([
     "ambiguous notation",
     [
       "6÷2(1+2)",
+      "[1-5]",
       "1/2x=3",
       "1/2/3",
       "2^3^2",
