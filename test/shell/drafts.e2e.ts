@@ -1,4 +1,5 @@
 import type { AppDriver } from "../support/app-driver";
+import { searchByText } from "../support/app-search";
 import { launchSignedIn } from "../support/app-sign-in";
 import { expect, test } from "../support/app-test";
 
@@ -31,6 +32,16 @@ async function addMistake(app: AppDriver) {
   await getField(app, "Question").fill("What is 7 × 8?");
   await app.getButton("Save").click();
   await app.page.getByTestId("entry-question").waitFor();
+}
+
+async function openTranslate(app: AppDriver) {
+  await app.getButton("Translate").click();
+  await app.getButton("Type text").click();
+}
+
+async function openFeedback(app: AppDriver) {
+  await app.openTab("Account");
+  await app.getButton(/^Feedback/).click();
 }
 
 test("a typed question survives a restart", async ({ app }) => {
@@ -66,4 +77,30 @@ test("a saved mistake leaves no draft", async ({ app }) => {
   await app.getButton("Back").click();
   await openNewMistake(app);
   await expect(getField(app, "Question")).toHaveValue("");
+});
+
+test("untranslated text survives a restart", async ({ app }) => {
+  await launchSignedIn(app);
+  await openTranslate(app);
+  await typeAndRestart(app, "Text to translate", "Bonjour");
+  await openTranslate(app);
+  await expect(getField(app, "Text to translate")).toHaveValue("Bonjour");
+});
+
+test("a question edited for an AI explanation survives a restart", async ({ app, page }) => {
+  await app.launchApp();
+  await searchByText(app, "Why did the fleet sail to Malindi?");
+  await app.getButton("Ask AI to explain").click();
+  await typeAndRestart(app, "Question to explain", "Why did Zheng He sail to Malindi?");
+  await page.getByTestId("search-row").click();
+  await app.getButton("Ask AI to explain").click();
+  await expect(getField(app, "Question to explain")).toHaveValue(/Zheng He/);
+});
+
+test("unsent feedback survives a restart", async ({ app }) => {
+  await app.launchApp();
+  await openFeedback(app);
+  await typeAndRestart(app, "Your message", "Please add geometry.");
+  await openFeedback(app);
+  await expect(getField(app, "Your message")).toHaveValue("Please add geometry.");
 });

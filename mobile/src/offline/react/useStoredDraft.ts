@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { StoredValue } from "../database/stored-value";
 import type { Scope } from "../scope";
 import { useLiveQuery } from "./useLiveQuery";
@@ -36,4 +36,15 @@ export function useStoredDraft<Draft extends object>(name: string) {
   );
 
   return { restoredDraft, isLoading, saveDraft };
+}
+
+/** The state of one text field, kept by `useStoredDraft`. */
+export function useDraftText(name: string, initialText: string) {
+  const { restoredDraft, saveDraft } = useStoredDraft<{ text: string }>(name);
+  const [typedText, setTypedText] = useState<string>();
+  const changeText = (text: string) => {
+    setTypedText(text);
+    saveDraft({ text });
+  };
+  return [typedText ?? restoredDraft?.text ?? initialText, changeText] as const;
 }

@@ -2,7 +2,7 @@ import { findExplainError, MAX_SEARCH_TEXT_LENGTH } from "@dogear/contract";
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { Button } from "../../components/Button";
@@ -12,6 +12,7 @@ import { Screen } from "../../components/Screen";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import type { ScreenProps } from "../../navigation/types";
 import { useIsOnline, useScope } from "../../offline/react/useSession";
+import { useDraftText } from "../../offline/react/useStoredDraft";
 import { requestExplanation } from "../../services/explain/request-explanation";
 import { PhotoPreview } from "../photo/PhotoPreview";
 import { ConfirmationTips } from "./ConfirmationTips";
@@ -23,7 +24,7 @@ export function ExplainScreen({ route, navigation }: ScreenProps<"Explain">) {
   const scope = useScope();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const [text, setText] = useState(search.ocrText);
+  const [text, changeText] = useDraftText(`explanation:${search.id}`, search.ocrText);
   const { mutate, reset, isPending, isSuccess, error } = useMutation({
     mutationFn: () => requestExplanation(scope, search, text.trim()),
     onMutate: () => Keyboard.dismiss(),
@@ -58,7 +59,7 @@ export function ExplainScreen({ route, navigation }: ScreenProps<"Explain">) {
         counter={{ length: [...text].length, limit: MAX_SEARCH_TEXT_LENGTH }}
         value={text}
         readOnly={isPending}
-        onChangeText={setText}
+        onChangeText={changeText}
         // Above the keyboard, the footer's error would cover the field.
         onFocus={error ? reset : undefined}
         multiline

@@ -31,7 +31,8 @@ function FeedbackConfirmation() {
 
 export function FeedbackScreen() {
   const { t } = useTranslation("feedback");
-  const { text, screenshot, submission, isDirty, disabledReason, submitForm } = useFeedbackForm();
+  const { text, changeText, screenshot, submission, isDirty, disabledReason, submitForm } =
+    useFeedbackForm();
   if (submission.isSuccess) return <FeedbackConfirmation />;
 
   const footer = (
@@ -53,9 +54,9 @@ export function FeedbackScreen() {
         numberOfLines={8}
         label={t("label")}
         placeholder={t("placeholder")}
-        value={text.value}
-        counter={{ length: getFeedbackLength(text.value), limit: MAX_FEEDBACK_LENGTH }}
-        onChangeText={text.onChange}
+        value={text}
+        counter={{ length: getFeedbackLength(text), limit: MAX_FEEDBACK_LENGTH }}
+        onChangeText={changeText}
       />
       <ScreenshotField uri={screenshot.value} onChange={screenshot.onChange} />
       <UnsavedChangesGuard hasUnsavedChanges={isDirty} />

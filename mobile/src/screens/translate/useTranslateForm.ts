@@ -5,6 +5,7 @@ import { Keyboard } from "react-native";
 import { useJob } from "../../offline/react/useJobs";
 import { useRecord } from "../../offline/react/useLiveQuery";
 import { useScope } from "../../offline/react/useSession";
+import { useStoredDraft } from "../../offline/react/useStoredDraft";
 import { translateJob } from "../../services/translate/translate-job";
 import { getRequest, matchesRequest } from "../../services/translate/translation-request";
 import { startTranslation, submitTranslation } from "../../services/translate/translations";
@@ -12,6 +13,7 @@ import type { TranslateParamList } from "./routes";
 import { useTargetLanguage } from "./useTargetLanguage";
 
 export type TranslateForm = ReturnType<typeof useTranslateForm>;
+type RequestEdits = Partial<TranslateRequest>;
 
 /** Follows the record that the screen opened with or last stored. */
 function useOpenTranslation(params: TranslateParamList["Translate"]) {
@@ -36,12 +38,24 @@ function useOpenTranslation(params: TranslateParamList["Translate"]) {
   return { translation, submission, saveError: submission.error ?? photoError };
 }
 
+function useRequestEdits(draftId: string) {
+  const { restoredDraft, saveDraft } = useStoredDraft<RequestEdits>(`translation:${draftId}`);
+  const [latestEdits, setLatestEdits] = useState<RequestEdits>();
+  const edits = latestEdits ?? restoredDraft;
+  const applyEdits = (changes: RequestEdits) => {
+    const nextEdits = { ...edits, ...changes };
+    setLatestEdits(nextEdits);
+    saveDraft(nextEdits);
+  };
+  return [edits, applyEdits] as const;
+}
+
 export function useTranslateForm(params: TranslateParamList["Translate"]) {
   const { translation, submission, saveError } = useOpenTranslation(params);
   const job = useJob(translateJob, translation?.id ?? "");
   const targetLang = useTargetLanguage();
   // Edits take precedence over the record, so text that is recognized late never replaces them.
-  const [edits, setEdits] = useState<Partial<TranslateRequest>>({});
+  const [edits, applyEdits] = useRequestEdits(translation?.id ?? params?.photoKey ?? "new");
   const request: TranslateRequest = {
     ...(translation ? getRequest(translation) : { sourceLang: "auto", targetLang, text: "" }),
     ...edits,
@@ -62,11 +76,11 @@ export function useTranslateForm(params: TranslateParamList["Translate"]) {
     saveError,
     isSaving: submission.isPending,
     hasUnsavedText: request.text.trim() !== "" && request.text !== translation?.sourceText,
-    changeText: (text: string) => setEdits({ ...edits, text }),
+    changeText: (text: string) => applyEdits({ text }),
     /** A request that was already submitted is translated again at once. */
-    changeLanguages: (changes: Partial<TranslateRequest>) => {
+    changeLanguages: (changes: RequestEdits) => {
       const nextRequest = { ...request, ...changes };
-      setEdits({ ...edits, ...changes });
+      applyEdits(changes);
       if (isSubmitted && !findError(nextRequest)) submission.mutate(nextRequest);
     },
     submitRequest: () => {
