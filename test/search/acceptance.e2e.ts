@@ -33,7 +33,7 @@ test("acceptance 2: the eleventh photo search of a day is refused", async ({ app
 
   await expect(app.getText("You've used today's 10 photo searches")).toBeVisible();
   await expect(page.getByTestId("answer-card")).toHaveCount(0);
-  await app.getButton("Sign in for 7 days of Membership").click();
+  await app.getButton("Sign in for 7 days of Premium").click();
   await expect(page.getByLabel("Phone number")).toBeVisible();
 });
 

@@ -72,7 +72,7 @@ export const accountStrings = defineStrings({
       action: "注销账号",
       title: "注销账号吗？",
       message:
-        "所有设备会立即退出登录。你的错题、资料、历史记录、收藏和剩余会员时长将在 30 天内永久删除。",
+        "所有设备会立即退出登录。你的错题、资料、搜索记录、收藏和剩余会员时长将在 30 天内永久删除。",
       confirm: "永久删除",
       keep: "保留账号",
       done: "账号已注销。",

@@ -8,7 +8,7 @@ export const captureStrings = defineStrings({
     galleryHint: "You can also choose a photo from your gallery.",
     shutter: "Take photo",
     gallery: "Choose from gallery",
-    torch: "Torch",
+    torch: "Flashlight",
     retake: "Retake",
     search: "Search",
     rotate: "Rotate",

@@ -37,7 +37,7 @@ export const explainStrings = defineStrings({
       title: "AI 只能看到下面的文字",
       numbers: "核对每一个数字和符号。",
       working: "删掉你自己的解题过程和别的题目。",
-      figure: "把图形或表格里的条件写进去，如 AB = 5 cm。",
+      figure: "补上图表里的条件，如 AB = 5 cm。",
     },
     textLabel: "要讲解的题目",
     methodOnlyHint: "条件不全时，只讲解题方法。",

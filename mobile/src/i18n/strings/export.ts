@@ -128,7 +128,7 @@ export const exportStrings = defineStrings({
       removed: "已从这份练习卷中移除",
       swapped: "已换成一道相似题",
       noSwap: "没有更多相似的题了",
-      unavailable_other: "有 {{count}} 道题不在这部手机上，暂未加入",
+      unavailable_other: "有 {{count}} 道题不在这台手机上，暂未加入",
     },
     similar: {
       loading: "正在查找相似题…",
@@ -149,11 +149,11 @@ export const exportStrings = defineStrings({
     },
     missingImage: {
       page: {
-        title: "第 {{number}} 页不在这部手机上",
-        message: "请连接网络。如果是用另一部手机扫描的，请先让那部手机完成同步。",
+        title: "第 {{number}} 页不在这台手机上",
+        message: "请连接网络。如果是用另一台手机扫描的，请先让那台手机完成同步。",
       },
       question: {
-        title: "第 {{number}} 题的图片不在这部手机上",
+        title: "第 {{number}} 题的图片不在这台手机上",
         message: "请联网后重试，或移除这道题。",
       },
     },

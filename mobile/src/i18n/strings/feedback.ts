@@ -21,7 +21,7 @@ export const feedbackStrings = defineStrings({
     title: "意见反馈",
     intro: "发现答案有误，或者有好点子？告诉我们吧。请不要填写住址等隐私信息。",
     label: "反馈内容",
-    placeholder: "遇到了什么问题，或希望增加什么？",
+    placeholder: "说说你遇到的问题或建议",
     required: "请先填写反馈内容。",
     tooLong: "请缩短到 {{limit}} 字以内。",
     send: "发送反馈",

@@ -19,6 +19,7 @@ export const historyStrings = defineStrings({
     },
     status: {
       same: "Same question",
+      solved: "Solved",
       differs: "Similar only",
       unsure: "Needs a check",
       noMatch: "No match",
@@ -45,6 +46,7 @@ export const historyStrings = defineStrings({
     },
     status: {
       same: "找到原题",
+      solved: "已解答",
       differs: "仅有相似题",
       unsure: "需要核对",
       noMatch: "没有匹配",

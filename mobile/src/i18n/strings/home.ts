@@ -20,7 +20,7 @@ export const homeStrings = defineStrings({
     greetingWithName: "你好，{{name}}",
     tagline: "遇到难题了吗？",
     snap: "拍照搜题",
-    snapDescription: "拍一下，答案和步骤都有",
+    snapDescription: "答案和步骤都有",
     searchesLeft_other: "今天还可搜 {{count}} 次",
     unlimitedSearches: "搜题不限次数",
     typeQuestion: "输入题目",

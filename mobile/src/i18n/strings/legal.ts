@@ -3,6 +3,7 @@ import { defineStrings } from "../define-strings";
 export const legalStrings = defineStrings({
   en: {
     summaryTitle: "In short",
+    contact: "Questions? Write to us",
     privacy: {
       title: "Privacy notice",
       summary:
@@ -72,6 +73,7 @@ export const legalStrings = defineStrings({
   },
   zh: {
     summaryTitle: "简单来说",
+    contact: "有疑问？联系我们",
     privacy: {
       title: "隐私说明",
       summary:
@@ -79,11 +81,11 @@ export const legalStrings = defineStrings({
       sections: [
         {
           title: "如果你是游客",
-          body: "我们只识别照片里的题目，不保存照片。历史记录只留在这台设备上。应用会生成一个随机编号，用来计算当天的搜题次数。",
+          body: "我们只识别照片里的题目，不保存照片。搜索记录只留在这台设备上。应用会生成一个随机编号，用来计算当天的搜题次数。",
         },
         {
           title: "如果你登录了",
-          body: "我们会保存你的手机号（或 Apple、Google 提供的标识）、名字和年级，以及你存下的错题、扫描页、笔记、收藏、翻译和历史记录。保存的照片不含拍摄地点。",
+          body: "我们会保存你的手机号（或 Apple、Google 提供的标识）、名字和年级，以及你存下的错题、扫描页、笔记、收藏、翻译和搜索记录。保存的照片不含拍摄地点。",
         },
         {
           title: "相机和相册",

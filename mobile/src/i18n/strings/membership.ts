@@ -167,7 +167,7 @@ export const membershipStrings = defineStrings({
         documents: "资料库",
         mistakes: "错题本",
         exports: "导出文件",
-        history: "历史记录",
+        history: "搜索记录",
         other: "其他",
       },
     },

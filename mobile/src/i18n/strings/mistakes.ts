@@ -161,7 +161,7 @@ export const mistakesStrings = defineStrings({
       tools: "工具",
       cover: "遮挡",
       crop: "裁剪",
-      coverHint: "划过你的作答即可遮住，点一下遮挡块可以移除。",
+      coverHint: "划过作答即可遮住，点遮挡块可移除。",
       cropHint: "拖动四个角，只留下题目。",
       removeLastCover: "移除上一个遮挡块",
       reset: "恢复原图",

@@ -95,7 +95,7 @@ export const pickStrings = defineStrings({
       prompt: "选出你做错的题",
       title_other: "添加 {{count}} 道题",
       subject: "这是哪一科的试卷？",
-      subjectRequired: "请先选择科目。",
+      subjectRequired: "请先选择学科。",
       confirm: "加入错题本",
       done_other: "已加入 {{count}} 道题",
     },

@@ -30,7 +30,7 @@ export const searchStrings = defineStrings({
     sendAgain: "Send again",
     retake: "Retake",
     typeInstead: "Type it instead",
-    signInForTrial: "Sign in for 7 days of Membership",
+    signInForTrial: "Sign in for 7 days of Premium",
     seeMembership: "See Membership",
     verdicts: {
       same: "Same question",
@@ -57,7 +57,7 @@ export const searchStrings = defineStrings({
     },
     noMatch: {
       title: "This one isn't in the bank",
-      message: "If the text above was read wrongly, edit it and search again.",
+      message: "If the text above has a mistake, edit it and search again.",
     },
     solution: {
       title: "Worked for your numbers",
@@ -69,6 +69,7 @@ export const searchStrings = defineStrings({
     },
     editor: {
       newTitle: "Type a question",
+      placeholder: "A word problem, a sum or an equation",
       hint: "Write fractions as 3/4 and powers as x^2.",
       search: "Search",
       searchAgain: "Search again",
@@ -127,12 +128,12 @@ export const searchStrings = defineStrings({
     selector: {
       label: "搜索到的答案",
       match: "匹配 {{number}}",
-      solution: "按你的数算",
+      solution: "按你的数字",
       generated: "AI 讲解",
     },
     noMatch: {
       title: "题库里没有这道题",
-      message: "如果上面的文字识别有误，可以修改后再搜。",
+      message: "如果上面的文字有误，可以修改后再搜。",
     },
     solution: {
       title: "按你的数字解答",
@@ -144,6 +145,7 @@ export const searchStrings = defineStrings({
     },
     editor: {
       newTitle: "输入题目",
+      placeholder: "应用题、算式或方程都可以",
       hint: "分数写成 3/4，乘方写成 x^2。",
       search: "搜索",
       searchAgain: "重新搜索",

@@ -107,9 +107,9 @@ export const signInStrings = defineStrings({
       skip: "以后再填",
     },
     history: {
-      title: "保留搜题记录吗？",
-      subtitle_other: "这台设备上有 {{count}} 条游客搜题记录。如果是你的，可以加入你的历史记录。",
-      keep: "加入我的历史记录",
+      title: "保留搜索记录吗？",
+      subtitle_other: "这台设备上有 {{count}} 条游客搜索记录。如果是你的，可以保存到你的账号。",
+      keep: "加入我的搜索记录",
       leave: "不是我的",
     },
     trial: {

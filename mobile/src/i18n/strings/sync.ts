@@ -29,7 +29,7 @@ export const syncStrings = defineStrings({
     refusedTitle_one: "{{count, number}} item couldn't be saved to your account",
     refusedTitle_other: "{{count, number}} items couldn't be saved to your account",
     quotaMessageWithOffer:
-      "This stays on your phone and uploads once there is room. Delete something, or get 20 GB with Membership.",
+      "This stays on your phone and uploads once there is room. Delete something, or get 20 GB with Premium.",
     refusedMessage:
       "Nothing is lost from this phone. Shorten any very long text, and tell us in Feedback if this stays.",
     media: {

@@ -7,12 +7,12 @@ export const welcomeStrings = defineStrings({
     start: "Get started",
     progress: "Page {{number}} of {{total}}",
     search: {
-      title: "Snap it. See how it's done.",
+      title: "Snap it, see the steps",
       message:
-        "Photograph a question to get its answer, step by step. If we only find a similar one, we tell you.",
+        "Photograph a question to get its answer. If we only find a similar one, we tell you.",
     },
     mistakes: {
-      title: "Turn mistakes into marks",
+      title: "Never miss it twice",
       message: "Keep the ones you got wrong. Dogear brings each back just before you'd forget it.",
     },
     scan: {
@@ -28,10 +28,10 @@ export const welcomeStrings = defineStrings({
     progress: "第 {{number}} 页，共 {{total}} 页",
     search: {
       title: "拍一下，看懂每一步",
-      message: "拍下题目，就能看到答案和解题步骤。如果只找到相似的题，我们会明确告诉你。",
+      message: "拍下题目，就能看到答案和解题步骤。只找到相似题时，我们会告诉你。",
     },
     mistakes: {
-      title: "错过的题，不再错",
+      title: "做错的题，不再错",
       message: "把做错的题收进错题本，折角会在你快忘记时安排复习。",
     },
     scan: {
