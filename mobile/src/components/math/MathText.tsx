@@ -1,14 +1,8 @@
 import { type ParagraphOptions, splitParagraphs } from "@dogear/text/layout";
-import { lazy, memo, Suspense } from "react";
-import { typography } from "../../theme";
-import { Skeleton } from "../Skeleton";
+import { memo } from "react";
 import { Column } from "../Stack";
+import { MathParagraph } from "./MathParagraph";
 import { type RunStyle, TextRuns } from "./TextRuns";
-
-// MathJax loads when the first formula is shown.
-const MathParagraph = lazy(async () => ({
-  default: (await import("./MathParagraph")).MathParagraph,
-}));
 
 interface MathTextProps extends ParagraphOptions, Partial<RunStyle> {
   /** Text with TeX between `$…$`, unless `isPlainText` is set. */
@@ -27,15 +21,12 @@ export const MathText = memo(function MathText({
     (runs) => runs.length > 0,
   );
   return (
-    <Column gap="xs">
-      <Suspense
-        fallback={<Skeleton heights={[typography[variant].lineHeight * paragraphs.length]} />}
-      >
-        {paragraphs.map((runs, index) => {
-          const Paragraph = runs.some((run) => run.kind === "math") ? MathParagraph : TextRuns;
-          return <Paragraph key={index} runs={runs} variant={variant} color={color} />;
-        })}
-      </Suspense>
+    <Column gap="sm">
+      {paragraphs.map((runs, index) => {
+        // With inline requires, MathJax loads only for text that has a formula.
+        const Paragraph = runs.some((run) => run.kind === "math") ? MathParagraph : TextRuns;
+        return <Paragraph key={index} runs={runs} variant={variant} color={color} />;
+      })}
     </Column>
   );
 });

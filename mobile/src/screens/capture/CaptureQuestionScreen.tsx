@@ -7,6 +7,7 @@ import { Button } from "../../components/Button";
 import { DarkScope } from "../../components/DarkScope";
 import { InlineError } from "../../components/ErrorState";
 import { IconButton } from "../../components/IconButton";
+import { useTypesetterPreload } from "../../components/math/useTypesetterPreload";
 import { Screen } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { useLayoutSize } from "../../components/useLayoutSize";
@@ -21,6 +22,7 @@ import { useQuestionCapture } from "./useQuestionCapture";
 
 export function CaptureQuestionScreen({ navigation }: ScreenProps<"CaptureQuestion">) {
   const { t } = useTranslation("capture");
+  useTypesetterPreload();
   const camera = useCamera();
   const [previewSize, handlePreviewLayout] = useLayoutSize();
   const { draft, setDraft, isBusy, error, ...capture } = useQuestionCapture(camera, previewSize);

@@ -25,7 +25,7 @@ export function SearchStatusBadge({ search }: { search: SearchRecord }) {
     return <Badge tone="info" icon={Sparkles} label={t("search:generatedLabel")} />;
   if (answer?.kind !== "solution") return <Badge label={t("status.noMatch")} />;
   if (answer.solution.needsConfirmation) return <Badge tone="warning" label={t("status.unsure")} />;
-  return <Badge tone="success" label={t("search:solution.title")} />;
+  return <Badge tone="success" label={t("status.solved")} />;
 }
 
 function PendingStatusBadge({ searchId }: { searchId: string }) {

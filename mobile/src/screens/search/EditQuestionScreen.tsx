@@ -1,32 +1,26 @@
 import { MAX_SEARCH_TEXT_LENGTH, MIN_QUESTION_LENGTH } from "@dogear/contract";
 import { useMutation } from "@tanstack/react-query";
 import Search from "lucide-react-native/icons/search";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { InlineError } from "../../components/ErrorState";
 import { Field } from "../../components/Field";
+import { useTypesetterPreload } from "../../components/math/useTypesetterPreload";
 import { Screen } from "../../components/Screen";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import type { ScreenProps } from "../../navigation/types";
 import { useScope } from "../../offline/react/useSession";
-import { useStoredDraft } from "../../offline/react/useStoredDraft";
+import { useDraftText } from "../../offline/react/useStoredDraft";
 import { startTextSearch } from "../../services/search/searches";
 import { PhotoPreview } from "../photo/PhotoPreview";
 
 export function EditQuestionScreen({ route: { params }, navigation }: ScreenProps<"EditQuestion">) {
   const { t } = useTranslation("search");
+  useTypesetterPreload();
   const scope = useScope();
   const initialText = params?.text ?? "";
-  const { restoredDraft, saveDraft } = useStoredDraft<{ text: string }>(
-    `question:${params?.searchId ?? "new"}`,
-  );
-  const [typedText, setTypedText] = useState<string>();
-  const text = typedText ?? restoredDraft?.text ?? initialText;
-  const changeText = (nextText: string) => {
-    setTypedText(nextText);
-    saveDraft({ text: nextText });
-  };
+  const [text, changeText] = useDraftText(`question:${params?.searchId ?? "new"}`, initialText);
   const submission = useMutation({
     mutationFn: () => startTextSearch(scope, text.trim(), params?.searchId),
   });
@@ -59,6 +53,7 @@ export function EditQuestionScreen({ route: { params }, navigation }: ScreenProp
       {params?.photoKey ? <PhotoPreview mediaKey={params.photoKey} label={t("yourPhoto")} /> : null}
       <Field
         label={t("yourQuestion")}
+        placeholder={t("editor.placeholder")}
         value={text}
         onChangeText={changeText}
         multiline
