@@ -76,7 +76,7 @@ function AnswerBox({ answer, isConfirmed }: Omit<WorkedStepsProps, "steps">) {
 function Step({ number, text }: { number: number; text: string }) {
   const styles = useStyles();
   return (
-    <Row testID="step" align="flex-start">
+    <Row testID="step" align="baseline">
       <View style={styles.stepNumber}>
         <AppText variant="captionStrong" color="link">
           {number}

@@ -2,6 +2,7 @@ import type { Answer } from "@dogear/contract";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChipGroup } from "../../components/Chip";
+import { ChipScroller } from "../../components/ChipScroller";
 import { getAnswerKey } from "../../services/search/list-answers";
 import { spacing } from "../../theme";
 
@@ -23,12 +24,14 @@ export function AnswerSelector({ answers, selectedKey, onSelect }: AnswerSelecto
   }));
   return (
     <View style={styles.container}>
-      <ChipGroup
-        label={t("selector.label")}
-        options={options}
-        value={selectedKey}
-        onChange={onSelect}
-      />
+      <ChipScroller>
+        <ChipGroup
+          label={t("selector.label")}
+          options={options}
+          value={selectedKey}
+          onChange={onSelect}
+        />
+      </ChipScroller>
     </View>
   );
 }

@@ -77,6 +77,14 @@ function SearchResultContent({ search }: { search: SearchRecord }) {
         )
       }
     >
+      {/* First, so that it stays under the finger when a solution replaces the query's card. */}
+      {answer && answers.length > 1 && (
+        <AnswerSelector
+          answers={answers}
+          selectedKey={getAnswerKey(answer)}
+          onSelect={setSelectedKey}
+        />
+      )}
       {answer?.kind !== "solution" && (
         <QueryCard
           text={search.ocrText}
@@ -88,22 +96,13 @@ function SearchResultContent({ search }: { search: SearchRecord }) {
       {!result && <PendingSearch search={search} onTypeInstead={editText} />}
       {result && !answer && <NoMatchNotice />}
       {answer && (
-        <>
-          {answers.length > 1 && (
-            <AnswerSelector
-              answers={answers}
-              selectedKey={getAnswerKey(answer)}
-              onSelect={setSelectedKey}
-            />
-          )}
-          <AnswerCard
-            key={getAnswerKey(answer)}
-            answer={answer}
-            photoKey={photoKey}
-            onCorrectReading={editText}
-            onConfirmReading={() => void confirmReading(scope, search.id).catch(showErrorToast)}
-          />
-        </>
+        <AnswerCard
+          key={getAnswerKey(answer)}
+          answer={answer}
+          photoKey={photoKey}
+          onCorrectReading={editText}
+          onConfirmReading={() => void confirmReading(scope, search.id).catch(showErrorToast)}
+        />
       )}
       {result && !hasSameMatch && !search.aiExplanation && <ExplanationOffer search={search} />}
       {answer?.kind === "match" && <RelatedContent detail={answer.detail} />}
