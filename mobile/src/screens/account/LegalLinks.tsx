@@ -7,7 +7,7 @@ export function LegalLinks() {
   const { t } = useTranslation("legal");
   const navigation = useRootNavigation();
   return (
-    <Row wrap gap="none" justify="center">
+    <Row wrap gap="md" justify="center">
       <Button
         variant="text"
         shape="pill"

@@ -1,13 +1,17 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Logo } from "../../components/Logo";
 import { Column, Row } from "../../components/Stack";
+import { Touchable } from "../../components/Touchable";
+import { useRootNavigation } from "../../navigation/useRootNavigation";
 import { useSession } from "../../offline/react/useSession";
 import { MIN_TARGET_SIZE } from "../../theme";
 import { MembershipBadge } from "../membership/MembershipBadge";
 
 export function Greeting() {
-  const { t } = useTranslation("home");
+  const { t } = useTranslation(["home", "common"]);
+  const navigation = useRootNavigation();
   const name = useSession().user?.displayName;
   return (
     <Row>
@@ -20,7 +24,17 @@ export function Greeting() {
           {t("tagline")}
         </AppText>
       </Column>
-      <MembershipBadge />
+      <Touchable
+        accessibilityHint={t("common:membership")}
+        onPress={() => navigation.navigate("Membership")}
+        style={styles.badgeTarget}
+      >
+        <MembershipBadge />
+      </Touchable>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  badgeTarget: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
+});
