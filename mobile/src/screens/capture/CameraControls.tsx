@@ -31,10 +31,11 @@ export function CameraControls({
   const { colors } = useTheme();
   const { t } = useTranslation("capture");
   const isReady = camera.status === "ready";
+  const isUnusable = camera.status === "denied" || camera.status === "unavailable";
   return (
     <Column>
       <AppText variant="caption" color="secondary" align="center">
-        {isReady ? hint : t("galleryHint")}
+        {isUnusable ? t("galleryHint") : hint}
       </AppText>
       <Row justify="space-around">
         <IconButton
