@@ -1,5 +1,6 @@
 import type { QuestionDetail } from "@dogear/contract";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../components/Chip";
 import { SectionHeader } from "../../components/SectionHeader";
@@ -8,13 +9,12 @@ import { useRootNavigation } from "../../navigation/useRootNavigation";
 import { QuestionRow } from "./QuestionRow";
 
 /** What to study next: a question's knowledge points and similar questions. */
-export function RelatedContent({
-  detail: { knowledgePoints, similar },
-}: {
-  detail: QuestionDetail;
-}) {
+export function RelatedContent({ detail }: { detail: QuestionDetail }) {
   const { t } = useTranslation("search");
   const navigation = useRootNavigation();
+  const { knowledgePoints } = detail;
+  // The answer above is shown before these formulas are typeset.
+  const similar = useDeferredValue(detail.similar, []);
   return (
     <>
       {knowledgePoints.length > 0 && (

@@ -55,6 +55,7 @@ function SearchResultContent({ search }: { search: SearchRecord }) {
   const answers = result ? listAnswers(result, search.aiExplanation, search.explainedText) : [];
   const answer =
     answers.find((candidate) => getAnswerKey(candidate) === selectedKey) ?? answers.at(0);
+  const relatedMatch = answer?.kind === "match" ? answer.detail : result?.matches.at(0);
   const hasSameMatch = result?.matches.some((match) => match.verdict === "same");
   const editText = () =>
     navigation.navigate("EditQuestion", { searchId: search.id, text: search.ocrText, photoKey });
@@ -105,7 +106,7 @@ function SearchResultContent({ search }: { search: SearchRecord }) {
         />
       )}
       {result && !hasSameMatch && !search.aiExplanation && <ExplanationOffer search={search} />}
-      {answer?.kind === "match" && <RelatedContent detail={answer.detail} />}
+      {relatedMatch && <RelatedContent detail={relatedMatch} />}
     </Screen>
   );
 }
