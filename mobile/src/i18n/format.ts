@@ -2,6 +2,7 @@ import { BYTES_PER_MB, parseGradeBand, SCHOOL_GRADES } from "@dogear/contract";
 import moment, { type MomentInput } from "moment";
 import { i18n } from ".";
 
+const KB_PER_MB = 1_024;
 const MB_PER_GB = 1_024;
 
 export function formatDate(time: MomentInput): string {
@@ -16,6 +17,7 @@ export function formatRecentTime(time: MomentInput): string {
 
 export function formatByteCount(byteCount: number): string {
   const megabytes = byteCount / BYTES_PER_MB;
+  if (megabytes > 0 && megabytes < 1) return `${Math.ceil(megabytes * KB_PER_MB)} KB`;
   const [amount, unit] = megabytes >= MB_PER_GB ? [megabytes / MB_PER_GB, "GB"] : [megabytes, "MB"];
   return `${Math.ceil(amount * 10) / 10} ${unit}`;
 }

@@ -42,7 +42,7 @@ export const historyStrings = defineStrings({
     },
     empty: {
       title: "还没有搜索记录",
-      message: "搜过的题会保存在这里，没有网络也能打开。",
+      message: "搜过的题都在这里，离线也能看。",
     },
     status: {
       same: "找到原题",

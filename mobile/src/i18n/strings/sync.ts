@@ -72,7 +72,7 @@ export const syncStrings = defineStrings({
       blocked: "上传受阻",
     },
     stateMessages: {
-      synced: "这台手机上的内容都已保存到你的账号。",
+      synced: "内容都已保存到你的账号。",
       syncing: "同步期间可以继续使用。",
       offline: "没有待同步的内容。新内容会在联网后自动同步。",
       waiting: "内容已保存在手机上，连上折角后会自动同步。",
