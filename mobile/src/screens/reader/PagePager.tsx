@@ -12,7 +12,6 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import { useLayoutSize } from "../../components/useLayoutSize";
 import { ZoomableView } from "../../components/ZoomableView";
-import { useRootNavigation } from "../../navigation/useRootNavigation";
 import { createUseStyles, spacing } from "../../theme";
 import { PageImage } from "../document/PageImage";
 import type { PageCursor } from "./useCurrentPage";
@@ -28,7 +27,6 @@ const MAX_OVERSCROLL = 0.1;
 export function PagePager({ cursor }: { cursor: PageCursor }) {
   const styles = useStyles();
   const { pages, index } = cursor;
-  const navigation = useRootNavigation();
   const [size, handleLayout] = useLayoutSize();
   const position = useSharedValue(index);
 
@@ -36,9 +34,6 @@ export function PagePager({ cursor }: { cursor: PageCursor }) {
     const isAdjacent = Math.abs(position.get() - index) <= 1;
     position.set(isAdjacent ? withTiming(index, TURN_TIMING) : index);
   }, [position, index]);
-
-  // From iOS 26, a swipe to the right anywhere on the screen would go back.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   const mountedIndexes = [index - 1, index, index + 1].filter((slotIndex) => slotIndex in pages);
   return (
