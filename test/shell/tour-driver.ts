@@ -1,6 +1,6 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { InterfaceLanguage } from "@dogear/contract";
 import type { Locator } from "@playwright/test";
+import { source as axeSource } from "axe-core";
 import path from "node:path";
 import { i18n } from "../../mobile/src/i18n";
 import type { AppDriver } from "../support/app-driver";
@@ -39,6 +39,20 @@ function listOverflowingTexts() {
     .filter((element) => !element.closest("[aria-hidden=true]"))
     .filter((element) => isOutsideViewport(element) && !isInScroller(element))
     .map((element) => element.textContent || element.ariaLabel || element.tagName);
+}
+
+/** Runs in the page. */
+async function listSeriousViolations() {
+  const { violations } = await window.axe.run({
+    resultTypes: ["violations"],
+    iframes: false,
+    preload: false,
+    // A phone has no landmark regions.
+    rules: { region: { enabled: false } },
+  });
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 /** Finds controls by their string keys, so that the tour runs in either language. */
@@ -88,7 +102,8 @@ export class TourDriver {
     await content?.waitFor();
     await expect(page.getByLabel(t("loading")).filter({ visible: true })).toHaveCount(0);
 
-    expect.soft(await this.listViolations(), `${name}: axe`).toEqual([]);
+    if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axeSource);
+    expect.soft(await page.evaluate(listSeriousViolations), `${name}: axe`).toEqual([]);
     expect.soft(await page.evaluate(listOverflowingTexts), `${name}: overflow`).toEqual([]);
     expect.soft(await page.innerText("body"), `${name}: raw key`).not.toMatch(RAW_KEY_PATTERN);
 
@@ -97,16 +112,5 @@ export class TourDriver {
       path: path.join(configuration.screenshotDirectory, `${name}.png`),
       style: '[aria-label="Dev panel"] { display: none !important }',
     });
-  }
-
-  private async listViolations() {
-    const { violations } = await new AxeBuilder({ page: this.app.page })
-      // The default mode opens another browser page for each analysis.
-      .setLegacyMode()
-      .options({ resultTypes: ["violations"], iframes: false, preload: false })
-      .analyze();
-    return violations
-      .filter(({ impact }) => impact === "serious" || impact === "critical")
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   }
 }
