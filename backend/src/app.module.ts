@@ -7,6 +7,7 @@ import { AccountModule } from "./account/account.module";
 import { AuthGuard } from "./auth/auth.guard";
 import { AuthModule } from "./auth/auth.module";
 import { BankModule } from "./bank/bank.module";
+import { CleanupModule } from "./cleanup/cleanup.module";
 import { ApiErrorFilter } from "./common/api-error.filter";
 import type { Clock } from "./common/clock";
 import { ConnectionDrainService } from "./common/connection-drain.service";
@@ -34,6 +35,7 @@ export const FEATURE_MODULES = [
   AccountModule,
   AuthModule,
   BankModule,
+  CleanupModule,
   ExplanationModule,
   FeedbackModule,
   HealthModule,

@@ -4,7 +4,7 @@ import { Reflector } from "@nestjs/core";
 import { isTimeZone, isUUID } from "class-validator";
 import type { Request } from "express";
 import { ApiError } from "../common/api-error";
-import { Access, type CallerRequest } from "../common/caller";
+import { Access, type CallerRequest, GUEST_KEY_PREFIX } from "../common/caller";
 import { SessionService } from "./session.service";
 
 // `isTimeZone` constructs an Intl.DateTimeFormat, which is too slow for every request.
@@ -45,7 +45,7 @@ export class AuthGuard implements CanActivate {
     const userId = authorization ? await this.sessionService.getUserId(authorization) : null;
     if (!userId && access !== "guest")
       throw new ApiError("UNAUTHENTICATED", "A bearer token is required.");
-    const key = userId ? `user:${userId}` : `device:${readDeviceId(request)}`;
+    const key = userId ? `user:${userId}` : GUEST_KEY_PREFIX + readDeviceId(request);
     request.caller = { key, userId, timeZone: readTimeZone(request) };
     return true;
   }

@@ -2,6 +2,8 @@ import { createParamDecorator, type ExecutionContext } from "@nestjs/common";
 import { Reflector } from "@nestjs/core";
 import type { Request } from "express";
 
+export const GUEST_KEY_PREFIX = "device:";
+
 export interface Caller {
   /** `user:<id>` or `device:<id>`: the identity that limits are counted by. */
   key: string;

@@ -1,4 +1,4 @@
-import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from "@nestjs/common";
+import { Injectable } from "@nestjs/common";
 import { and, eq, gt, inArray, isNotNull, isNull, lt, or, type SQL, sql } from "drizzle-orm";
 import moment from "moment";
 import { Clock } from "../common/clock";
@@ -7,7 +7,6 @@ import { isUnreferenced, lockUserData } from "./media-queries";
 import { mediaFiles } from "./media.schema";
 import { StoredObjectsService } from "./stored-objects.service";
 
-const SWEEP_INTERVAL_MS = 60 * 60_000;
 /** An upload can arrive before the record that names it. */
 const UNREFERENCED_UPLOAD_DAYS = 1;
 /** An undo or a later edit can need a released file on a phone that never downloaded it. */
@@ -15,24 +14,12 @@ const RELEASED_FILE_DAYS = 7;
 
 /** Releases the uploads that no record ever named, and deletes released files. */
 @Injectable()
-export class MediaCleanupService implements OnModuleInit, OnModuleDestroy {
-  private readonly logger = new Logger(MediaCleanupService.name);
-  private sweepTimer?: NodeJS.Timeout;
-
+export class MediaCleanupService {
   constructor(
     private readonly database: DatabaseService,
     private readonly objects: StoredObjectsService,
     private readonly clock: Clock,
   ) {}
-
-  onModuleInit(): void {
-    const runSweep = () => this.sweepFiles().catch((error: unknown) => this.logger.error(error));
-    this.sweepTimer = setInterval(runSweep, SWEEP_INTERVAL_MS).unref();
-  }
-
-  onModuleDestroy(): void {
-    clearInterval(this.sweepTimer);
-  }
 
   /** Several server instances can run it at once. */
   async sweepFiles(): Promise<void> {

@@ -8,7 +8,8 @@ import { MediaService } from "./media.service";
 import { StorageUsageService } from "./storage-usage.service";
 import { StoredObjectsService } from "./stored-objects.service";
 
-const EXPORTED_SERVICES = [
+const SERVICES = [
+  MediaCleanupService,
   MediaReferencesService,
   MediaService,
   StorageUsageService,
@@ -18,7 +19,7 @@ const EXPORTED_SERVICES = [
 @Module({
   imports: [JobsModule, MembershipModule],
   controllers: [MediaController],
-  providers: [MediaCleanupService, ...EXPORTED_SERVICES],
-  exports: EXPORTED_SERVICES,
+  providers: SERVICES,
+  exports: SERVICES,
 })
 export class MediaModule {}
