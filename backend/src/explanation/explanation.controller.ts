@@ -3,7 +3,7 @@ import {
   EXPLANATION_TIMEOUT_MS,
   type InterfaceLanguage,
 } from "@dogear/contract";
-import { Body, Controller, HttpCode, HttpStatus, Post } from "@nestjs/common";
+import { Body, Controller, HttpCode, Post } from "@nestjs/common";
 import { Access, type Caller, CurrentCaller } from "../common/caller";
 import { PreferredLanguage } from "../search/preferred-language";
 import { RequestSignal } from "../model-server/request-signal";
@@ -16,7 +16,7 @@ export class ExplanationController {
   constructor(private readonly explanation: ExplanationService) {}
 
   @Post()
-  @HttpCode(HttpStatus.OK)
+  @HttpCode(200)
   explainQuestion(
     @Body() { text }: ExplainDto,
     @PreferredLanguage() language: InterfaceLanguage,

@@ -3,20 +3,10 @@ import {
   type InterfaceLanguage,
   type PageSearchResponse,
 } from "@dogear/contract";
-import {
-  Body,
-  Controller,
-  Headers,
-  HttpCode,
-  Post,
-  UploadedFile,
-  UseGuards,
-  UseInterceptors,
-} from "@nestjs/common";
+import { Body, Controller, Headers, HttpCode, Post, UploadedFile } from "@nestjs/common";
 import { ApiError } from "../common/api-error";
 import { type Caller, CurrentCaller } from "../common/caller";
-import { ImageUploadInterceptor } from "../images/image-upload.interceptor";
-import { RecognitionCapacityGuard } from "../recognition/recognition-capacity.guard";
+import { PhotoUpload } from "../recognition/photo-upload";
 import { PreferredLanguage } from "../search/preferred-language";
 import { PageSearchDto } from "./page-search.dto";
 import { PageSearchService } from "./page-search.service";
@@ -27,8 +17,7 @@ export class PageSearchController {
 
   @Post()
   @HttpCode(200)
-  @UseGuards(RecognitionCapacityGuard)
-  @UseInterceptors(ImageUploadInterceptor("photo"))
+  @PhotoUpload()
   searchPage(
     @CurrentCaller() caller: Caller,
     @PreferredLanguage() language: InterfaceLanguage,

@@ -1,18 +1,8 @@
 import type { OcrResponse } from "@dogear/contract";
-import {
-  Body,
-  Controller,
-  HttpCode,
-  HttpStatus,
-  Post,
-  UploadedFile,
-  UseGuards,
-  UseInterceptors,
-} from "@nestjs/common";
+import { Body, Controller, HttpCode, Post, UploadedFile } from "@nestjs/common";
 import { ApiError } from "../common/api-error";
-import { ImageUploadInterceptor } from "../images/image-upload.interceptor";
 import { OcrRequestDto } from "./ocr.dto";
-import { RecognitionCapacityGuard } from "./recognition-capacity.guard";
+import { PhotoUpload } from "./photo-upload";
 import { RecognitionService } from "./recognition.service";
 
 @Controller("ocr")
@@ -20,9 +10,8 @@ export class OcrController {
   constructor(private readonly recognition: RecognitionService) {}
 
   @Post()
-  @HttpCode(HttpStatus.OK)
-  @UseGuards(RecognitionCapacityGuard)
-  @UseInterceptors(ImageUploadInterceptor("photo"))
+  @HttpCode(200)
+  @PhotoUpload()
   recognizeText(
     @Body() { lang }: OcrRequestDto,
     @UploadedFile() photo?: Express.Multer.File,

@@ -4,21 +4,10 @@ import {
   type SearchAllowance,
   type SearchResponse,
 } from "@dogear/contract";
-import {
-  Body,
-  Controller,
-  Get,
-  Headers,
-  HttpCode,
-  Post,
-  UploadedFile,
-  UseGuards,
-  UseInterceptors,
-} from "@nestjs/common";
+import { Body, Controller, Get, Headers, HttpCode, Post, UploadedFile } from "@nestjs/common";
 import { ApiError } from "../common/api-error";
 import { Access, type Caller, CurrentCaller } from "../common/caller";
-import { ImageUploadInterceptor } from "../images/image-upload.interceptor";
-import { RecognitionCapacityGuard } from "../recognition/recognition-capacity.guard";
+import { PhotoUpload } from "../recognition/photo-upload";
 import { AllowanceService } from "./allowance/allowance.service";
 import { PreferredLanguage } from "./preferred-language";
 import { SearchDto } from "./search.dto";
@@ -34,8 +23,7 @@ export class SearchController {
 
   @Post()
   @HttpCode(200)
-  @UseGuards(RecognitionCapacityGuard)
-  @UseInterceptors(ImageUploadInterceptor("photo"))
+  @PhotoUpload()
   searchQuestion(
     @CurrentCaller() caller: Caller,
     @PreferredLanguage() language: InterfaceLanguage,

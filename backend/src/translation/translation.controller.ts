@@ -1,5 +1,5 @@
 import { type TranslateResponse, TRANSLATION_TIMEOUT_MS } from "@dogear/contract";
-import { Body, Controller, HttpCode, HttpStatus, Post } from "@nestjs/common";
+import { Body, Controller, HttpCode, Post } from "@nestjs/common";
 import { type Caller, CurrentCaller } from "../common/caller";
 import { RequestSignal } from "../model-server/request-signal";
 import { TranslateDto } from "./translation.dto";
@@ -10,7 +10,7 @@ export class TranslationController {
   constructor(private readonly translation: TranslationService) {}
 
   @Post()
-  @HttpCode(HttpStatus.OK)
+  @HttpCode(200)
   translateText(
     @Body() request: TranslateDto,
     @CurrentCaller() caller: Caller,
