@@ -1,3 +1,4 @@
+import { clampValue } from "../statistics";
 import { getEvidenceBefore, type CandidateLine } from "./candidate-lines";
 import type { Point, Size } from "./corners";
 import { SEGMENT_LENGTH } from "./edge-evidence";
@@ -58,7 +59,7 @@ function createEndpoint(candidate: CandidateLine, position: number, reach: numbe
   return {
     candidate,
     position,
-    visiblePosition: Math.min(end, Math.max(start, position)),
+    visiblePosition: clampValue(position, start, end),
     evidenceBefore: getEvidenceBefore(candidate, position),
     overshoot: overshootEvidence / reach,
   };

@@ -1,7 +1,7 @@
+import { getMedian } from "../statistics";
 import { type Box, mergeBoxes } from "./box";
 import type { Glyph } from "./glyphs";
 import { type Mark, measureDigitHeight, type Structure } from "./marks";
-import { getMedian } from "./median";
 import { classifySign, type Sign } from "./signs";
 
 /** The ink of one character, or of several that touch. */

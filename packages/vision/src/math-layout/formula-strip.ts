@@ -2,7 +2,7 @@ import type { PixelImage } from "../image";
 import type { LineReader } from "../ocr/engine";
 import { sampleRegion } from "../ocr/sample-region";
 import { isSpace } from "../ocr/spacing";
-import { getMean } from "../ocr/statistics";
+import { getMean } from "../statistics";
 import { alignCharacters, type Alignment, type Slot } from "./alignment";
 import { type Box, createBox, mergeBoxes, padBox, toRegion } from "./box";
 import type { InkSymbol } from "./elements";

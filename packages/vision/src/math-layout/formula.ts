@@ -1,8 +1,8 @@
+import { getMedian } from "../statistics";
 import { type Box, getHorizontalDistance, mergeBoxes } from "./box";
 import { arrangeElements, type Element } from "./elements";
 import { type Mark, measureDigitHeight } from "./marks";
 import type { MathLayout } from "./math-layout";
-import { getMedian } from "./median";
 import { type PlacedCharacter, removeProseMarks } from "./prose";
 import { chainRows, findBraces } from "./rows";
 

@@ -1,6 +1,6 @@
 import type { PixelImage } from "../image";
 import type { ScalarImage } from "../ocr/connected-components";
-import { getSum } from "../ocr/statistics";
+import { clampValue, getSum } from "../statistics";
 
 const BLOCK_SIZE = 24;
 const SAMPLE_STEP = 7;
@@ -129,7 +129,7 @@ function markInk(
     direction < 0 ? [median - minimum, maximum - median] : [maximum - median, median - minimum];
   const contrast = Math.max(inkRange, MIN_CONTRAST * (direction < 0 ? median : 255 - median), 1);
   const strongLimit = STRONG_INK * contrast;
-  const noiseLimit = Math.min(strongLimit, Math.max(FAINT_INK * contrast, NOISE_MARGIN * noise));
+  const noiseLimit = clampValue(NOISE_MARGIN * noise, FAINT_INK * contrast, strongLimit);
   if (inkRange <= noiseLimit) return;
 
   const right = Math.min(width, left + BLOCK_SIZE);

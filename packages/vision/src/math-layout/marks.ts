@@ -1,6 +1,6 @@
+import { getMedian } from "../statistics";
 import { type Box, createBox, doBoxesOverlap, mergeBoxes, padBox, sortByLeftEdge } from "./box";
 import type { Glyph } from "./glyphs";
-import { getMedian } from "./median";
 
 // The proportions below hold for TeX, for word processors and for neat handwriting. Strokes of
 // Chinese characters match them too; `removeProseMarks` discards those.

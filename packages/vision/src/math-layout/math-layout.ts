@@ -1,6 +1,6 @@
 import type { PixelImage } from "../image";
 import type { Region } from "../ocr/region";
-import { clamp, getWidthWeightedMedian } from "../ocr/statistics";
+import { clampValue, getWidthWeightedMedian } from "../statistics";
 import { findGlyphs, type Glyph } from "./glyphs";
 import { groupGlyphs, type Mark } from "./marks";
 
@@ -23,7 +23,7 @@ function correctLineHeight(detectedHeight: number, glyphs: Glyph[]): number {
     ({ width, height }) => height >= MIN_LETTER_PIXEL_HEIGHT && width < 1.2 * height,
   );
   const letterHeight = getWidthWeightedMedian(letters, (glyph) => glyph.height);
-  return clamp(detectedHeight, 1.3 * letterHeight, 2.2 * letterHeight);
+  return clampValue(detectedHeight, 1.3 * letterHeight, 2.2 * letterHeight);
 }
 
 /** `regions` are the text lines of `image`, which give the text's direction and size. */

@@ -1,12 +1,11 @@
 import { getRegionPoint, type Point, rotatePoint } from "../ocr/region";
 import { isSpace } from "../ocr/spacing";
-import { getSum } from "../ocr/statistics";
 import { getMeanConfidence, type TextLine } from "../ocr/text-line";
 import type { RecognizedCharacter } from "../recognized-page";
+import { getMedian, getSum } from "../statistics";
 import { getHorizontalDistance } from "./box";
 import type { Mark } from "./marks";
 import type { MathLayout } from "./math-layout";
-import { getMedian } from "./median";
 
 /** A character that was read, at its position in the frame of the layout. */
 export interface PlacedCharacter extends Point {

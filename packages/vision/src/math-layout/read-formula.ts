@@ -1,4 +1,4 @@
-import { getMean } from "../ocr/statistics";
+import { getMean } from "../statistics";
 import { alignCharacters, type Alignment, type ReadCharacter } from "./alignment";
 import { addDoubt, MIN_CERTAIN_CONFIDENCE } from "./doubt";
 import { type InkSymbol, listRuns } from "./elements";

@@ -1,8 +1,8 @@
 import { getRegionFractions, rotatePoint, sliceRegion } from "../ocr/region";
 import { isSpace, removeExtraSpaces } from "../ocr/spacing";
-import { clamp } from "../ocr/statistics";
 import type { TextLine } from "../ocr/text-line";
 import type { RecognizedCharacter } from "../recognized-page";
+import { clampValue } from "../statistics";
 import { padBox, toRegion } from "./box";
 import type { Formula } from "./formula";
 import type { FormulaReading } from "./read-formula";
@@ -27,7 +27,7 @@ function positionCharacters(
 ): RecognizedCharacter[] {
   const xs = characters.map(({ x }) => x).sort((first, second) => first - second);
   return characters.map(({ text, confidence }, index) => {
-    const position = clamp(getPosition(line, xs[index], formula.axis, angle), 0, 1);
+    const position = clampValue(getPosition(line, xs[index], formula.axis, angle), 0, 1);
     return { text, confidence, position };
   });
 }

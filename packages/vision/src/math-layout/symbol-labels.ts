@@ -1,4 +1,4 @@
-import { getMean } from "../ocr/statistics";
+import { getMean } from "../statistics";
 import { type Alignment, getCapacity, isSpeck, type ReadCharacter } from "./alignment";
 import { addDoubt, DOUBTFUL_CONFIDENCE } from "./doubt";
 import type { InkSymbol } from "./elements";

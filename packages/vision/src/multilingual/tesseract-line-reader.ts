@@ -4,8 +4,8 @@ import { normalizeContrast } from "../ocr/contrast";
 import type { LineReader } from "../ocr/engine";
 import { getAspectRatio, padRegion, type Region } from "../ocr/region";
 import { sampleRegion } from "../ocr/sample-region";
-import { clamp } from "../ocr/statistics";
 import type { RecognizedCharacter } from "../recognized-page";
+import { clampValue } from "../statistics";
 
 const LINE_HEIGHT = 48;
 const MAX_LINE_WIDTH = 4_000;
@@ -34,7 +34,7 @@ export type TesseractRecognizer = (
 ) => Promise<{ text: string; confidence: number }>;
 
 function sampleGrayLine(image: PixelImage, region: Region): ScalarImage {
-  const width = clamp(
+  const width = clampValue(
     Math.round(getAspectRatio(region) * LINE_HEIGHT),
     LINE_HEIGHT / 2,
     MAX_LINE_WIDTH,

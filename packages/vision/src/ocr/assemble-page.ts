@@ -1,10 +1,10 @@
 import type { Corners, Rectangle, Rotation } from "@dogear/contract";
 import type { PixelImage } from "../image";
 import type { RecognizedLine, RecognizedPage } from "../recognized-page";
+import { clampValue } from "../statistics";
 import { sortInReadingOrder } from "./layout/reading-order";
 import { countQuarterTurns, getImageRegion } from "./locate-lines";
 import { type Region, rotatePoint } from "./region";
-import { clamp } from "./statistics";
 import { getMeanConfidence, getText, type TextLine } from "./text-line";
 
 /** The rotation that undoes each count of clockwise quarter turns. */
@@ -64,8 +64,8 @@ export function getPhotoBox(page: RecognizedPage, lines: { corners: Corners }[])
       return rotatePoint(offset, (-page.rotation * Math.PI) / 180);
     }),
   );
-  const xValues = offsetsFromCenter.map(({ x }) => clamp(x + 0.5, 0, 1));
-  const yValues = offsetsFromCenter.map(({ y }) => clamp(y + 0.5, 0, 1));
+  const xValues = offsetsFromCenter.map(({ x }) => clampValue(x + 0.5, 0, 1));
+  const yValues = offsetsFromCenter.map(({ y }) => clampValue(y + 0.5, 0, 1));
   const x = Math.min(...xValues);
   const y = Math.min(...yValues);
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };

@@ -1,4 +1,4 @@
-import { clamp } from "./statistics";
+import { clampValue } from "../statistics";
 
 const PAPER_LEVEL = 245;
 const INK_LEVEL = 10;
@@ -27,5 +27,5 @@ export function normalizeContrast(levels: Float32Array, maxGain: number): void {
   const background = isLightOnDark ? darkLevel : lightLevel;
   const slope = isLightOnDark ? -gain : gain;
   for (let index = 0; index < levels.length; index++)
-    levels[index] = clamp(PAPER_LEVEL + (levels[index] - background) * slope, 0, 255);
+    levels[index] = clampValue(PAPER_LEVEL + (levels[index] - background) * slope, 0, 255);
 }

@@ -1,7 +1,7 @@
 import type { PixelImage } from "../image";
+import { clampValue, getWidthWeightedMedian } from "../statistics";
 import type { LineDetector } from "./engine";
 import type { Region } from "./region";
-import { clamp, getWidthWeightedMedian } from "./statistics";
 
 /** A smaller image is enlarged toward this size. */
 const ENLARGED_LONG_SIDE = 832;
@@ -47,7 +47,7 @@ function getFirstPassScale(image: PixelImage, pixelCount: number): number {
   return Math.min(
     getScaleForPixelCount(image, pixelCount),
     Math.sqrt(pixelCount * MAX_FIRST_PASS_ASPECT_RATIO) / longSide,
-    clamp(ENLARGED_LONG_SIDE / longSide, 1, MAX_FIRST_PASS_SCALE),
+    clampValue(ENLARGED_LONG_SIDE / longSide, 1, MAX_FIRST_PASS_SCALE),
   );
 }
 

@@ -1,9 +1,9 @@
 import type { PixelImage } from "../image";
 import type { RecognizedCharacter } from "../recognized-page";
+import { getSum } from "../statistics";
 import type { LineReader } from "./engine";
 import { countQuarterTurns } from "./locate-lines";
 import { flipRegion, getAspectRatio, type Region, sliceRegion } from "./region";
-import { getSum } from "./statistics";
 import { getMeanConfidence, type TextLine } from "./text-line";
 
 /** An upside-down line reads with less confidence, or as a few stray characters. */

@@ -1,6 +1,6 @@
 import type { PixelImage } from "../image";
+import { clampValue } from "../statistics";
 import { getRegionPoint, type Region } from "./region";
-import { clamp } from "./statistics";
 
 /** Bilinear interpolation skips source pixels, and with them thin strokes, past this reduction. */
 const MAX_REDUCTION_PER_SAMPLE = 2;
@@ -30,8 +30,8 @@ function addSamples(
 
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
-      const x = clamp(topEdge[column].x + row * rowStepX - 0.5, 0, sourceWidth - 1);
-      const y = clamp(topEdge[column].y + row * rowStepY - 0.5, 0, sourceHeight - 1);
+      const x = clampValue(topEdge[column].x + row * rowStepX - 0.5, 0, sourceWidth - 1);
+      const y = clampValue(topEdge[column].y + row * rowStepY - 0.5, 0, sourceHeight - 1);
       const left = x | 0;
       const top = y | 0;
       const rightStep = x > left ? channels : 0;

@@ -1,9 +1,9 @@
 import type { PixelImage } from "../image";
 import type { RecognizedCharacter } from "../recognized-page";
+import { getMean } from "../statistics";
 import type { LineReader } from "./engine";
 import type { Region } from "./region";
 import { isSpace, removeExtraSpaces } from "./spacing";
-import { getMean } from "./statistics";
 
 /** A region of the input image and what was read in it. */
 export interface TextLine {

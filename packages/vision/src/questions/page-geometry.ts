@@ -5,8 +5,8 @@ import { type Box, createBox, padBox } from "../math-layout/box";
 import { findGlyphs } from "../math-layout/glyphs";
 import { getSkewAngle, type LineBox, measureLines } from "../ocr/layout/line-boxes";
 import { type Point, rotatePoint } from "../ocr/region";
-import { clamp, getWidthWeightedMedian } from "../ocr/statistics";
 import type { RecognizedPage } from "../recognized-page";
+import { clampValue, getWidthWeightedMedian } from "../statistics";
 
 // These lengths are in line heights.
 const MIN_MARK_SIZE = 0.35;
@@ -56,7 +56,7 @@ export function isFigure({ width, height }: Box, lineHeight: number): boolean {
 }
 
 function isPartOfLine(mark: Box, { start, end, width, height }: LineBox): boolean {
-  const centerY = start.y + (end.y - start.y) * clamp((mark.centerX - start.x) / width, 0, 1);
+  const centerY = start.y + (end.y - start.y) * clampValue((mark.centerX - start.x) / width, 0, 1);
   return (
     mark.left >= start.x &&
     mark.right <= end.x &&

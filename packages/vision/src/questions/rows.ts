@@ -1,7 +1,7 @@
 import type { Box } from "../math-layout/box";
 import type { LineBox } from "../ocr/layout/line-boxes";
 import { groupIntoRows } from "../ocr/layout/reading-order";
-import { getWidthWeightedMedian } from "../ocr/statistics";
+import { getWidthWeightedMedian } from "../statistics";
 import { selectLines } from "./columns";
 import type { PageGeometry } from "./page-geometry";
 

@@ -1,6 +1,6 @@
 import type { RecognizedLine } from "../../recognized-page";
+import { getWidthWeightedMedian } from "../../statistics";
 import { type Point, rotatePoint } from "../region";
-import { getWidthWeightedMedian } from "../statistics";
 
 /** A line's geometry on the deskewed page. */
 export interface LineBox {

@@ -1,6 +1,6 @@
 import type { RecognizedLine } from "../../recognized-page";
+import { getWidthWeightedMedian } from "../../statistics";
 import { isUnspacedCharacter } from "../spacing";
-import { getWidthWeightedMedian } from "../statistics";
 import type { LineBox } from "./line-boxes";
 import { arrangeLines } from "./reading-order";
 

@@ -1,6 +1,6 @@
 import type { RecognizedLine } from "../../recognized-page";
+import { getWidthWeightedMedian } from "../../statistics";
 import { getAspectRatio } from "../region";
-import { getWidthWeightedMedian } from "../statistics";
 import { continuesRow, type LineBox, measureLines } from "./line-boxes";
 
 /** Table cells and answer options are shorter or fewer than this, and are read row by row. */

@@ -1,9 +1,9 @@
+import { clampValue } from "../../statistics";
 import { normalizeContrast } from "../contrast";
 import type { LineReader } from "../engine";
 import { fadePenStrokes } from "../pen-strokes";
 import { getAspectRatio } from "../region";
 import { sampleRegion } from "../sample-region";
-import { clamp } from "../statistics";
 import { decodeCtc } from "./ctc-decoding";
 import type { ModelRunner } from "./onnx-model";
 import { separateQuestionNumber } from "./question-number";
@@ -28,7 +28,7 @@ export function createPaddleLineReader(runModel: ModelRunner, dictionary: string
       const frameCount = Math.round(
         (getAspectRatio(region) * INPUT_HEIGHT * HORIZONTAL_SCALE) / FRAME_WIDTH,
       );
-      const width = clamp(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT) * FRAME_WIDTH;
+      const width = clampValue(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT) * FRAME_WIDTH;
       const input = sampleRegion(image, region, width, INPUT_HEIGHT);
       fadePenStrokes(input, { lineHeight: INPUT_HEIGHT, opacity: PEN_STROKE_OPACITY });
       normalizeContrast(input.data, MAX_CONTRAST_GAIN);

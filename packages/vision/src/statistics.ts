@@ -7,6 +7,11 @@ export function getMean(values: number[]): number {
   return getSum(values) / Math.max(1, values.length);
 }
 
+/** Returns the upper median, or undefined if `values` is empty. */
+export function getMedian(values: number[]): number | undefined {
+  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+}
+
 /** Returns the median of `getValue`, with each item weighted by its width, or 0 without items. */
 export function getWidthWeightedMedian<T extends { width: number }>(
   items: T[],
@@ -20,6 +25,6 @@ export function getWidthWeightedMedian<T extends { width: number }>(
   return 0;
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
