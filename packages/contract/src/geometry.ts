@@ -1,3 +1,13 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
 /** Four x, y pairs, clockwise from the top left. */
 export type Corners = [number, number, number, number, number, number, number, number];
 

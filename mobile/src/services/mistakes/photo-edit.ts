@@ -1,12 +1,10 @@
-import type { PhotoEdit, Rectangle } from "@dogear/contract";
+import type { PhotoEdit, Rectangle, Size } from "@dogear/contract";
 import { WHOLE_PHOTO } from "../photos/photo";
 
 export interface Point {
   x: number;
   y: number;
 }
-
-type Size = Pick<Rectangle, "width" | "height">;
 
 export const EMPTY_PHOTO_EDIT: PhotoEdit = { crop: WHOLE_PHOTO, covers: [] };
 

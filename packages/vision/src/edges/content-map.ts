@@ -1,4 +1,4 @@
-import type { Point, Size } from "./corners";
+import type { Point, Size } from "@dogear/contract";
 import { MIN_INK_CONTRAST, type FeaturePlanes } from "./feature-planes";
 import { interpolateSum } from "./prefix-sums";
 

@@ -1,14 +1,4 @@
-import type { Corners } from "@dogear/contract";
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Corners, Point, Size } from "@dogear/contract";
 
 /** Interior angles within 5° of 0° or 180° make the homography ill-conditioned. */
 const MIN_CORNER_SINE = Math.sin((5 * Math.PI) / 180);

@@ -1,8 +1,8 @@
-import type { Corners } from "@dogear/contract";
+import type { Corners, Size } from "@dogear/contract";
 import type { PixelImage } from "../image";
 import { findCandidateLines } from "./candidate-lines";
 import { computeContentMap, measureRegionContent, type ContentMap } from "./content-map";
-import { getFullFrameCorners, toCorners, type Size } from "./corners";
+import { getFullFrameCorners, toCorners } from "./corners";
 import { LIVE_LONG_EDGE } from "./detection-image";
 import { trimFacingPage } from "./facing-page";
 import { computeFeaturePlanes, type FeaturePlanes } from "./feature-planes";

@@ -1,4 +1,4 @@
-import type { Point } from "./corners";
+import type { Point } from "@dogear/contract";
 import { createPlane, getPixelIndex, type Plane } from "./plane";
 
 export interface EdgePoint extends Point {

@@ -1,12 +1,5 @@
-import type { Corners } from "@dogear/contract";
-import {
-  areCornersConvex,
-  getSideLengths,
-  shiftCorners,
-  toPoints,
-  type Point,
-  type Size,
-} from "./corners";
+import type { Corners, Point, Size } from "@dogear/contract";
+import { areCornersConvex, getSideLengths, shiftCorners, toPoints } from "./corners";
 import type { Plane } from "./plane";
 import { findSpine, splitAtSpine, type SpineSearch } from "./spine";
 

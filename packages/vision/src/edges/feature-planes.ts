@@ -1,5 +1,5 @@
+import type { Size } from "@dogear/contract";
 import type { PixelImage } from "../image";
-import type { Size } from "./corners";
 import { assertDetectionImage } from "./detection-image";
 import { closePlane, createPlane, type Plane } from "./plane";
 

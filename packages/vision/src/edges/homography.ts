@@ -1,5 +1,5 @@
-import type { Corners } from "@dogear/contract";
-import { areCornersConvex, type Point, type Size } from "./corners";
+import type { Corners, Point, Size } from "@dogear/contract";
+import { areCornersConvex } from "./corners";
 
 /** A row-major 3×3 projective matrix, in the element order of `Skia.Matrix`. */
 export type Homography = [number, number, number, number, number, number, number, number, number];

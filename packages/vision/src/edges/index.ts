@@ -1,11 +1,10 @@
+export type { Point, Size } from "@dogear/contract";
 export {
   areCornersConvex,
   getFullFrameCorners,
   scaleCorners,
   toCorners,
   toPoints,
-  type Point,
-  type Size,
 } from "./corners";
 export { detectPageEdges, type PageEdgeOptions, type PageEdges } from "./detect-page-edges";
 export { LIVE_LONG_EDGE, STILL_LONG_EDGE } from "./detection-image";

@@ -1,4 +1,4 @@
-import type { Point, Size } from "./corners";
+import type { Point, Size } from "@dogear/contract";
 
 /**
  * The directed line `normalX * x + normalY * y = offset`, whose unit normal points into the page.

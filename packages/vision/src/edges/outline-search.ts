@@ -1,6 +1,6 @@
+import type { Point, Size } from "@dogear/contract";
 import { clampValue } from "../statistics";
 import { getEvidenceBefore, type CandidateLine } from "./candidate-lines";
-import type { Point, Size } from "./corners";
 import { SEGMENT_LENGTH } from "./edge-evidence";
 import { getIntersectionPosition, getPointAt, getTurnSine } from "./line";
 

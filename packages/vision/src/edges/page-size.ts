@@ -1,5 +1,5 @@
-import type { Corners } from "@dogear/contract";
-import { getSideLengths, type Size } from "./corners";
+import type { Corners, Size } from "@dogear/contract";
+import { getSideLengths } from "./corners";
 import { getOutputToPhotoHomography, UNIT_SIZE } from "./homography";
 
 interface Vector3 {

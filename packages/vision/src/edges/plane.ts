@@ -1,4 +1,4 @@
-import type { Size } from "./corners";
+import type { Size } from "@dogear/contract";
 
 /** One row-major image channel. Integers, because an interpreter is slower on floats. */
 export interface Plane extends Size {

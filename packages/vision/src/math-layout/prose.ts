@@ -1,4 +1,5 @@
-import { getRegionPoint, type Point, rotatePoint } from "../ocr/region";
+import type { Point } from "@dogear/contract";
+import { getRegionPoint, rotatePoint } from "../ocr/region";
 import { isSpace } from "../ocr/spacing";
 import { getMeanConfidence, type TextLine } from "../ocr/text-line";
 import type { RecognizedCharacter } from "../recognized-page";

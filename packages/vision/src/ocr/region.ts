@@ -1,7 +1,4 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from "@dogear/contract";
 
 /** A rotated and optionally curved rectangle, in pixels of its image. */
 export interface Region {

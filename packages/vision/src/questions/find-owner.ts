@@ -1,5 +1,6 @@
+import type { Point } from "@dogear/contract";
 import type { Box } from "../math-layout/box";
-import { getAspectRatio, type Point } from "../ocr/region";
+import { getAspectRatio } from "../ocr/region";
 import { findColumns, selectLines } from "./columns";
 import { type OutlineItem, selectColumnStarts } from "./outline";
 import { containsPoint, getCenter, getLineBounds, type PageGeometry } from "./page-geometry";

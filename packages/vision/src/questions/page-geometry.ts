@@ -1,10 +1,10 @@
-import type { Corners } from "@dogear/contract";
+import type { Corners, Point } from "@dogear/contract";
 import { toCorners } from "../edges/corners";
 import type { PixelImage } from "../image";
 import { type Box, createBox, padBox } from "../math-layout/box";
 import { findGlyphs } from "../math-layout/glyphs";
 import { getSkewAngle, type LineBox, measureLines } from "../ocr/layout/line-boxes";
-import { type Point, rotatePoint } from "../ocr/region";
+import { rotatePoint } from "../ocr/region";
 import type { RecognizedPage } from "../recognized-page";
 import { clampValue, getWidthWeightedMedian } from "../statistics";
 

@@ -1,8 +1,8 @@
-import type { Rectangle } from "@dogear/contract";
+import type { Point, Rectangle } from "@dogear/contract";
 import type { PixelImage } from "../image";
 import { type Box, createBox, mergeBoxes } from "../math-layout/box";
 import { sortInReadingOrder } from "../ocr/layout/reading-order";
-import { type Point, rotatePoint } from "../ocr/region";
+import { rotatePoint } from "../ocr/region";
 import { getText } from "../ocr/text-line";
 import type { RecognizedLine, RecognizedPage } from "../recognized-page";
 import { containsPoint, getCenter, isFigure, measurePage } from "./page-geometry";

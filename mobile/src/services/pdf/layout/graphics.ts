@@ -1,11 +1,6 @@
-import type { Rectangle, Rotation } from "@dogear/contract";
+import type { Rectangle, Rotation, Size } from "@dogear/contract";
 import type { Cluster } from "../fonts/font-set";
 import type { JpegImage } from "../jpeg-image";
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** Clusters of one font. `x` and `y` are the start of the baseline. */
 export interface TextGraphic {

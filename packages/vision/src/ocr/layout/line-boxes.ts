@@ -1,6 +1,7 @@
+import type { Point } from "@dogear/contract";
 import type { RecognizedLine } from "../../recognized-page";
 import { getWidthWeightedMedian } from "../../statistics";
-import { type Point, rotatePoint } from "../region";
+import { rotatePoint } from "../region";
 
 /** A line's geometry on the deskewed page. */
 export interface LineBox {

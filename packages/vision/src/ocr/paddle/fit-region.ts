@@ -1,4 +1,5 @@
-import { getAspectRatio, type Point, type Region, rotatePoint } from "../region";
+import type { Point } from "@dogear/contract";
+import { getAspectRatio, type Region, rotatePoint } from "../region";
 
 const MIN_CURVED_ASPECT_RATIO = 8;
 /** A curved fit replaces the straight one when it is at most this share of its height. */

@@ -1,8 +1,9 @@
+import type { Point } from "@dogear/contract";
 import { getMean, getSum, getWidthWeightedMedian } from "../../statistics";
 import { findConnectedComponents, type ScalarImage } from "../connected-components";
 import type { LineDetector } from "../engine";
 import { fadePenStrokes } from "../pen-strokes";
-import { getAspectRatio, getRegionPoint, type Point, type Region } from "../region";
+import { getAspectRatio, getRegionPoint, type Region } from "../region";
 import { sampleRegion } from "../sample-region";
 import { fitRegion, getPrincipalAngle } from "./fit-region";
 import type { ModelRunner } from "./onnx-model";
