@@ -1,4 +1,4 @@
-import { Fraction } from "../fraction";
+import { findDecimalPlaceCount, Fraction, isInteger } from "../fraction";
 
 /** Values of a family's names for one question. */
 export type Scope = Readonly<Record<string, Fraction>>;
@@ -19,19 +19,14 @@ export function computeIfDefined<Result>(compute: () => Result): Result | null {
   }
 }
 
-export function isInteger(value: Fraction): boolean {
-  return value.d === 1n;
-}
-
 export function requireNonZero(divisor: Fraction): Fraction {
   if (divisor.n === 0n) throw new UndefinedValueError("division by zero");
   return divisor;
 }
 
 export function countDecimalPlaces(value: Fraction): number {
-  for (let placeCount = 0; placeCount <= MAX_DECIMAL_PLACES; placeCount++) {
-    if (10n ** BigInt(placeCount) % value.d === 0n) return placeCount;
-  }
+  const placeCount = findDecimalPlaceCount(value, MAX_DECIMAL_PLACES);
+  if (placeCount !== null) return placeCount;
   throw new UndefinedValueError(
     `${value.toFraction()} has more than ${MAX_DECIMAL_PLACES} decimal places`,
   );

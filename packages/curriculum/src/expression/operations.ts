@@ -1,11 +1,5 @@
-import { Fraction } from "../fraction";
-import {
-  countDecimalPlaces,
-  isInteger,
-  raiseToPower,
-  requireNonZero,
-  takeSquareRoot,
-} from "./exact-numbers";
+import { Fraction, isInteger } from "../fraction";
+import { countDecimalPlaces, raiseToPower, requireNonZero, takeSquareRoot } from "./exact-numbers";
 
 type UnaryOperation<Result> = (value: Fraction) => Result;
 type BinaryOperation<Result> = (left: Fraction, right: Fraction) => Result;

@@ -1,6 +1,5 @@
-import { Fraction } from "../fraction";
+import { Fraction, isInteger } from "../fraction";
 import { compileFormula, type Formula, type Names } from "../expression/compile-expression";
-import { isInteger } from "../expression/exact-numbers";
 
 const NUMBER = String.raw`-?\d+(?:\.\d+)?`;
 const LIMITS = new RegExp(String.raw`^(integer|decimal) (${NUMBER})\.\.(${NUMBER})$`);

@@ -1,5 +1,5 @@
-import type { Fraction } from "../fraction";
-import { countDecimalPlaces, isInteger, UndefinedValueError } from "../expression/exact-numbers";
+import { type Fraction, isInteger } from "../fraction";
+import { countDecimalPlaces, UndefinedValueError } from "../expression/exact-numbers";
 
 /** Prints `value`. `symbol` is what a coefficient multiplies, such as `x^2`; it may be empty. */
 export type NumberFormat = (value: Fraction, symbol: string) => string;

@@ -1,5 +1,5 @@
+import { isInteger } from "../../fraction";
 import { createBinary, createEquation, type Expression, isBlank } from "../math/expression";
-import { isInteger } from "../math/rational";
 import { listSides, listVariables } from "../math/traversal";
 import type { Division, Problem } from "../problem";
 import type { Outcome, Statement, Working } from "../working";

@@ -1,3 +1,4 @@
+import { isInteger } from "../../fraction";
 import { assertSupported } from "../unsupported-problem";
 import type { BinaryNode, Expression, Relation } from "./expression";
 import {
@@ -17,7 +18,6 @@ import {
 import {
   extractSquareFactors,
   findExactRoot,
-  isInteger,
   ONE,
   raiseToPower,
   type Rational,

@@ -1,4 +1,5 @@
-import { countDecimalPlaces, isInteger, limitMagnitude, type Rational } from "./rational";
+import { isInteger } from "../../fraction";
+import { countDecimalPlaces, limitMagnitude, type Rational } from "./rational";
 
 export type Notation = "decimal" | "fraction" | "mixed";
 

@@ -1,4 +1,4 @@
-import { Fraction } from "../../fraction";
+import { findDecimalPlaceCount, Fraction, isInteger } from "../../fraction";
 import { assertSupported } from "../unsupported-problem";
 
 /** Named apart from `Fraction`, because here a fraction is a way to write a number. */
@@ -25,7 +25,6 @@ export function parseDecimal(digits: string): Rational {
 }
 
 export const isZero = (value: Rational): boolean => value.n === 0n;
-export const isInteger = (value: Rational): boolean => value.d === 1n;
 
 export function limitMagnitude(value: Rational): Rational {
   assertSupported(value.n < MAX_MAGNITUDE && value.d < MAX_MAGNITUDE, "A value is too large.");
@@ -39,10 +38,7 @@ export function divide(dividend: Rational, divisor: Rational): Rational {
 
 /** Returns Infinity if the decimal does not terminate within MAX_DECIMAL_PLACES. */
 export function countDecimalPlaces(value: Rational): number {
-  for (let placeCount = 0; placeCount <= MAX_DECIMAL_PLACES; placeCount++) {
-    if (10n ** BigInt(placeCount) % value.d === 0n) return placeCount;
-  }
-  return Infinity;
+  return findDecimalPlaceCount(value, MAX_DECIMAL_PLACES) ?? Infinity;
 }
 
 export function getCommonDenominator(values: Rational[]): Rational {

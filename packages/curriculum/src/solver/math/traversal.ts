@@ -1,5 +1,5 @@
+import { isInteger } from "../../fraction";
 import { type Expression, isProduct, isQuotient, type Notation, type Relation } from "./expression";
-import { isInteger } from "./rational";
 
 export function listChildren(node: Expression): Expression[] {
   if ("operand" in node) return [node.operand];

@@ -1,3 +1,4 @@
+import { isInteger } from "../../fraction";
 import {
   createBinary,
   createNumber,
@@ -8,7 +9,7 @@ import {
   type Notation,
 } from "./expression";
 import { listTermVariables, type Term } from "./polynomial";
-import { isInteger, isZero, toRational, ZERO } from "./rational";
+import { isZero, toRational, ZERO } from "./rational";
 
 export interface Summand {
   isNegative: boolean;

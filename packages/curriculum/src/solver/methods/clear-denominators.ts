@@ -1,3 +1,4 @@
+import { isInteger } from "../../fraction";
 import { getRationalValue } from "../math/expand-expression";
 import {
   createNumber,
@@ -9,7 +10,7 @@ import {
   isSum,
   type Relation,
 } from "../math/expression";
-import { divide, getCommonDenominator, isInteger, ONE, type Rational } from "../math/rational";
+import { divide, getCommonDenominator, ONE, type Rational } from "../math/rational";
 import { hasVariable, listNodes, listSides, mapSides, removeGroup } from "../math/traversal";
 import { writeSum } from "../math/write-terms";
 import { createRelationStep, type Step } from "../working";

@@ -1,5 +1,6 @@
+import { isInteger } from "../../fraction";
 import { createBinary, createNumber, createUnary, type Expression } from "../math/expression";
-import { getCommonDenominator, isInteger, type Rational, toRational } from "../math/rational";
+import { getCommonDenominator, type Rational, toRational } from "../math/rational";
 import { writeInteger } from "../math/write-terms";
 import type { Rewrite } from "./rewrite";
 

@@ -1,4 +1,5 @@
 import type { LocalizedText } from "@dogear/contract";
+import { isInteger } from "../../fraction";
 import { formatInline } from "../formatting/format-tex";
 import { listTerms } from "../math/expand-expression";
 import {
@@ -16,7 +17,7 @@ import {
   negateTerms,
   type Term,
 } from "../math/polynomial";
-import { isInteger, isZero, type Rational } from "../math/rational";
+import { isZero, type Rational } from "../math/rational";
 import { getAlgebraNotation, hasVariable, listSides } from "../math/traversal";
 import { writeTerms } from "../math/write-terms";
 import {

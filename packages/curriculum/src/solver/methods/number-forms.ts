@@ -1,6 +1,6 @@
 import type { LocalizedText } from "@dogear/contract";
+import { isInteger } from "../../fraction";
 import { createNumber, type Expression, type Notation } from "../math/expression";
-import { isInteger } from "../math/rational";
 import { listNodes, mapChildren } from "../math/traversal";
 import type { Rewrite } from "./rewrite";
 

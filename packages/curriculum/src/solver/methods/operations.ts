@@ -1,4 +1,5 @@
 import type { LocalizedText } from "@dogear/contract";
+import { isInteger } from "../../fraction";
 import { formatInline, formatTex } from "../formatting/format-tex";
 import { getRationalValue } from "../math/expand-expression";
 import {
@@ -10,7 +11,7 @@ import {
   type NumberNode,
   type UnaryOperator,
 } from "../math/expression";
-import { countDecimalPlaces, isInteger, isZero, toRational } from "../math/rational";
+import { countDecimalPlaces, isZero, toRational } from "../math/rational";
 import { listChildren } from "../math/traversal";
 import { writeInteger } from "../math/write-terms";
 import { assertSupported } from "../unsupported-problem";

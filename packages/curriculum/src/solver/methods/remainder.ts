@@ -1,6 +1,7 @@
+import { isInteger } from "../../fraction";
 import { getRationalValue } from "../math/expand-expression";
 import { createBinary, createNumber, type Expression, isBlank } from "../math/expression";
-import { divide, isInteger } from "../math/rational";
+import { divide } from "../math/rational";
 import type { Division } from "../problem";
 import { concludeSteps, createFactStep, type Step, type Working } from "../working";
 
