@@ -1,26 +1,9 @@
-import { liteAdaptor } from "mathjax-full/js/adaptors/liteAdaptor";
-import { RegisterHTMLHandler } from "mathjax-full/js/handlers/html";
-import { TeX } from "mathjax-full/js/input/tex";
-import "mathjax-full/js/input/tex/ams/AmsConfiguration";
-import "mathjax-full/js/input/tex/mhchem/MhchemConfiguration";
-import { mathjax } from "mathjax-full/js/mathjax";
-import { SVG } from "mathjax-full/js/output/svg";
+import { typesetFormula } from "@dogear/text/typeset";
 import { type Outline, outlineWord } from "./text-outlines";
 
 const UNITS_PER_EM = 1_000;
+const ROOT_TAGS = /^<svg[^>]*>|<\/svg>$/g;
 const TEXT_ELEMENT = /<text[^>]*>([^<]*)<\/text>/g;
-
-const adaptor = liteAdaptor();
-RegisterHTMLHandler(adaptor);
-const mathDocument = mathjax.document("", {
-  InputJax: new TeX({
-    packages: ["base", "ams", "mhchem"],
-    formatError: (_jax: unknown, error: { message: string }) => {
-      throw new Error(`Invalid TeX: ${error.message}`);
-    },
-  }),
-  OutputJax: new SVG({ fontCache: "none" }),
-});
 
 /** MathJax leaves characters that its fonts lack as <text>, which would need a system font. */
 function replaceTextElements(svg: string): string {
@@ -32,14 +15,14 @@ function replaceTextElements(svg: string): string {
 }
 
 export function outlineFormula(tex: string): Outline {
-  const [root] = adaptor.tags(mathDocument.convert(tex, { display: false }), "svg");
-  const viewBox: string = adaptor.getAttribute(root, "viewBox");
-  const [, top, width, height] = viewBox.split(" ").map((value) => Number(value) / UNITS_PER_EM);
-  const shapes = replaceTextElements(adaptor.innerHTML(root));
+  // Papers print inline fractions small, whereas the app shows them at full size.
+  const formula = typesetFormula(`\\textstyle ${tex}`);
+  if (!formula) throw new Error(`Invalid TeX: ${tex}`);
+  const shapes = replaceTextElements(formula.svg.replace(ROOT_TAGS, ""));
   return {
     svg: `<g transform="scale(${1 / UNITS_PER_EM})">${shapes}</g>`,
-    width,
-    ascent: -top,
-    descent: height + top,
+    width: formula.widthEm,
+    ascent: formula.ascentEm,
+    descent: formula.descentEm,
   };
 }
