@@ -9,7 +9,7 @@ import {
 import { Client } from "pg";
 
 /** Forwards loopback connections to `target`, and simulates the loss of that target. */
-export class TcpProxy {
+class TcpProxy {
   private state: "connected" | "disconnected" | "stalled" = "connected";
   private trigger?: { text: string; resolve: () => void };
   private readonly sockets = new Set<Socket>();

@@ -31,5 +31,3 @@ export async function createServerEnvironment() {
 
   return { variables, runQuery, dispose };
 }
-
-export type ServerEnvironment = Awaited<ReturnType<typeof createServerEnvironment>>;

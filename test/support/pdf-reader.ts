@@ -11,7 +11,7 @@ export interface RenderedPage {
 
 export type ColorPredicate = (red: number, green: number, blue: number) => boolean;
 
-export const isInk: ColorPredicate = (red, green, blue) => red < 140 && green < 140 && blue < 140;
+const isInk: ColorPredicate = (red, green, blue) => red < 140 && green < 140 && blue < 140;
 export const isRed: ColorPredicate = (red, green, blue) => red > 200 && green < 80 && blue < 80;
 
 let library: Promise<PDFiumLibrary> | undefined;

@@ -3,7 +3,7 @@ import type { Queryable } from "../database/database.service";
 import { syncCommits } from "./sync.schema";
 
 /** The commit of a user who has pushed nothing. Every history contains it. */
-export const EMPTY_COMMIT = { id: "00000000-0000-0000-0000-000000000000", lastSequence: 0 };
+const EMPTY_COMMIT = { id: "00000000-0000-0000-0000-000000000000", lastSequence: 0 };
 
 export async function readLatestCommit(db: Queryable, userId: string) {
   const [commit = EMPTY_COMMIT] = await db

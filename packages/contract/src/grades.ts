@@ -13,7 +13,6 @@ export const SCHOOL_GRADES = [
   "S2",
   "S3",
 ] as const;
-export type SchoolGrade = (typeof SCHOOL_GRADES)[number];
 
 export const GRADES = [...SCHOOL_GRADES, "teacher"] as const;
 export type Grade = (typeof GRADES)[number];

@@ -7,7 +7,7 @@ import type { ServerSettings } from "../server.settings";
 import { createLoggerOptions } from "./logger-options";
 import { serializeError } from "./serialize-error";
 
-export const REQUEST_ID_HEADER = "x-request-id";
+const REQUEST_ID_HEADER = "x-request-id";
 
 /** An id from the client is ignored, because it could hold anything. */
 function assignRequestId(_request: Request, response: Response): string {

@@ -84,13 +84,9 @@ export class MediaStore {
     return download;
   }
 
-  /** Keeps a file that no record or job names, until `releaseFiles(holder)`. */
+  /** Keeps a file that no record or job names, until the scope is erased. */
   retainFile(holder: string, key: string): Promise<void> {
     return replaceRows(this.scope.db, mediaReferences, [{ holder, key, role: "local" }]);
-  }
-
-  async releaseFiles(holder: string): Promise<void> {
-    await this.scope.db.delete(mediaReferences).where(eq(mediaReferences.holder, holder));
   }
 
   /** Deletes the phone's copy of a file if its row still meets `condition`. */

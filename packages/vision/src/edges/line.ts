@@ -28,7 +28,7 @@ export function getTurnSine(line: Line, other: Line): number {
   return line.normalX * other.normalY - line.normalY * other.normalX;
 }
 
-export function getTurnCosine(line: Line, other: Line): number {
+function getTurnCosine(line: Line, other: Line): number {
   return line.normalX * other.normalX + line.normalY * other.normalY;
 }
 

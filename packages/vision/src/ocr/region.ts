@@ -54,11 +54,6 @@ export function getRegionFractions(region: Region, point: Point): Point {
   return { x: x / region.width + 0.5, y: straightY / region.height + 0.5 };
 }
 
-export function containsPoint(region: Region, point: Point): boolean {
-  const { x, y } = getRegionFractions(region, point);
-  return x >= 0 && x <= 1 && y >= 0 && y <= 1;
-}
-
 /** Adds a margin on every side. Both margins are in multiples of the region's height. */
 export function padRegion(region: Region, xMargin: number, yMargin: number): Region {
   const { width, height } = region;
