@@ -13,7 +13,7 @@ const CODE_REPLACEMENTS: Replacement[] = [
   [/`([^`\n]+)`/g, "$1"],
 ];
 
-// A Markdown parser would not do: it reads `2*3*4` as emphasis, and so as 234.
+// A Markdown parser is unsuitable: it reads `2*3*4` as emphasis, and so as 234.
 const PROSE_REPLACEMENTS: Replacement[] = [
   // Horizontal rules, and the rule below a table's header.
   [/^ *(?:[*]{3,}|[|: ]*-{3}[-|: ]*)$/gm, ""],

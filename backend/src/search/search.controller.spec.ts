@@ -8,9 +8,9 @@ const STEMS = {
   equation: "解方程$2x+3=7$",
   rope: "一根绳子长48米，平均剪成6段，每段长多少米？",
   power: "地球上某种昆虫约有$5\\times10^4$只，这个数是多少？",
-  powerTwin: "地球上某种昆虫约有$5\\times104$只，这个数是多少？",
+  powerNearDuplicate: "地球上某种昆虫约有$5\\times104$只，这个数是多少？",
   decimal: "一袋大米重1.6千克，5袋大米重多少千克？",
-  decimalTwin: "一袋大米重16千克，5袋大米重多少千克？",
+  decimalNearDuplicate: "一袋大米重16千克，5袋大米重多少千克？",
   illustrated: "Find the area of the triangle in square centimeters.",
 };
 
@@ -82,12 +82,12 @@ describe("photo search", () => {
   });
 
   test.each(["power", "decimal"] as const)(
-    "does not call the twin of the %s question the same",
+    "does not call the near-duplicate of the %s question the same",
     async (id) => {
       const { body } = await searchPhoto(await renderPhoto(STEMS[id]));
       expect(body.matches).toMatchObject([
         { question: { id } },
-        { question: { id: `${id}Twin` }, verdict: expect.not.stringMatching("same") },
+        { question: { id: `${id}NearDuplicate` }, verdict: expect.not.stringMatching("same") },
       ]);
     },
   );

@@ -3,7 +3,7 @@ import type { Corners, Rotation } from "@dogear/contract";
 export interface RecognizedCharacter {
   text: string;
   confidence: number;
-  /** The character's centre along its line, from 0 (left edge) to 1 (right edge). */
+  /** The character's center along its line, from 0 (left edge) to 1 (right edge). */
   position: number;
 }
 

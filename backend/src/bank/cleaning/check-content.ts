@@ -19,8 +19,11 @@ function checkAnswerKey({ stem, answer, explanation }: Content, hasFigure: boole
     if (hasFigure || stem.includes(`\n${answer}. `)) return;
     throw new RecordError(`option ${answer} has neither text nor a figure`);
   }
-  const twin = options.find(({ label, text }) => label !== answer && text === correctOption.text);
-  if (twin) throw new RecordError(`answer ${answer} has the same text as option ${twin.label}`);
+  const duplicate = options.find(
+    ({ label, text }) => label !== answer && text === correctOption.text,
+  );
+  if (duplicate)
+    throw new RecordError(`answer ${answer} has the same text as option ${duplicate.label}`);
 }
 
 function isDamagedFormula(tex: string): boolean {

@@ -1,4 +1,4 @@
-/** Concurrent imports take turns, one transaction at a time. */
+/** Serializes the transactions of concurrent imports. */
 export const BEGIN_EXCLUSIVELY =
   "begin; select pg_advisory_xact_lock(hashtext('dogear_bank_import'))";
 
@@ -24,7 +24,7 @@ export const DELETE_QUESTIONS = `
     delete from bank_questions where id = any($1) returning *
   ), ${UNLINK_QUESTIONS}`;
 
-/** Spares a question that stands for a duplicate in this import or in another source. */
+/** Excludes a question that stands for a duplicate in this import or in another source. */
 export const WITHDRAW_QUESTIONS = `
   with questions as (
     update bank_questions set is_withdrawn = true where key in (

@@ -3,7 +3,7 @@ import { toSnakeCase } from "drizzle-orm/casing";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Database } from "./local-database";
 
-// These helpers bind a list as one JSON parameter. Its length is then unlimited, and SQLite's
+// These functions bind a list as one JSON parameter. Its length is then unlimited, and SQLite's
 // thread does the work for each row instead of the JavaScript thread.
 
 export function isInList(column: SQLWrapper, values: string[]): SQL {

@@ -1,6 +1,6 @@
 import type { Answer, SearchResult } from "@dogear/contract";
 
-/** Orders a search's answers so that those to the user's own question precede near misses. */
+/** Orders a search's answers so that those to the user's own question precede inexact matches. */
 export function listAnswers(
   { matches, solution }: SearchResult,
   explanation?: string | null,

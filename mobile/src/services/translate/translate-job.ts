@@ -29,7 +29,7 @@ async function ensureSourceText({
   });
 }
 
-// An edited request is always a new record, so a late reply cannot land on another text.
+// An edited request is always a new record, so a late reply cannot be stored for another text.
 export const translateHandler = createJobHandler(translateJob, async (_payload, context) => {
   const { scope, key, signal } = context;
   const translation = await ensureSourceText(context);

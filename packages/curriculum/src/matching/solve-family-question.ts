@@ -21,7 +21,7 @@ interface FamilyStem {
 
 /** Several times the length of any family's stem, even with a space after every character. */
 const MAX_TEXT_LENGTH = 1_000;
-/** `1. 5千米` is question 1 about 5 km, or 1.5 km with a stray space. */
+/** `1. 5千米` is question 1 about 5 km, or 1.5 km with a spurious space. */
 const QUESTION_NUMBER_OR_DECIMAL = /^\s*\d+\s*\.\s+\d/;
 
 let cachedStems: FamilyStem[] | undefined;

@@ -8,8 +8,8 @@ const MIN_DIGIT_CONFIDENCE = 0.5;
 const FAINT_MARKS = /[.^/√()'-]/g;
 const FLATTENED_POWER_OF_TEN = /(?<=\dx10)[1-9](?![\d.])/g;
 
-/** Twins have the same skeleton: they differ only in digits and faint marks. */
-function getSkeleton({ stem }: Comparison): string {
+/** Near-duplicates have the same pattern: they differ only in digits and faint marks. */
+function getStemPattern({ stem }: Comparison): string {
   return stem.keys.replace(FAINT_MARKS, "").replace(/\d/g, "0");
 }
 
@@ -19,9 +19,9 @@ function couldBeMisreading({ stemTokens, queryTokens }: Edit): boolean {
     : queryTokens.every((token) => token.confidence < MIN_CLEAR_CONFIDENCE);
 }
 
-/** The query's token indexes at which a misreading could have turned `twin` into the query. */
-function listContestedIndexes(twin: Comparison): number[] {
-  const edits = twin.edits.filter(
+/** Lists the token indexes at which the query could be a misreading of `nearDuplicate`. */
+function listAmbiguousIndexes(nearDuplicate: Comparison): number[] {
+  const edits = nearDuplicate.edits.filter(
     ({ kind, stemTokens }) => kind === "inner" || (kind === "edge" && stemTokens.length > 0),
   );
   const hasClearlyOtherNumber = edits.some(
@@ -37,15 +37,18 @@ function listContestedIndexes(twin: Comparison): number[] {
  * Lists the matched tokens, of both texts, whose agreement may be an accident of recognition: a
  * digit read with low confidence, or `104` where the paper may have `10⁴`.
  */
-export function listDoubtfulTokens(comparison: Comparison, rivals: Comparison[]): Token[] {
+export function listDoubtfulTokens(
+  comparison: Comparison,
+  otherComparisons: Comparison[],
+): Token[] {
   const { stem, query, runs } = comparison;
   if (!query.isPhoto) return [];
-  const skeleton = getSkeleton(comparison);
-  const twins = rivals.filter(
-    (rival) => rival.stem.keys !== stem.keys && getSkeleton(rival) === skeleton,
+  const stemPattern = getStemPattern(comparison);
+  const nearDuplicates = otherComparisons.filter(
+    (other) => other.stem.keys !== stem.keys && getStemPattern(other) === stemPattern,
   );
-  const contestedIndexes = new Set([
-    ...twins.flatMap(listContestedIndexes),
+  const ambiguousIndexes = new Set([
+    ...nearDuplicates.flatMap(listAmbiguousIndexes),
     ...Array.from(query.keys.matchAll(FLATTENED_POWER_OF_TEN), (match) => match.index),
   ]);
   const isDoubtful = (index: number) => {
@@ -53,7 +56,7 @@ export function listDoubtfulTokens(comparison: Comparison, rivals: Comparison[])
     // An exponent is small, and a raised 3 is often read as a 2.
     const isSquare = index > 0 && query.keys.startsWith("^2", index - 1);
     const minConfidence = isSquare ? MIN_CLEAR_CONFIDENCE : MIN_DIGIT_CONFIDENCE;
-    return contestedIndexes.has(index) || (kind === "digit" && confidence < minConfidence);
+    return ambiguousIndexes.has(index) || (kind === "digit" && confidence < minConfidence);
   };
 
   return runs.flatMap(({ stemStart, queryStart, length }) =>

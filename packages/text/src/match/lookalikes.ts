@@ -9,11 +9,11 @@ function parseLookalikes(groups: string): Map<string, string> {
 }
 
 /** Readings that would make no sense where the printed character stands. */
-const SENSELESS_READINGS = parseLookalikes(
+const IMPLAUSIBLE_READINGS = parseLookalikes(
   "+十 -一 一- →一 0Oo O0 o0 1lI Il1| lI| °o √V ∠LZ< ⊙O $S £f …×. " +
     "①0OD ∪Uu ∩n ∀V 干千于 于干 入人 已己 己已 几儿 丁JT 乙Z 像象 象像",
 );
-/** Readings of a variable that are harmless unless the stem has both letters. */
+/** Readings of a variable that are ignored unless the stem has both letters. */
 const GREEK_READINGS = parseLookalikes("aα ρp");
 /** Readings of an italic variable that could also be another variable or a digit. */
 const ITALIC_READINGS = parseLookalikes("xcra∞α z2 b6 αa θ0 ωw πT元");
@@ -31,7 +31,7 @@ export function isLookalike(
   const { character, kind, confidence } = reading;
   // Folding has turned `①` into `1`, so the source character is looked up too.
   const printedForms = [stemToken.character, stemSource[stemToken.start]];
-  if (printedForms.some((form) => SENSELESS_READINGS.get(form)?.includes(character))) return true;
+  if (printedForms.some((form) => IMPLAUSIBLE_READINGS.get(form)?.includes(character))) return true;
   if (GREEK_READINGS.get(stemToken.character) === character) return !hasVariable(stem, character);
   if (!ITALIC_READINGS.get(stemToken.character)?.includes(character)) return false;
   return kind === "digit" || hasVariable(stem, character)

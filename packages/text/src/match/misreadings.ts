@@ -40,7 +40,7 @@ function isDroppedRedundantSign({
 }
 
 /** A period read as a raised dot, or one bracket of a blank. */
-function isStrayPunctuation(
+function isSpuriousPunctuation(
   { stemTokens, queryTokens, stemText }: Edit,
   { block }: Comparison,
 ): boolean {
@@ -87,12 +87,12 @@ function isBareQuestionNumber({ stemRange, queryTokens, tokensAfter }: Edit): bo
 }
 
 /** True when `edit` is a known fault of recognition, and not a way to write a different question. */
-export function isHarmlessMisreading(edit: Edit, comparison: Comparison): boolean {
+export function isIgnorableMisreading(edit: Edit, comparison: Comparison): boolean {
   if (!comparison.query.isPhoto || edit.kind === "variant") return false;
   return (
     hasOnlyLookalikes(edit, comparison) ||
     isDroppedRedundantSign(edit) ||
-    isStrayPunctuation(edit, comparison) ||
+    isSpuriousPunctuation(edit, comparison) ||
     isLayoutMark(edit, comparison) ||
     isBetweenCircledNumbers(edit, comparison) ||
     isSpeck(edit, comparison) ||

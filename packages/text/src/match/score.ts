@@ -8,12 +8,12 @@ const MIN_SPECIFIC_WEIGHT = 48;
 /** This much of a long stem (26 ideographs, 80 letters) identifies it. */
 const MIN_EXCERPT_WEIGHT = 80;
 const EXCERPT_FACTOR = 0.9;
-/** Illegible text earns at most this share of its weight, and of the matched weight. */
+/** Illegible text scores at most this share of its weight, and of the matched weight. */
 const MAX_ILLEGIBLE_CREDIT = 0.8;
 const MAX_ILLEGIBLE_RATIO = 0.4;
 const TWO_NUMBERS = /\d[^\d.]+\d/;
 
-/** Illegible text beside a matched run probably says what the stem does, so it earns part credit. */
+/** Illegible text beside a matched run probably says what the stem does, so it counts in part. */
 function getIllegibleWeight({ stemTokens, queryTokens }: Edit): number {
   const weight = queryTokens.reduce(
     (sum, token) => sum + token.weight * (1 - token.confidence ** 2),

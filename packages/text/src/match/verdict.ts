@@ -8,7 +8,7 @@ import { isEquivalentNotation } from "./equivalences";
 import { hasFigureReference } from "./figure-reference";
 import { classifyEdit, type Finding } from "./findings";
 import { markDifferences } from "./marks";
-import { isHarmlessMisreading } from "./misreadings";
+import { isIgnorableMisreading } from "./misreadings";
 import type { Token } from "./tokens";
 
 export interface Assessment {
@@ -39,15 +39,15 @@ function compareFindings(first: Finding, second: Finding): number {
 
 function listMaterialEdits(comparison: Comparison): Edit[] {
   return comparison.edits.filter(
-    (edit) => !isEquivalentNotation(edit, comparison) && !isHarmlessMisreading(edit, comparison),
+    (edit) => !isEquivalentNotation(edit, comparison) && !isIgnorableMisreading(edit, comparison),
   );
 }
 
 /** Lists what may distinguish the two questions where their tokens agree. */
-function listDoubts(comparison: Comparison, rivals: Comparison[]): Doubt[] {
+function listDoubts(comparison: Comparison, otherComparisons: Comparison[]): Doubt[] {
   const { query, block } = comparison;
   const doubts: Doubt[] = [
-    { reason: "unreadable", tokens: listDoubtfulTokens(comparison, rivals) },
+    { reason: "unreadable", tokens: listDoubtfulTokens(comparison, otherComparisons) },
     { reason: "extra_parts", tokens: block.instructionTokens },
     {
       reason: query.isPhoto ? "unreadable" : "values_differ",
@@ -62,7 +62,7 @@ function listDoubts(comparison: Comparison, rivals: Comparison[]): Doubt[] {
 export function assessComparison(
   comparison: Comparison,
   hasFigure: boolean,
-  rivals: Comparison[],
+  otherComparisons: Comparison[],
 ): Assessment {
   const edits = listMaterialEdits(comparison);
   const findings = edits.map((edit) => classifyEdit(edit, comparison));
@@ -70,7 +70,7 @@ export function assessComparison(
     findings.push({ verdict: "unsure", reason: "figure" });
   }
   if (comparison.block.isNeighbor) findings.push({ verdict: "unsure", reason: "extra_parts" });
-  const doubts = listDoubts(comparison, rivals);
+  const doubts = listDoubts(comparison, otherComparisons);
   for (const { reason } of doubts) findings.push({ verdict: "unsure", reason });
   const doubtfulTokens = doubts.flatMap(({ tokens }) => tokens);
 

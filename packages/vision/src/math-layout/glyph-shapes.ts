@@ -1,14 +1,14 @@
 import type { Box } from "./box";
 
 /**
- * Outlines that the line reader often skips or confuses. A saltire is x or ×, and an obelus is ÷.
- * A footed glyph has a bar along its bottom, and a joined one stands on a wider bar that it touches.
+ * Outlines that the line reader often skips or confuses. A diagonal cross is x or ×, and an obelus
+ * is ÷. A footed glyph has a bar along its bottom, and a joined one touches a wider bar below it.
  */
 export type GlyphShape =
   | "cross"
   | "obelus"
   | "radical"
-  | "saltire"
+  | "diagonalCross"
   | "square"
   | "footed"
   | "joined"
@@ -69,7 +69,7 @@ function isSquare(probe: InkProbe): boolean {
   );
 }
 
-function isSaltire(probe: InkProbe): boolean {
+function isDiagonalCross(probe: InkProbe): boolean {
   const isCornerInked = ([u, v]: number[]) =>
     probe([0.45 * u, 0.8 * u], 0.6 * v) || probe([0.45 * u, 0.8 * u], 0.8 * v);
   // A z has the same corners, but lacks the stroke from the upper left to the lower right.
@@ -115,7 +115,7 @@ export function classifyGlyphShape({ width, height }: Box, getInk: InkSampler): 
   if (aspectRatio < 1.4) {
     if (hasFourArms(probe)) return classifyFourArms(probe, aspectRatio);
     if (aspectRatio > 0.85 && isSquare(probe)) return "square";
-    if (isSaltire(probe)) return "saltire";
+    if (isDiagonalCross(probe)) return "diagonalCross";
   }
   return isRadical(probe, aspectRatio) ? "radical" : classifyFoot(probe);
 }

@@ -5,7 +5,7 @@ import type { Structure } from "./marks";
 import { markRecurringDigits } from "./recurring-digits";
 import type { Labels } from "./symbol-labels";
 import { createToken, type Token } from "./token";
-import { insertSpaces, resolveSaltires } from "./token-context";
+import { insertSpaces, resolveDiagonalCrosses } from "./token-context";
 
 const PLAIN_CHARACTERS = "0123456789+-";
 const SUPERSCRIPT_CHARACTERS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻";
@@ -133,7 +133,7 @@ function writeElement(
 }
 
 /** A dot that the reader skipped is dirt, unless it stands between a digit and more of the formula. */
-function isStrayDot(tokens: Token[], index: number): boolean {
+function isSpuriousDot(tokens: Token[], index: number): boolean {
   const { text, characters } = tokens[index];
   if (text !== "." || characters[0].confidence > DOUBTFUL_CONFIDENCE) return false;
   return !/\d$/.test(tokens[index - 1]?.text ?? "") || index === tokens.length - 1;
@@ -154,7 +154,7 @@ export function writeLinearText(
     if (!characters) return null;
     if (characters.length > 0) tokens.push(createToken(element, characters));
   }
-  const printed = tokens.filter((_, index) => !isStrayDot(tokens, index));
-  const restored = markRecurringDigits(groupFractionalExponents(resolveSaltires(printed)));
+  const printed = tokens.filter((_, index) => !isSpuriousDot(tokens, index));
+  const restored = markRecurringDigits(groupFractionalExponents(resolveDiagonalCrosses(printed)));
   return insertSpaces(bracketCoefficients(restored), startsLine);
 }

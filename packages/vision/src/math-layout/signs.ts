@@ -21,7 +21,7 @@ export type Sign = keyof typeof LOOKALIKES;
 const SHAPE_SIGNS: Partial<Record<GlyphShape, Sign>> = {
   cross: "+",
   obelus: "÷",
-  saltire: "x",
+  diagonalCross: "x",
   square: "□",
   opening: "(",
   closing: ")",

@@ -40,7 +40,7 @@ function isTimesSign(previous: Token | undefined, token: Token, next: Token | un
 }
 
 /** Decides for each x-shaped symbol whether it is the letter or the times sign. */
-export function resolveSaltires(tokens: Token[]): Token[] {
+export function resolveDiagonalCrosses(tokens: Token[]): Token[] {
   const resolved = [...tokens];
   for (const [index, token] of tokens.entries()) {
     if (!/^[x×]$/.test(token.text)) continue;

@@ -6,7 +6,7 @@ import { countQuarterTurns } from "./locate-lines";
 import { flipRegion, getAspectRatio, type Region, sliceRegion } from "./region";
 import { getMeanConfidence, type TextLine } from "./text-line";
 
-/** An upside-down line reads with less confidence, or as a few stray characters. */
+/** An upside-down line reads with less confidence, or as a few spurious characters. */
 const MIN_UPRIGHT_CONFIDENCE = 0.88;
 const MIN_UPRIGHT_WIDTH_SHARE = 0.4;
 const SAMPLE_COUNT = 3;

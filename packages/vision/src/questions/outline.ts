@@ -72,10 +72,10 @@ function findNumbers(rows: Row[], lineHeight: number): NumberedLine[] {
   const arabic = findNumberSequence(rows, "arabic", sections, lineHeight);
   const outerNumbers = [...sections, ...arabic.numbers];
   const parts = findNumberSequence(rows, "parenthesized", outerNumbers, lineHeight).numbers;
-  // A stray `12.` between `(3)` and `(4)` would make every later question its sub-question.
-  const isStray =
+  // A spurious `12.` between `(3)` and `(4)` would make every later question its sub-question.
+  const isSpurious =
     !arabic.isReliable && arabic.numbers.some((number) => interruptsSequence(number, parts));
-  return sortNumbers([...(isStray ? sections : outerNumbers), ...parts]);
+  return sortNumbers([...(isSpurious ? sections : outerNumbers), ...parts]);
 }
 
 /** An exam's numbered rules stand between their heading and the first section. */

@@ -27,15 +27,15 @@ export function moveQuestion(questions: ExportQuestion[], question: ExportQuesti
   return insertQuestion(replaceQuestion(questions, question, []), question, index);
 }
 
-/** Inserts each of `followersByKey` after the question that has its key. */
+/** Inserts each of `insertionsByKey` after the question that has its key. */
 export function insertFollowingQuestions(
   questions: ExportQuestion[],
-  followersByKey: Map<string, ExportQuestion>,
+  insertionsByKey: Map<string, ExportQuestion>,
 ): ExportQuestion[] {
   return removeDuplicates(
     questions.flatMap((question) => {
-      const follower = followersByKey.get(question.key);
-      return follower ? [question, follower] : question;
+      const insertion = insertionsByKey.get(question.key);
+      return insertion ? [question, insertion] : question;
     }),
   );
 }

@@ -94,15 +94,15 @@ test.each([
   ["5×(__+__)", "5×__+__"],
   ["p=3，求p", "p=3，求ρ"],
   ["lower", "slower"],
-])("the reading %s is not an excused misreading of %s", (reading, printed) => {
+])("the reading %s is not an ignorable misreading of %s", (reading, printed) => {
   expect(getPhotoVerdict(addContext(reading), addContext(printed))).not.toBe("same");
 });
 
-test("a blurred vowel is not an excused misspelling", () => {
+test("a blurred vowel is not an ignorable misspelling", () => {
   expect(getPhotoVerdict(addContext("ethene"), addContext("ethane"), "en")).toBe("unsure");
 });
 
-test("a letter missing from an option is not an excused misspelling", () => {
+test("a letter missing from an option is not an ignorable misspelling", () => {
   const stem = "She ____ her lunch from home.\nA. brought\nB. carried";
   expect(getPhotoVerdict(stem.replace("brought", "bought"), stem)).toBe("unsure");
 });
