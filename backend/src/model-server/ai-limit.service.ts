@@ -11,7 +11,7 @@ import { ModelServerSettings } from "./model-server.settings";
 const ALL_GUESTS: Caller = { key: "all guests", userId: null, timeZone: "UTC" };
 const ALL_CALLERS: Caller = { key: "all callers", userId: null, timeZone: "UTC" };
 /** Anyone can generate device ids, so guests must not be able to exhaust the overall limit. */
-const GUEST_SHARE = 0.5;
+const GUEST_RATIO = 0.5;
 
 @Injectable()
 export class AiLimitService {
@@ -24,7 +24,7 @@ export class AiLimitService {
   /** Counts a call toward every limit, or throws AI_LIMIT_REACHED and counts nothing. */
   async countCall(caller: Caller): Promise<void> {
     const { AI_LIMIT_PER_CALLER, AI_LIMIT_OVERALL } = this.settings;
-    const guestLimit = Math.ceil(AI_LIMIT_OVERALL * GUEST_SHARE);
+    const guestLimit = Math.ceil(AI_LIMIT_OVERALL * GUEST_RATIO);
     // Every transaction locks its rows in this order, so none can deadlock.
     await this.database.db.transaction(async (transaction) => {
       await this.incrementCount(transaction, caller, AI_LIMIT_PER_CALLER);

@@ -34,8 +34,8 @@ const VIETNAMESE_SYLLABLE =
 /** Fewer words do not tell the languages of one script apart: "nation", "東京大学". */
 const MIN_LATIN_WORD_COUNT = 3;
 const MIN_CJK_WORD_COUNT = 5;
-/** Related languages share words, so a text may be in one that scores this share of the best. */
-const MIN_SCORE_SHARE = 0.5;
+/** Related languages share words, so a text may be in one that scores this proportion of the best. */
+const MIN_SCORE_RATIO = 0.5;
 
 function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
@@ -73,7 +73,7 @@ async function listLatinCandidates(text: string): Promise<Language[]> {
   const getScore = (language: Language) =>
     results.find(({ lang }) => lang === language)?.accuracy ?? 0;
   const languages = LATIN_LANGUAGES.toSorted((a, b) => getScore(b) - getScore(a));
-  const minScore = MIN_SCORE_SHARE * getScore(languages[0]);
+  const minScore = MIN_SCORE_RATIO * getScore(languages[0]);
   return languages.filter((language) => getScore(language) >= minScore);
 }
 

@@ -2,8 +2,8 @@ import { getShingleHashes } from "@dogear/text";
 import { crc32 } from "node:zlib";
 
 const MIN_INDEXED_SHINGLE_COUNT = 28;
-/** A long stem keeps this share of its shingles, because a photo shows only a part of it. */
-const MIN_INDEXED_SHINGLE_SHARE = 1 / 10;
+/** A long stem keeps this proportion of its shingles, because a photo shows only a part of it. */
+const MIN_INDEXED_SHINGLE_RATIO = 1 / 10;
 const MAX_INDEXED_NUMBER_HASH_COUNT = 10;
 const MAX_QUERY_SHINGLE_COUNT = 500;
 const MAX_QUERY_NUMBER_HASH_COUNT = 100;
@@ -45,7 +45,7 @@ function sampleHashes(
 export function getStemHashes(normalizedStem: string): number[] {
   const shingleCount = Math.max(
     MIN_INDEXED_SHINGLE_COUNT,
-    Math.ceil(normalizedStem.length * MIN_INDEXED_SHINGLE_SHARE),
+    Math.ceil(normalizedStem.length * MIN_INDEXED_SHINGLE_RATIO),
   );
   return sampleHashes(normalizedStem, shingleCount, MAX_INDEXED_NUMBER_HASH_COUNT);
 }

@@ -44,7 +44,7 @@ export function classifyEdit(edit: Edit, comparison: Comparison): Finding {
   const reason = getReason(edit, comparison);
   const isPart = reason === "extra_parts" || reason === "missing_parts";
   if (!comparison.query.isPhoto) {
-    // Text around the question or in a blank may be the pupil's, and letter case may be careless.
+    // Text around the question or in a blank may be the student's, and letter case may be careless.
     const isInconclusive =
       edit.kind === "variant" || (isPart && edit.kind !== "inner") || fillsBlank(edit);
     return { verdict: isInconclusive ? "unsure" : "differs", reason };

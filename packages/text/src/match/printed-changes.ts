@@ -25,7 +25,7 @@ function isClearlyRead({ queryTokens, tokensBefore, tokensAfter }: Edit): boolea
   return meanConfidence >= MIN_CLEAR_CONFIDENCE && contextLength >= MIN_CONTEXT_LENGTH;
 }
 
-/** A negation, or a digit of a number, on one side only. Digits in a blank are the pupil's answer. */
+/** A negation, or a digit of a number, on one side only. Digits in a blank are the student's answer. */
 function isPrintedInsertionOrDeletion(edit: Edit, { edits }: Comparison): boolean {
   const innerEditCount = edits.filter(({ kind }) => kind === "inner").length;
   if (edit.kind !== "inner" || innerEditCount > MAX_CLEAN_EDIT_COUNT) return false;
@@ -55,7 +55,7 @@ function isPrintedSubstitution(edit: Edit, comparison: Comparison): boolean {
   );
 }
 
-/** True when a photo's edit is of a kind that neither recognition nor a pupil's pen produces. */
+/** True when a photo's edit is of a kind that neither recognition nor a student's pen produces. */
 export function isPrintedChange(edit: Edit, comparison: Comparison): boolean {
   if (edit.kind === "variant" || !isClearlyRead(edit)) return false;
   return edit.stemTokens.length > 0 && edit.queryTokens.length > 0

@@ -33,7 +33,7 @@ test.each([
   expect(rankStems(createRecognizedQuery(text), [stem])[0].score).toBe(1);
 });
 
-test("a calculation in the pupil's working does not outrank the question", () => {
+test("a calculation in the student's working does not outrank the question", () => {
   const query = createRecognizedQuery(`${ROPE.replace("平均", "")}\n解：\n48÷6=8\n8×6=48\n答：8米`);
   expect(rankStems(query, ["$48\\div6=$", ROPE])[0].candidate.stem).toBe(ROPE);
 });

@@ -8,7 +8,7 @@ import { assessComparison, type Assessment } from "./verdict";
 
 const VERDICT_BONUSES: Record<Verdict, number> = { same: 0.1, unsure: 0.03, differs: 0 };
 /** A photo also holds neighbors and working, whereas nearly all of typed text is the question. */
-const QUERY_SHARE_FACTORS = { photo: 0.4, typed: 1 };
+const QUERY_RATIO_FACTORS = { photo: 0.4, typed: 1 };
 const CENTER_DISTANCE_FACTOR = 0.8;
 const OFF_TARGET_PENALTY = 0.5;
 /** Twelve ideographs or 36 letters. */
@@ -26,7 +26,7 @@ export interface RankedCandidate<T> extends Assessment {
   score: number;
 }
 
-/** A bare calculation that follows a worded question is the pupil's working, not what was asked. */
+/** A bare calculation that follows a worded question is the student's working, not what was asked. */
 function isProbablyWorking({ stem, query, block, runs }: Comparison): boolean {
   const matchStart = query.tokens[runs[0].queryStart].start;
   const precedingTokens = block.tokens.filter((token) => token.start < matchStart);
@@ -37,11 +37,11 @@ function isProbablyWorking({ stem, query, block, runs }: Comparison): boolean {
 /** Of two stems that are equally well found, prefers the one that is more central and explains more. */
 function getRank(comparison: Comparison, score: number, verdict: Verdict): number {
   const { block, query, matchedWeight } = comparison;
-  const queryShareFactor = QUERY_SHARE_FACTORS[query.isPhoto ? "photo" : "typed"];
+  const queryRatioFactor = QUERY_RATIO_FACTORS[query.isPhoto ? "photo" : "typed"];
   return (
     score +
     VERDICT_BONUSES[verdict] +
-    (queryShareFactor * matchedWeight) / sumWeights(query.tokens) -
+    (queryRatioFactor * matchedWeight) / sumWeights(query.tokens) -
     CENTER_DISTANCE_FACTOR * block.centerDistance -
     (block.isNeighbor || isProbablyWorking(comparison) ? OFF_TARGET_PENALTY : 0)
   );

@@ -8,7 +8,7 @@ const MIN_SPECIFIC_WEIGHT = 48;
 /** This much of a long stem (26 ideographs, 80 letters) identifies it. */
 const MIN_EXCERPT_WEIGHT = 80;
 const EXCERPT_FACTOR = 0.9;
-/** Illegible text scores at most this share of its weight, and of the matched weight. */
+/** Illegible text scores at most this proportion of its weight, and of the matched weight. */
 const MAX_ILLEGIBLE_CREDIT = 0.8;
 const MAX_ILLEGIBLE_RATIO = 0.4;
 const TWO_NUMBERS = /\d[^\d.]+\d/;
@@ -34,23 +34,23 @@ function listContextTokens({ stem, block }: Comparison): QueryToken[] {
 }
 
 /**
- * Returns a similarity from 0 to 1: the share of the stem that the query holds or, slightly
- * discounted, the share of the query that is an excerpt of the stem.
+ * Returns a similarity from 0 to 1: the proportion of the stem that the query holds or, slightly
+ * discounted, the proportion of the query that is an excerpt of the stem.
  */
 export function getScore(comparison: Comparison): number {
   const { stem, bodyTokenCount, block, edits, matchedWeight } = comparison;
   const illegibleWeight = edits.reduce((sum, edit) => sum + getIllegibleWeight(edit), 0);
   const foundWeight =
     matchedWeight + Math.min(illegibleWeight, MAX_ILLEGIBLE_RATIO * matchedWeight);
-  const getShareOf = (...weights: number[]) => foundWeight / Math.max(foundWeight, ...weights);
+  const getRatioOf = (...weights: number[]) => foundWeight / Math.max(foundWeight, ...weights);
 
   const contextWeight = Math.min(MIN_SPECIFIC_WEIGHT, sumWeights(listContextTokens(comparison)));
-  const stemShare = getShareOf(sumWeights(stem.tokens), contextWeight);
+  const stemRatio = getRatioOf(sumWeights(stem.tokens), contextWeight);
 
   const bodyWeight = sumWeights(stem.tokens.slice(0, bodyTokenCount));
-  const excerptShare = getShareOf(
+  const excerptRatio = getRatioOf(
     sumWeights(block.tokens),
     Math.min(bodyWeight, MIN_EXCERPT_WEIGHT),
   );
-  return Math.max(stemShare, EXCERPT_FACTOR * excerptShare);
+  return Math.max(stemRatio, EXCERPT_FACTOR * excerptRatio);
 }

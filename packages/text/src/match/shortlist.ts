@@ -8,7 +8,7 @@ const TOP_VOTED_COUNT = 3;
 /** Keeps a very short stem from ranking first merely because all of it was found. */
 const MIN_SHINGLE_COUNT = 8;
 /** Typed text is nearly all question, so a stem that explains only a part of it is less relevant. */
-const QUERY_SHARE_FACTORS = { photo: 0.5, typed: 2 };
+const QUERY_RATIO_FACTORS = { photo: 0.5, typed: 2 };
 
 /** Weighs each shingle of the query from 1 at the crop's center down to about 0.5 at its edge. */
 function weighShingles(text: string, query: PreparedQuery): Map<number, number> {
@@ -25,7 +25,7 @@ function weighShingles(text: string, query: PreparedQuery): Map<number, number> 
 function estimateRelevance(
   normalizedStem: string,
   queryWeights: Map<number, number>,
-  queryShareFactor: number,
+  queryRatioFactor: number,
 ): number {
   const stemHashes = hashShingles(normalizedStem);
   const sharedHashes = new Set<number>();
@@ -36,8 +36,8 @@ function estimateRelevance(
     sharedWeight += weight;
     sharedHashes.add(hash);
   }
-  const stemShare = sharedWeight / Math.max(stemHashes.length, MIN_SHINGLE_COUNT);
-  return stemShare + (queryShareFactor * sharedHashes.size) / queryWeights.size;
+  const stemRatio = sharedWeight / Math.max(stemHashes.length, MIN_SHINGLE_COUNT);
+  return stemRatio + (queryRatioFactor * sharedHashes.size) / queryWeights.size;
 }
 
 /** Selects, by shared shingles alone, the few of the index's ranked `candidates` that are worth aligning. */
@@ -47,11 +47,11 @@ export function selectShortlist<T extends { normalizedStem: string }>(
   candidates: T[],
 ): T[] {
   const queryWeights = weighShingles(text, query);
-  const queryShareFactor = QUERY_SHARE_FACTORS[query.isPhoto ? "photo" : "typed"];
+  const queryRatioFactor = QUERY_RATIO_FACTORS[query.isPhoto ? "photo" : "typed"];
   const mostRelevant = candidates
     .map((candidate) => ({
       candidate,
-      relevance: estimateRelevance(candidate.normalizedStem, queryWeights, queryShareFactor),
+      relevance: estimateRelevance(candidate.normalizedStem, queryWeights, queryRatioFactor),
     }))
     .sort((first, second) => second.relevance - first.relevance)
     .slice(0, MOST_RELEVANT_COUNT)

@@ -4,15 +4,15 @@ import { clampValue, getSum } from "../statistics";
 
 const BLOCK_SIZE = 24;
 const SAMPLE_STEP = 7;
-/** A block whose darkest pixel is closer than this share to the paper's level holds only noise. */
+/** A block whose darkest pixel is closer than this proportion to the paper's level holds only noise. */
 const MIN_CONTRAST = 0.35;
-/** Shares of a block's contrast. A pixel between them is ink only at the core of a thin stroke. */
+/** Relative to a block's contrast. A pixel between them is ink only at a thin stroke's core. */
 const FAINT_INK = 0.17;
 const STRONG_INK = 0.42;
-const MIN_CORE_SHARE = 0.62;
+const MIN_CORE_RATIO = 0.62;
 /** Noise darkens the paper about as much as it lightens it. */
 const NOISE_MARGIN = 1.3;
-const RIDGE_SHARE = 0.7;
+const RIDGE_RATIO = 0.7;
 
 interface Block {
   left: number;
@@ -98,9 +98,9 @@ function isFaintStroke(
     ink[index + 1],
     ink[index + width],
   );
-  if (ink[index] <= MIN_CORE_SHARE * neighborPeak) return false;
+  if (ink[index] <= MIN_CORE_RATIO * neighborPeak) return false;
   if (ink[index] > noiseLimit) return true;
-  const minInk = RIDGE_SHARE * noiseLimit;
+  const minInk = RIDGE_RATIO * noiseLimit;
   return isOnRidge(ink, index, 1, width, minInk) || isOnRidge(ink, index, width, 1, minInk);
 }
 

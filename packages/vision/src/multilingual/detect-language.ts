@@ -43,12 +43,12 @@ function summarizeLines(lines: TextLine[]): Reading {
 }
 
 /** Returns the matches of `pattern` for each letter of the reading. */
-function getShare({ text }: Reading, pattern: RegExp): number {
+function getRatio({ text }: Reading, pattern: RegExp): number {
   return (text.match(pattern)?.length ?? 0) / (text.match(/\p{L}/gu)?.length ?? 1);
 }
 
-function isWrittenIn(reading: Reading, pattern: RegExp, minShare: number): boolean {
-  return reading.confidence >= MIN_TESSERACT_CONFIDENCE && getShare(reading, pattern) >= minShare;
+function isWrittenIn(reading: Reading, pattern: RegExp, minRatio: number): boolean {
+  return reading.confidence >= MIN_TESSERACT_CONFIDENCE && getRatio(reading, pattern) >= minRatio;
 }
 
 function identifyLatinLanguage(text: string): Language {
@@ -62,14 +62,14 @@ async function identifyLanguage(
   readAs: (language: Language) => Promise<Reading>,
 ): Promise<Language> {
   const isJapanese = async () => isWrittenIn(await readAs("ja"), KANA, 0.2);
-  if (getShare(paddle, KANA) >= 0.1 && paddle.confidence >= MIN_PADDLE_CONFIDENCE) return "ja";
-  const hasHan = getShare(paddle, HAN) >= 0.15;
+  if (getRatio(paddle, KANA) >= 0.1 && paddle.confidence >= MIN_PADDLE_CONFIDENCE) return "ja";
+  const hasHan = getRatio(paddle, HAN) >= 0.15;
   if (hasHan && (await isJapanese())) return "ja";
   if (isWrittenIn(paddle, HAN, 0.15)) return "zh";
 
   const vietnamese = await readAs("vi");
   if (isWrittenIn(vietnamese, VIETNAMESE_ONLY, 0.07)) return "vi";
-  const looksCyrillic = getShare(paddle, CAPITAL_INSIDE_WORD) >= 0.07;
+  const looksCyrillic = getRatio(paddle, CAPITAL_INSIDE_WORD) >= 0.07;
   if (paddle.isLegible && paddle.confidence >= MIN_PADDLE_CONFIDENCE && !looksCyrillic)
     return identifyLatinLanguage(paddle.text);
 
@@ -77,7 +77,7 @@ async function identifyLanguage(
   if (isWrittenIn(russian, CYRILLIC, 0.5) && russian.confidence > vietnamese.confidence)
     return "ru";
   const thai = await readAs("th");
-  if (thai.confidence >= MIN_THAI_CONFIDENCE && getShare(thai, THAI_MARK) >= 0.06) return "th";
+  if (thai.confidence >= MIN_THAI_CONFIDENCE && getRatio(thai, THAI_MARK) >= 0.06) return "th";
   if (hasHan) return "zh";
   if (await isJapanese()) return "ja";
   return looksCyrillic ? "ru" : identifyLatinLanguage(paddle.text);

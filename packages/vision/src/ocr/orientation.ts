@@ -8,7 +8,7 @@ import { getMeanConfidence, type TextLine } from "./text-line";
 
 /** An upside-down line reads with less confidence, or as a few spurious characters. */
 const MIN_UPRIGHT_CONFIDENCE = 0.88;
-const MIN_UPRIGHT_WIDTH_SHARE = 0.4;
+const MIN_UPRIGHT_WIDTH_RATIO = 0.4;
 const SAMPLE_COUNT = 3;
 const SAMPLE_ASPECT_RATIO = 6;
 /** Digits such as 6, 8 and 9 read well both ways up, so an upright photo needs clear evidence. */
@@ -24,8 +24,8 @@ export function selectSampleRegions(
     .sort((first, second) => second.width - first.width)
     .slice(0, count)
     .map((region) => {
-      const share = Math.min(1, maxAspectRatio / getAspectRatio(region));
-      return sliceRegion(region, (1 - share) / 2, (1 + share) / 2);
+      const widthRatio = Math.min(1, maxAspectRatio / getAspectRatio(region));
+      return sliceRegion(region, (1 - widthRatio) / 2, (1 + widthRatio) / 2);
     });
 }
 
@@ -59,7 +59,7 @@ export function isLegible(
       characters.length >= 0.7 * getAspectRatio(region),
   );
   const legibleWidth = getTotalWidth(uprightLines.map(({ region }) => region));
-  return legibleWidth >= MIN_UPRIGHT_WIDTH_SHARE * getTotalWidth(detectedRegions);
+  return legibleWidth >= MIN_UPRIGHT_WIDTH_RATIO * getTotalWidth(detectedRegions);
 }
 
 /** Calls `readPage` with `regions` the right way up. `readSamples` tells which way that is. */

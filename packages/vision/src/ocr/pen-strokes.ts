@@ -11,7 +11,7 @@ const MIN_STROKE_EXTENT = 1.5;
 const MAX_STROKE_THICKNESS = 0.25;
 /** Writing winds back and forth, so its path is many times as long as its extent. */
 const MAX_PATH_TO_EXTENT_RATIO = 3.5;
-const MIN_PRINT_CONTACT_SHARE = 0.03;
+const MIN_PRINT_CONTACT_RATIO = 0.03;
 
 /** One value a pixel. */
 interface InkMap {
@@ -75,7 +75,7 @@ function isPenStroke(component: number[], width: number, inkMap: InkMap, lineHei
   return (
     component.length / pathLength <= MAX_STROKE_THICKNESS * lineHeight &&
     pathLength <= MAX_PATH_TO_EXTENT_RATIO * extent &&
-    outline.printContactLength >= MIN_PRINT_CONTACT_SHARE * outline.length
+    outline.printContactLength >= MIN_PRINT_CONTACT_RATIO * outline.length
   );
 }
 

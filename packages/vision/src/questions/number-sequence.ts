@@ -15,7 +15,7 @@ const MIN_RELIABLE_SCORE = 1.25;
 // These lengths are in line heights.
 const MAX_INDENT = 3;
 const MAX_MISALIGNMENT = 1;
-/** Perspective moves a margin sideways by up to this share of the distance down the page. */
+/** Perspective moves a margin sideways by up to this proportion of the distance down the page. */
 const MAX_MARGIN_DRIFT = 0.04;
 
 /** A line that starts with a question number. */

@@ -16,7 +16,7 @@ const MIN_PAGE_EDGE_DISTANCE = 0.3;
 const MIN_RULE_ASPECT_RATIO = 6;
 const MAX_CLIPPED_FIGURE_ASPECT_RATIO = 3.5;
 /** Of the page's size. A longer mark is a border or a fold. */
-const MAX_MARK_SHARE = 0.7;
+const MAX_MARK_RATIO = 0.7;
 
 /** A page in the deskewed frame of `measureLines`. */
 export interface PageGeometry {
@@ -82,12 +82,12 @@ function findInkBoxes(
 
 function isVerticalRule({ width, height }: Box, page: RecognizedPage, lineHeight: number): boolean {
   const isThin = width < MAX_RULE_THICKNESS * lineHeight && height > MIN_RULE_ASPECT_RATIO * width;
-  return (isThin && height > lineHeight) || height > MAX_MARK_SHARE * page.height;
+  return (isThin && height > lineHeight) || height > MAX_MARK_RATIO * page.height;
 }
 
 /** Ink at the photo's border is the desk or a shadow, unless it is shaped like a figure. */
 function isPageEdge(mark: Box, page: RecognizedPage, skewAngle: number, lineHeight: number) {
-  if (isFigure(mark, lineHeight) && mark.width < MAX_MARK_SHARE * page.width) {
+  if (isFigure(mark, lineHeight) && mark.width < MAX_MARK_RATIO * page.width) {
     const aspectRatio = Math.max(mark.width / mark.height, mark.height / mark.width);
     if (aspectRatio <= MAX_CLIPPED_FIGURE_ASPECT_RATIO) return false;
   }

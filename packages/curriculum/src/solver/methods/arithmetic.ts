@@ -33,7 +33,7 @@ function joinReasons(rule: LocalizedText, action: LocalizedText): LocalizedText 
   return { en: `${rule.en}. ${action.en}`, zh: `${rule.zh}。${action.zh}` };
 }
 
-/** Adds the mixed number or the remainder that a primary pupil may be asked for. */
+/** Adds the mixed number or the remainder that a primary student may be asked for. */
 function presentResult(problem: Expression, result: NumberNode): Working {
   const exact = { kind: "expression", expression: result } as const;
   const remainderStep = findRemainderStep(problem);

@@ -51,7 +51,7 @@ export function listConversions(expression: Expression, notation: Notation): Rew
   return rewrites;
 }
 
-/** Turns what a pupil reads as one number, such as `(-3)` or `2/5`, into one node. */
+/** Turns what a student reads as one number, such as `(-3)` or `2/5`, into one node. */
 export function foldLiterals(root: Expression): Expression {
   const node = mapChildren(root, foldLiterals);
   if ("operand" in node && node.operand.kind === "number") {

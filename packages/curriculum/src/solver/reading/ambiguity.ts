@@ -25,10 +25,13 @@ export function assertLettersAreVariables(math: string): void {
   }
 }
 
-/** Rejects notation that has a conventional reading, but that pupils often type for another. */
+/** Rejects notation that has a conventional reading, but that students often type for another. */
 export function assertClearNotation(math: string): void {
   assertSupported(!UNDELIMITED_EXPONENT.test(math), "An exponent may include what follows it.");
-  assertSupported(!AMOUNT_AND_PERCENTAGE.test(math), "A percentage may be a share of the amount.");
+  assertSupported(
+    !AMOUNT_AND_PERCENTAGE.test(math),
+    "A percentage may be a proportion of the amount.",
+  );
   assertSupported(!BRACKETS_OR_BARS.test(math), "Square brackets may be misread bars.");
   // A printed problem has no `√9` over 16, so `√9/16` probably means `√(9/16)`.
   const hasSquareNumerator = Array.from(math.matchAll(RADICAND_BEFORE_BAR)).some(([radicand]) =>

@@ -1,6 +1,6 @@
 const NUMBER = String.raw`(\d+(?:[./]\d+)?)`;
 
-/** 除 alone is left out: `7除56` means 56÷7, and pupils often use it the other way round. */
+/** 除 alone is left out: `7除56` means 56÷7, and students often use it the other way round. */
 const OPERATIONS = [
   [`${NUMBER} (?:plus|add|加上?) ${NUMBER}`, "$1+$2"],
   [`${NUMBER} (?:minus|subtract|take away|减去?) ${NUMBER}`, "$1-$2"],

@@ -111,7 +111,7 @@ describe.each([
     ],
   ],
   ["several problems", ["3+4\n5+6", "(1) 3+4 (2) 5+6", "x+1=2, y-3=4", "3+4= 5+6="]],
-  ["the pupil's working", ["3+4=8", "25×4\n=100", "2x+3=7\n2x=4", "2x+3=7\n解：x=2"]],
+  ["the student's working", ["3+4=8", "25×4\n=100", "2x+3=7\n2x=4", "2x+3=7\n解：x=2"]],
   ["nothing to work", ["x=2", "2024", "2x+3", "0^0"]],
   [
     "input past a limit",

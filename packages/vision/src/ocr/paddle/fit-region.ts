@@ -2,7 +2,7 @@ import type { Point } from "@dogear/contract";
 import { getAspectRatio, type Region, rotatePoint } from "../region";
 
 const MIN_CURVED_ASPECT_RATIO = 8;
-/** A curved fit replaces the straight one when it is at most this share of its height. */
+/** A curved fit replaces the straight one when it is at most this proportion of its height. */
 const MAX_CURVED_HEIGHT_RATIO = 0.9;
 
 function getMeanOf(points: Point[], getValue: (point: Point) => number): number {
