@@ -81,16 +81,16 @@ export class PooledEngine implements MultilingualEngine, OnApplicationShutdown {
   }
 
   readonly detectLines: LineDetector = (image, area, scale) =>
-    this.detectorPool.run("detectLines", { image, area, scale });
+    this.detectorPool.runTask("detectLines", { image, area, scale });
 
   readonly readLines: LineReader = (image, regions) =>
-    Promise.all(regions.map((region) => this.readerPool.run("readLine", { image, region })));
+    Promise.all(regions.map((region) => this.readerPool.runTask("readLine", { image, region })));
 
   readonly findMathLayout: OcrEngine["findMathLayout"] = (image, regions) =>
-    this.detectorPool.run("detectMath", { image, regions });
+    this.detectorPool.runTask("detectMath", { image, regions });
 
   detectQuestions(image: PixelImage, page: RecognizedPage, boxes?: Rectangle[]) {
-    return this.detectorPool.run("detectQuestions", { image, page, boxes });
+    return this.detectorPool.runTask("detectQuestions", { image, page, boxes });
   }
 
   async onApplicationShutdown(): Promise<void> {
@@ -106,7 +106,7 @@ export class PooledEngine implements MultilingualEngine, OnApplicationShutdown {
       const tasks = [];
       for (let start = 0; start < allRegions.length; start += LINES_PER_TESSERACT_TASK) {
         const regions = allRegions.slice(start, start + LINES_PER_TESSERACT_TASK);
-        tasks.push(this.tesseractPool.run("readLines", { image, regions, language }));
+        tasks.push(this.tesseractPool.runTask("readLines", { image, regions, language }));
       }
       return (await Promise.all(tasks)).flat();
     };

@@ -5,7 +5,9 @@ import { type GraphNode, OnnxGraph } from "./onnx-graph";
 function matchAffine(graph: OnnxGraph, node: GraphNode) {
   const nodes = graph.matchChain(node, ["Mul", "Add"]);
   if (!nodes) return null;
-  const [scales, shifts] = nodes.map(({ input }) => input.flatMap((name) => [...graph.readConstant(name)]));
+  const [scales, shifts] = nodes.map(({ input }) =>
+    input.flatMap((name) => [...graph.readConstant(name)]),
+  );
   if (scales.length !== 1 || shifts.length !== 1) return null;
   return { nodes, scale: scales[0], shift: shifts[0] };
 }
@@ -15,8 +17,14 @@ function foldAffineAfterConvolution(graph: OnnxGraph, convolution: GraphNode): v
   if (!affine) return;
   const [, weightsName, biasesName] = convolution.input;
   const { nodes, scale, shift } = affine;
-  graph.writeConstant(weightsName, graph.readConstant(weightsName).map((weight) => weight * scale));
-  graph.writeConstant(biasesName, graph.readConstant(biasesName).map((bias) => bias * scale + shift));
+  graph.writeConstant(
+    weightsName,
+    graph.readConstant(weightsName).map((weight) => weight * scale),
+  );
+  graph.writeConstant(
+    biasesName,
+    graph.readConstant(biasesName).map((bias) => bias * scale + shift),
+  );
   convolution.output = nodes[1].output;
   graph.replaceNodes(nodes, []);
 }
@@ -26,7 +34,12 @@ function foldAffineBeforeConvolution(graph: OnnxGraph, producer: GraphNode): voi
   const convolution = affine && graph.matchChain(affine.nodes[1], ["Conv"])?.[0];
   if (!affine || !convolution) return;
   // Zero padding is not shifted, so the shift of a padded convolution is no constant bias.
-  if (convolution.attribute.some(({ name, ints }) => name === "pads" && ints?.some((pad) => Number(pad) > 0))) return;
+  if (
+    convolution.attribute.some(
+      ({ name, ints }) => name === "pads" && ints?.some((pad) => Number(pad) > 0),
+    )
+  )
+    return;
 
   const [, weightsName, biasesName] = convolution.input;
   const weights = graph.readConstant(weightsName);
@@ -35,7 +48,10 @@ function foldAffineBeforeConvolution(graph: OnnxGraph, producer: GraphNode): voi
   weights.forEach((weight, index) => {
     biases[Math.floor(index / filterSize)] += weight * affine.shift;
   });
-  graph.writeConstant(weightsName, weights.map((weight) => weight * affine.scale));
+  graph.writeConstant(
+    weightsName,
+    weights.map((weight) => weight * affine.scale),
+  );
   graph.writeConstant(biasesName, biases);
   convolution.input[0] = producer.output[0];
   graph.replaceNodes(affine.nodes, []);
@@ -51,9 +67,15 @@ function fuseHardSwish(graph: OnnxGraph, addition: GraphNode): void {
     opType: "HardSigmoid",
     input: multiplication.input.filter((name) => name !== clip.output[0]),
     output: clip.output,
-    attribute: [{ name: "alpha", type, f: 1 / 6 }, { name: "beta", type, f: 0.5 }],
+    attribute: [
+      { name: "alpha", type, f: 1 / 6 },
+      { name: "beta", type, f: 0.5 },
+    ],
   };
-  graph.replaceNodes([addition, ...chain], [hardSigmoid, { ...multiplication, output: division.output }]);
+  graph.replaceNodes(
+    [addition, ...chain],
+    [hardSigmoid, { ...multiplication, output: division.output }],
+  );
 }
 
 /**
@@ -67,5 +89,5 @@ export function fuseOperators(modelFile: Uint8Array): Buffer {
       if (graph.nodes.includes(node)) rewrite(graph, node);
     }
   }
-  return graph.encode();
+  return graph.encodeModel();
 }

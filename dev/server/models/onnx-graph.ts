@@ -47,13 +47,16 @@ export class OnnxGraph {
     });
   }
 
-  encode(): Buffer {
-    const node = this.nodes.filter((candidate) => candidate.opType !== "Constant" || this.listConsumers(candidate).length > 0);
+  encodeModel(): Buffer {
+    const node = this.nodes.filter(
+      (candidate) => candidate.opType !== "Constant" || this.listConsumers(candidate).length > 0,
+    );
     const graph = { ...this.model.graph, node, valueInfo: [] };
     return Buffer.from(onnx.ModelProto.encode({ ...this.model, graph }).finish());
   }
 
   private findConstant(name: string): onnx.ITensorProto | null | undefined {
-    return this.nodes.find(({ opType, output }) => opType === "Constant" && output[0] === name)?.attribute[0].t;
+    return this.nodes.find(({ opType, output }) => opType === "Constant" && output[0] === name)
+      ?.attribute[0].t;
   }
 }

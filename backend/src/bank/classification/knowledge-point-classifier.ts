@@ -42,7 +42,7 @@ export class KnowledgePointClassifier {
   }
 
   /** Returns the points whose id or name is in `topics`, or else the subject's best-scoring point. */
-  classify(question: ClassifiedQuestion): CurriculumKnowledgePoint[] {
+  classifyQuestion(question: ClassifiedQuestion): CurriculumKnowledgePoint[] {
     const namedPoints = question.topics.flatMap(
       (topic) => this.pointByName.get(getNameKey(question.subject, topic)) ?? [],
     );

@@ -1,6 +1,6 @@
 import { INTERFACE_LANGUAGES } from "@dogear/contract";
 import type { CurriculumKnowledgePoint } from "@dogear/curriculum";
-import { listFragments, tokenize } from "./tokenize";
+import { listFragments, tokenizeText } from "./tokenize";
 
 const NAME_WEIGHT = 1.5;
 const KEYWORD_WEIGHT = 1;
@@ -13,7 +13,7 @@ export function getPointTerms(point: CurriculumKnowledgePoint): Map<string, numb
   const weightByTerm = new Map<string, number>();
   const addTerms = (phrases: string[], weight: number) => {
     for (const phrase of phrases) {
-      const term = tokenize(phrase).join(" ");
+      const term = tokenizeText(phrase).join(" ");
       if (term) weightByTerm.set(term, Math.max(weight, weightByTerm.get(term) ?? 0));
     }
   };

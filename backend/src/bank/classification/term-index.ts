@@ -1,6 +1,6 @@
 import type { CurriculumKnowledgePoint } from "@dogear/curriculum";
 import { getPointTerms } from "./point-terms";
-import { tokenize } from "./tokenize";
+import { tokenizeText } from "./tokenize";
 
 /** Drops the words that many summaries share, which cost time and say nothing. */
 const MIN_POSTING_WEIGHT = 0.25;
@@ -33,7 +33,7 @@ export class TermIndex {
 
   /** Adds to each point's entry of `scores` the weight of its distinct terms in `text`. */
   addScores(scores: number[], text: string, textWeight: number): void {
-    for (const { postings } of this.findTerms(tokenize(text))) {
+    for (const { postings } of this.findTerms(tokenizeText(text))) {
       for (const { pointIndex, weight } of postings) scores[pointIndex] += weight * textWeight;
     }
   }

@@ -3,7 +3,7 @@ const TOKEN = /[a-z]+|[\p{Script=Han}\p{Script=Greek}%°√∠△⊙⊥∥∈∩
 const PLURAL_ENDING = /(?<=..[^su])s$/;
 
 /** Splits text into the units that terms are made of, in lower case and in the singular. */
-export function tokenize(text: string): string[] {
+export function tokenizeText(text: string): string[] {
   const tokens = text.toLowerCase().match(TOKEN) ?? [];
   return tokens.map((token) =>
     token.endsWith("s") ? token.replace(/ies$/, "y").replace(PLURAL_ENDING, "") : token,

@@ -72,7 +72,7 @@ export class BankImportService {
   async importRecords(entries: ImportEntries, options: ImportOptions): Promise<ImportCounts> {
     await saveKnowledgePoints(this.database.db, listKnowledgePoints());
     const counts = { ...ZERO_COUNTS };
-    await BatchWriter.run(this.database.pool, async (writer) => {
+    await BatchWriter.runWithWriter(this.database.pool, async (writer) => {
       // The stream prepares one batch ahead while PostgreSQL writes the current one.
       const batches: AsyncIterable<Batch> = Readable.from(this.prepareBatches(entries, options), {
         highWaterMark: 1,

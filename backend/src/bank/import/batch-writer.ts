@@ -19,7 +19,10 @@ export class BatchWriter {
   private constructor(private readonly client: PoolClient) {}
 
   /** Runs `operation` with a writer. Closing the connection rolls back an unfinished batch. */
-  static async run(pool: Pool, operation: (writer: BatchWriter) => Promise<void>): Promise<void> {
+  static async runWithWriter(
+    pool: Pool,
+    operation: (writer: BatchWriter) => Promise<void>,
+  ): Promise<void> {
     const client = await pool.connect();
     try {
       // Statistics lag behind a growing table, and would make each batch scan all of it.

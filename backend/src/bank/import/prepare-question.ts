@@ -47,7 +47,7 @@ export function prepareQuestion(
   const normalizedStem = normalizeForSearch(escapeDollarSigns(plainStem));
   if (!normalizedStem) throw new RecordError("stem has no letter or digit");
 
-  const points = classifier.classify({
+  const points = classifier.classifyQuestion({
     subject,
     grades: gradeBand.range,
     topics,

@@ -20,7 +20,7 @@ export class WorkerPool<Worker extends WorkerExports<Worker>> {
   ) {}
 
   /** A failed task runs once more, because its worker may have crashed and been replaced. */
-  async run<Name extends keyof Worker & string>(
+  async runTask<Name extends keyof Worker & string>(
     name: Name,
     task: Parameters<Worker[Name]>[0],
   ): Promise<Awaited<ReturnType<Worker[Name]>>> {

@@ -58,12 +58,12 @@ function extendPaths(
 ): Path[] {
   const { symbol } = slot;
   const extended: Path[] = [];
-  const offer = (path: Path, end: number, cost: number) => {
+  const relaxPath = (path: Path, end: number, cost: number) => {
     if (cost < (extended[end]?.cost ?? Infinity))
       extended[end] = { cost, ends: [...path.ends, end] };
   };
   paths.forEach((path, start) => {
-    offer(path, start, path.cost + (isSpeck(symbol) ? UNREAD_SPECK_COST : UNREAD_SYMBOL_COST));
+    relaxPath(path, start, path.cost + (isSpeck(symbol) ? UNREAD_SPECK_COST : UNREAD_SYMBOL_COST));
     let { cost } = path;
     for (let index = start; index < characters.length; index++) {
       const distance = getHorizontalDistance(slot, characters[index].x) / digitHeight;
@@ -72,7 +72,7 @@ function extendPaths(
       cost +=
         distance +
         MISMATCH_COST * (Number(isSurplus) + Number(isMismatch(symbol, characters[index])));
-      offer(path, index + 1, cost);
+      relaxPath(path, index + 1, cost);
     }
   });
   return extended;

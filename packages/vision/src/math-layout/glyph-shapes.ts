@@ -30,7 +30,7 @@ const MIDDLE: Extent = [-0.22, 0.22];
 const SCAN_STEP_COUNT = 8;
 
 function createProbe(getInk: InkSampler): InkProbe {
-  const interpolate = (extent: Extent, step: number) =>
+  const getScanCoordinate = (extent: Extent, step: number) =>
     typeof extent === "number"
       ? extent
       : extent[0] + ((extent[1] - extent[0]) * step) / SCAN_STEP_COUNT;
@@ -38,7 +38,7 @@ function createProbe(getInk: InkSampler): InkProbe {
     if (typeof u === "number" && typeof v === "number") return getInk(u, v);
     let peak = 0;
     for (let step = 0; step <= SCAN_STEP_COUNT; step++)
-      peak = Math.max(peak, getInk(interpolate(u, step), interpolate(v, step)));
+      peak = Math.max(peak, getInk(getScanCoordinate(u, step), getScanCoordinate(v, step)));
     return peak;
   };
 }

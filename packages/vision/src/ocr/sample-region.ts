@@ -39,16 +39,24 @@ function addSamples(
       for (let channel = 0; channel < 3; channel++) {
         const upperIndex = (top * sourceWidth + left) * channels + channel;
         const lowerIndex = upperIndex + downStep;
-        const upper = interpolate(source[upperIndex], source[upperIndex + rightStep], x - left);
-        const lower = interpolate(source[lowerIndex], source[lowerIndex + rightStep], x - left);
+        const upper = interpolateLevel(
+          source[upperIndex],
+          source[upperIndex + rightStep],
+          x - left,
+        );
+        const lower = interpolateLevel(
+          source[lowerIndex],
+          source[lowerIndex + rightStep],
+          x - left,
+        );
         data[(2 - channel) * planeSize + row * width + column] +=
-          interpolate(upper, lower, y - top) * offset.weight;
+          interpolateLevel(upper, lower, y - top) * offset.weight;
       }
     }
   }
 }
 
-function interpolate(start: number, end: number, fraction: number): number {
+function interpolateLevel(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 

@@ -7,9 +7,9 @@ const RESULT = { text: "光合作用", lang: "zh", lines: [] };
 const host = { readText: async () => "<html>", readBase64: async (uri) => btoa(uri) };
 const files = { hasFile: (name) => name === "tesseract_vi", getFileUri: async (name) => name };
 
-const respond = (page) => page.sendResponse({ result: RESULT });
+const sendResult = (page) => page.sendResponse({ result: RESULT });
 const misreadKnownLine = (page) => page.sendResponse({ error: "The known line was misread." });
-const crash = (page) => page.onCrash();
+const crashPage = (page) => page.onCrash();
 
 let recognizer;
 let mountCount;
@@ -30,9 +30,9 @@ beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ["setImmediate"] });
   mountCount = 0;
   pageBehavior = {
-    appendChunk: jest.fn(respond),
-    loadEngine: jest.fn(respond),
-    recognizePhoto: jest.fn(respond),
+    appendChunk: jest.fn(sendResult),
+    loadEngine: jest.fn(sendResult),
+    recognizePhoto: jest.fn(sendResult),
   };
   recognizer = new DeviceRecognizer(host, files);
   recognizer.store.subscribe((engine) => engine && mountPage(engine.session.viewProps));
@@ -70,7 +70,7 @@ test("the page is unmounted when idle", async () => {
 });
 
 test("a photo is read again after a crash", async () => {
-  pageBehavior.recognizePhoto.mockImplementationOnce(crash);
+  pageBehavior.recognizePhoto.mockImplementationOnce(crashPage);
   expect(await recognizer.recognizePhoto("a", "zh")).toEqual(RESULT);
   expect(mountCount).toBe(2);
 });
@@ -84,7 +84,7 @@ test("a photo is read again after a timeout", async () => {
 });
 
 test("a second crash fails that photo and not the next", async () => {
-  pageBehavior.recognizePhoto.mockImplementationOnce(crash).mockImplementationOnce(crash);
+  pageBehavior.recognizePhoto.mockImplementationOnce(crashPage).mockImplementationOnce(crashPage);
   await expect(recognizer.recognizePhoto("a", "zh")).rejects.toThrow(DeviceRecognitionError);
   expect(await recognizer.recognizePhoto("b", "zh")).toEqual(RESULT);
 });
@@ -105,7 +105,7 @@ describe("an engine that misreads the known line", () => {
   });
 
   test("is tried again after an idle period", async () => {
-    pageBehavior.loadEngine.mockImplementation(respond);
+    pageBehavior.loadEngine.mockImplementation(sendResult);
     jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
     expect(await recognizer.recognizePhoto("b", "zh")).toEqual(RESULT);
   });

@@ -59,15 +59,15 @@ export class HostSession {
 
   private waitForResponse(id: number): Promise<ResponseMessage["result"]> {
     return new Promise((resolve, reject) => {
-      const listener: ResponseListener = ({ result, error }) => {
+      const handleResponse: ResponseListener = ({ result, error }) => {
         clearTimeout(timeout);
         this.listenersById.delete(id);
         if (error === undefined) resolve(result);
         else reject(new Error(error));
       };
       const error = `Message ${id} had no response within ${RESPONSE_TIMEOUT_MS} ms.`;
-      const timeout = setTimeout(() => listener({ error }), RESPONSE_TIMEOUT_MS);
-      this.listenersById.set(id, listener);
+      const timeout = setTimeout(() => handleResponse({ error }), RESPONSE_TIMEOUT_MS);
+      this.listenersById.set(id, handleResponse);
     });
   }
 }

@@ -1,7 +1,7 @@
 import type { BinaryOperator, Expression, Relation, UnaryOperator } from "../math/expression";
 import {
   assertPowerSupported,
-  divide,
+  divideRationals,
   getIntegerRoot,
   type Rational,
   toRational,
@@ -42,7 +42,7 @@ function evaluatePower(base: Rational, exponent: Rational): Rational {
 
 function evaluateQuotient(dividend: Rational, divisor: Rational): Rational {
   if (getSign(divisor) === 0) throw new UndefinedValueError("divisionByZero");
-  return divide(dividend, divisor);
+  return divideRationals(dividend, divisor);
 }
 
 const UNARY_OPERATIONS: Record<UnaryOperator, (operand: Rational) => Rational> = {

@@ -31,7 +31,7 @@ export function limitMagnitude(value: Rational): Rational {
   return value;
 }
 
-export function divide(dividend: Rational, divisor: Rational): Rational {
+export function divideRationals(dividend: Rational, divisor: Rational): Rational {
   assertSupported(!isZero(divisor), "The divisor is zero.");
   return dividend.div(divisor);
 }

@@ -10,7 +10,7 @@ import {
   isSum,
   type Relation,
 } from "../math/expression";
-import { divide, getCommonDenominator, ONE, type Rational } from "../math/rational";
+import { divideRationals, getCommonDenominator, ONE, type Rational } from "../math/rational";
 import { hasVariable, listNodes, listSides, mapSides, removeGroup } from "../math/traversal";
 import { writeSum } from "../math/write-terms";
 import { createRelationStep, type Step } from "../working";
@@ -24,7 +24,8 @@ interface ScaledSummand {
 function splitScale(node: Expression, scale: Rational): ScaledSummand {
   if (!hasVariable(node)) return { scale: scale.mul(getRationalValue(node)) };
   if (node.kind === "negate") return splitScale(node.operand, scale.neg());
-  if (isQuotient(node)) return splitScale(node.left, divide(scale, getRationalValue(node.right)));
+  if (isQuotient(node))
+    return splitScale(node.left, divideRationals(scale, getRationalValue(node.right)));
   if (isProduct(node) && !hasVariable(node.left)) {
     return splitScale(node.right, scale.mul(getRationalValue(node.left)));
   }

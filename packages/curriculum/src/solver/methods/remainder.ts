@@ -1,7 +1,7 @@
 import { isInteger } from "../../fraction";
 import { getRationalValue } from "../math/expand-expression";
 import { createBinary, createNumber, type Expression, isBlank } from "../math/expression";
-import { divide } from "../math/rational";
+import { divideRationals } from "../math/rational";
 import type { Division } from "../problem";
 import { concludeSteps, createFactStep, type Step, type Working } from "../working";
 
@@ -19,7 +19,7 @@ const REASONS = {
 
 function completeDivision(dividend: Expression, divisor: Expression): Division {
   const [dividendValue, divisorValue] = [dividend, divisor].map(getRationalValue);
-  const quotient = divide(dividendValue, divisorValue).floor();
+  const quotient = divideRationals(dividendValue, divisorValue).floor();
   const remainder = dividendValue.sub(quotient.mul(divisorValue));
   return {
     dividend,

@@ -19,7 +19,13 @@ import {
   scaleTerms,
   subtractPolynomials,
 } from "../math/polynomial";
-import { divide, getCommonDenominator, isZero, ONE, type Rational } from "../math/rational";
+import {
+  divideRationals,
+  getCommonDenominator,
+  isZero,
+  ONE,
+  type Rational,
+} from "../math/rational";
 import {
   getAlgebraNotation,
   listSides,
@@ -57,7 +63,7 @@ function writeStandardForm(row: Polynomial): Relation {
 function isolateUnknown(equation: Relation, unknown: string, notation: Notation): Relation {
   const row = subtractSides(equation);
   const otherTerms = row.filter((term) => getExponent(term, unknown) === 0);
-  const value = scaleTerms(otherTerms, divide(ONE.neg(), getCoefficient(row, unknown, 1)));
+  const value = scaleTerms(otherTerms, divideRationals(ONE.neg(), getCoefficient(row, unknown, 1)));
   const right =
     getDegree(value) > 0
       ? writeTerms(value, notation)
