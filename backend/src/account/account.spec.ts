@@ -19,11 +19,17 @@ test("the quota falls when the trial ends", async () => {
 });
 
 describe("the profile", () => {
-  test("stores the name and derives the role from the grade", async () => {
+  test("stores the trimmed name", async () => {
     const { client } = await signInUser(server);
     await client.patch("/account").send({ displayName: " 王老师 ", grade: "teacher" });
+    expect((await client.get("/account")).body.user.displayName).toBe("王老师");
+  });
+
+  test("derives the role from the grade", async () => {
+    const { client } = await signInUser(server);
+    await client.patch("/account").send({ displayName: "王老师", grade: "teacher" });
     const { user } = (await client.get("/account")).body;
-    expect(user).toMatchObject({ displayName: "王老师", grade: "teacher", role: "teacher" });
+    expect(user).toMatchObject({ grade: "teacher", role: "teacher" });
   });
 
   test.each([

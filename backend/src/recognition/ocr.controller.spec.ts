@@ -137,8 +137,11 @@ describe("POST /ocr", () => {
 
   test("refuses a guest", () => createGuestClient(server).post("/ocr").expect(401));
 
-  test("accepts 10 MB and refuses one byte more", async () => {
+  test("accepts 10 MB", async () => {
     await postPhoto(Buffer.concat([questionPhoto], MAX_PHOTO_BYTES)).expect(200);
+  });
+
+  test("refuses one byte more than 10 MB", async () => {
     const { body } = await postPhoto(Buffer.concat([questionPhoto], MAX_PHOTO_BYTES + 1)).expect(
       413,
     );

@@ -98,11 +98,17 @@ describe("a push", () => {
 });
 
 describe("a conflict", () => {
-  test("goes to the later updatedAt and keeps the losing text", async () => {
+  test("goes to the later updatedAt", async () => {
     const later = createMistake("later", getTime(10));
     await user.pushChanges(later);
     await user.pushChanges(editMistake(later, "earlier", getTime(9)));
     expect(await listLiveRecords("mistake")).toMatchObject([{ myNote: "later" }]);
+  });
+
+  test("keeps the replaced text as a version", async () => {
+    const later = createMistake("later", getTime(10));
+    await user.pushChanges(later);
+    await user.pushChanges(editMistake(later, "earlier", getTime(9)));
     expect(await listLiveRecords("text_version")).toMatchObject([
       { recordId: later.id, field: "myNote", text: "earlier" },
     ]);
