@@ -34,7 +34,7 @@ const VIETNAMESE_SYLLABLE =
 /** Fewer words do not tell the languages of one script apart: "nation", "東京大学". */
 const MIN_LATIN_WORD_COUNT = 3;
 const MIN_CJK_WORD_COUNT = 5;
-/** Related languages share words, so a text may be in one that scores this proportion of the best. */
+/** Related languages share words, so any that scores this ratio of the best is a candidate. */
 const MIN_SCORE_RATIO = 0.5;
 
 function countMatches(text: string, pattern: RegExp): number {

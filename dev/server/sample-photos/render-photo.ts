@@ -6,7 +6,7 @@ import { typesetText } from "./typeset-text";
 const MARGIN_EM = 1.5;
 const COLUMN_GAP_EM = 3;
 
-/** `shadow` is the proportion of the light that is lost across the photo; `noise` is in 8-bit levels. */
+/** `shadow` is the fraction of light lost across the photo; `noise` is in 8-bit levels. */
 const CONDITIONS = {
   clean: { paper: "#fff", ink: "#000", maxSkewDegrees: 0, blurSigma: 0, shadow: 0, noise: 0 },
   plain: {

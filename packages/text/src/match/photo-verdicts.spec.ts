@@ -101,7 +101,7 @@ test.each(["3.5", "3. 5"])("the decimal %s is not taken for a question number", 
   expect(assessPhoto(`${decimal}+27×4-16=`, "$5+27\\times4-16=$").verdict).not.toBe("same");
 });
 
-test("a reading is not the same when a near-duplicate has a point that recognition could have lost", () => {
+test("a near-duplicate with a point that recognition could have lost rules out same", () => {
   const stems = ["一根绳子长16米，用去一半，还剩几米？", "一根绳子长1.6米，用去一半，还剩几米？"];
   const matches = rankStems(createRecognizedQuery(stems[0]), stems);
   expect(matches.map((match) => match.verdict)).toEqual(["unsure", "unsure"]);

@@ -25,7 +25,7 @@ function isClearlyRead({ queryTokens, tokensBefore, tokensAfter }: Edit): boolea
   return meanConfidence >= MIN_CLEAR_CONFIDENCE && contextLength >= MIN_CONTEXT_LENGTH;
 }
 
-/** A negation, or a digit of a number, on one side only. Digits in a blank are the student's answer. */
+/** A negation or a number's digit on one side only. Digits in a blank are the student's answer. */
 function isPrintedInsertionOrDeletion(edit: Edit, { edits }: Comparison): boolean {
   const innerEditCount = edits.filter(({ kind }) => kind === "inner").length;
   if (edit.kind !== "inner" || innerEditCount > MAX_CLEAN_EDIT_COUNT) return false;

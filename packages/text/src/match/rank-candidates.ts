@@ -26,7 +26,7 @@ export interface RankedCandidate<T> extends Assessment {
   score: number;
 }
 
-/** A bare calculation that follows a worded question is the student's working, not what was asked. */
+/** A bare calculation after a worded question is the student's working, not what was asked. */
 function isProbablyWorking({ stem, query, block, runs }: Comparison): boolean {
   const matchStart = query.tokens[runs[0].queryStart].start;
   const precedingTokens = block.tokens.filter((token) => token.start < matchStart);

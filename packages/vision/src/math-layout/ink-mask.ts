@@ -4,7 +4,7 @@ import { clampValue, getSum } from "../statistics";
 
 const BLOCK_SIZE = 24;
 const SAMPLE_STEP = 7;
-/** A block whose darkest pixel is closer than this proportion to the paper's level holds only noise. */
+/** A block whose darkest pixel is within this fraction of the paper's level holds only noise. */
 const MIN_CONTRAST = 0.35;
 /** Relative to a block's contrast. A pixel between them is ink only at a thin stroke's core. */
 const FAINT_INK = 0.17;

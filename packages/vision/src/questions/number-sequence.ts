@@ -7,7 +7,7 @@ import {
 } from "./parse-number";
 import type { Row } from "./rows";
 
-/** One clear number or three doubtful ones make a sequence. A spurious one never raises the score. */
+/** One clear number or three doubtful ones make a sequence. A spurious one adds no score. */
 const REWARDS: Record<Certainty, number> = { clear: 1, doubtful: 0.3, unlikely: -0.05 };
 const PENALTIES = { start: 0.7, jump: 0.7, skip: 0.45, misalignment: 0.4, continuation: 0.35 };
 /** The score of two clear numbers in a row. */

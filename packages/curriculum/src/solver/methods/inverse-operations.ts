@@ -74,7 +74,7 @@ function evaluateKnownParts(node: Expression, notation: Notation): Expression {
   return mapChildren(node, (child) => evaluateKnownParts(child, notation));
 }
 
-/** Solves an equation whose unknown occurs once by undoing each operation, as primary students do. */
+/** Solves an equation whose unknown occurs once by undoing each operation, as in primary school. */
 export function workInverseOperations(relation: Relation): Working {
   const writtenNotation = detectNotation(...listSides(relation)) ?? "decimal";
   const notation = writtenNotation === "decimal" ? "decimal" : "fraction";

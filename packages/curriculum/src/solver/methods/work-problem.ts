@@ -30,7 +30,7 @@ function workExpression({ task, expression }: ProblemOf<"expression">): Working 
     : workArithmetic(expression);
 }
 
-/** Moving a subtracted unknown, as in `20 - x = 9`, needs negative numbers, which students learn later. */
+/** Moving a subtracted unknown, as in `20 - x = 9`, needs negative numbers, a later topic. */
 function subtractsUnknownFromNumber(relation: Relation): boolean {
   return listNodes(...listSides(relation)).some(
     (node) => node.kind === "subtract" && hasVariable(node.right),
