@@ -61,7 +61,7 @@ test("a review hides the answer, offers a similar question and suggests mastery"
   await app.getButton("Back").click();
 
   for (const name of [/^Good/, "Mark as mastered", "Done"]) await app.getButton(name).click();
-  await expect(app.getButton("Snap a question")).toBeVisible();
+  await expect(app.getButton(/^Snap a question/)).toBeVisible();
   await expect(page.getByTestId("due-today")).toHaveCount(0);
 });
 

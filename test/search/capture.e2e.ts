@@ -9,7 +9,7 @@ function pickFile(app: AppDriver, buffer: Buffer, mimeType = "image/jpeg") {
 }
 
 async function searchFromGallery(app: AppDriver, buffer: Buffer, mimeType?: string) {
-  await app.getButton("Snap a question").click();
+  await app.getButton(/^Snap a question/).click();
   await pickFile(app, buffer, mimeType);
   await app.getButton("Search").click();
 }
@@ -36,7 +36,7 @@ test("only the part inside the crop box is searched", async ({ app, page }) => {
 
 test("without the camera permission, the gallery still works", async ({ app, page, context }) => {
   await context.clearPermissions();
-  await app.getButton("Snap a question").click();
+  await app.getButton(/^Snap a question/).click();
   await expect(app.getText("Dogear can't use the camera")).toBeVisible();
   await expect(app.getButton("Open settings")).toBeVisible();
 
@@ -52,7 +52,7 @@ test("each kind of unusable file gets its own message", async ({ app }) => {
     "That isn't a photo we can open": Buffer.from("not an image"),
     "That file is too large": Buffer.concat([SAMPLE_QUESTION.photo], MAX_PHOTO_BYTES + 1),
   };
-  await app.getButton("Snap a question").click();
+  await app.getButton(/^Snap a question/).click();
   for (const [message, buffer] of Object.entries(filesByMessage)) {
     await pickFile(app, buffer);
     await expect(app.getText(message)).toBeVisible();

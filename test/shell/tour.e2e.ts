@@ -48,7 +48,7 @@ test.describe("first launch", () => {
 test("tour of search, translation and the account", async ({ app, page, tour }) => {
   const question = await launchWithStudyRecords(app, language);
   await app.setCameraPhoto(question.photo);
-  await tour.openScreen("camera", "home:snap");
+  await tour.openScreen("camera", tour.getRow("home:snap"));
   await app.waitForCamera();
   await tour.openScreen("crop", "capture:shutter", tour.getButton("capture:wholePhoto"));
   await tour.pressButtons("capture:wholePhoto");
@@ -106,7 +106,7 @@ test("tour of the mistake book, review, Favorites and Export", async ({ app, tou
   await tour.visitScreen("recent-exports", "favorites:recentExports");
   await tour.pressButtons("mistakes:selection.start");
   await tour.openScreen("favorites-selection", "mistakes:selection.all");
-  await tour.openScreen("export", "export", tour.getButton("export:create"));
+  await tour.openScreen("export", "export", tour.getByTestId("preview-row"));
 });
 
 test("tour of the Library, the scanner and notes", async ({ app, tour }) => {

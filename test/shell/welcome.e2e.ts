@@ -8,5 +8,5 @@ test("a skipped welcome, in the phone's language, does not return", async ({ app
 
   await app.launchApp();
 
-  await expect(app.getButton("拍照搜题")).toBeVisible();
+  await expect(app.getButton(/^拍照搜题/)).toBeVisible();
 });

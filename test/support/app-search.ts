@@ -12,7 +12,7 @@ export const SAMPLE_QUESTION = {
 /** Opens the question camera from Home, showing `photo`. */
 export async function openQuestionCamera(app: AppDriver, photo: Buffer) {
   await app.setCameraPhoto(photo);
-  await app.getButton("Snap a question").click();
+  await app.getButton(/^Snap a question/).click();
   await app.waitForCamera();
 }
 

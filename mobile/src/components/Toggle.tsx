@@ -23,9 +23,9 @@ export function Toggle({
   return (
     <Touchable
       role="switch"
-      aria-label={label}
+
       aria-checked={value}
-      accessibilityHint={description}
+
       onPress={() => onChange(!value)}
       style={styles.row}
     >

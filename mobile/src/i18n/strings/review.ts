@@ -19,7 +19,7 @@ export const reviewStrings = defineStrings({
     ratings: { again: "Wrong", hard: "Hard", good: "Good", easy: "Easy" },
     interval_one: "1 day",
     interval_other: "{{count}} days",
-    ratingLabel: "{{rating}}, next review in {{interval}}",
+    ratingHint: "Next review in {{interval}}",
     mastery: {
       title: "This one has stuck",
       message: "You keep getting it right. Mark it as mastered and it leaves your reviews.",
@@ -54,7 +54,7 @@ export const reviewStrings = defineStrings({
     howDidItGo: "这次做得怎么样？",
     ratings: { again: "做错", hard: "吃力", good: "会做", easy: "轻松" },
     interval_other: "{{count}} 天",
-    ratingLabel: "{{rating}}，{{interval}}后再复习",
+    ratingHint: "{{interval}}后再复习",
     mastery: {
       title: "这道题你记牢了",
       message: "你已经多次做对。标记为已掌握后，它不再出现在复习中。",

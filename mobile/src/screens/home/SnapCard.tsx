@@ -20,11 +20,7 @@ export function SnapCard() {
   const remainingCount = useRemainingSearchCount();
   return (
     <Column gap="sm" style={styles.container}>
-      <Card
-        aria-label={t("snap")}
-        onPress={() => navigation.navigate("CaptureQuestion")}
-        style={styles.card}
-      >
+      <Card onPress={() => navigation.navigate("CaptureQuestion")} style={styles.card}>
         <Column fill gap="xs">
           <AppText variant="title" color="onAction">
             {t("snap")}

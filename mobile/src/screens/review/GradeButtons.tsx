@@ -41,7 +41,7 @@ export function GradeButtons({ mistakeId, onGrade }: GradeButtonsProps) {
           return (
             <Touchable
               key={name}
-              aria-label={interval ? t("ratingLabel", { rating: label, interval }) : label}
+              accessibilityHint={interval && t("ratingHint", { interval })}
               onPress={() => onGrade(RATINGS[name])}
               style={[
                 styles.button,

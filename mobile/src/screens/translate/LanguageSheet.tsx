@@ -71,9 +71,9 @@ function LanguageOption({ language, isSelected, disabledReason, onPress }: Langu
   return (
     <Touchable
       role="radio"
-      aria-label={name}
+
       aria-checked={isSelected}
-      accessibilityHint={disabledReason}
+
       disabled={Boolean(disabledReason)}
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
