@@ -17,8 +17,12 @@ export function loadEnvironment(): Environment {
 }
 
 function readSettings<T extends object>(settingsClass: SettingsClass<T>, environment: Environment) {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const settings = plainToInstance(settingsClass, variables, { enableImplicitConversion: true });
+  // A setting is numeric when its default is. Type metadata would depend on the order of imports.
+  const defaults = new Map(Object.entries(new settingsClass()));
+  const variables = Object.entries(environment)
+    .filter(([, value]) => value)
+    .map(([name, value]) => [name, typeof defaults.get(name) === "number" ? Number(value) : value]);
+  const settings = plainToInstance(settingsClass, Object.fromEntries(variables) as object);
   const errors = validateSync(settings, { whitelist: true, stopAtFirstError: true });
   return { settings, errors };
 }
