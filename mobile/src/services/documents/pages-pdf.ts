@@ -8,6 +8,7 @@ import type { Scope } from "../../offline/scope";
 import type { BuildContext } from "../pdf/build-context";
 import { buildDocumentPdf, type DocumentPage } from "../pdf/document-pdf";
 import { processPageJob } from "../scanner/page-job";
+import { waitForTimeout } from "../timers";
 import { type PageRecord, readDocument } from "./read-document";
 
 const POLL_INTERVAL_MS = 200;
@@ -53,7 +54,7 @@ export async function buildPagesPdf(
   const pageIds = listIds((await readSelection(scope, selection)).pages);
   while (await isAnyPageProcessing(scope, pageIds)) {
     await context.reportProgress(0);
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForTimeout(POLL_INTERVAL_MS);
   }
   const { title, pages } = await readSelection(scope, selection);
   return buildDocumentPdf({ title, pages: await createPdfPages(scope, pages) }, context);

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from "../timers";
 import type { FontLoader } from "./fonts/font-loader";
 
 /** How long a build may run before it lets the screen render and handle touches. */
@@ -22,7 +23,7 @@ export function createProgressReporter(
   return async (progress) => {
     if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
       onProgress(progress);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartTime = performance.now();
     }
     if (signal.aborted) throw new BuildCanceledError("The build's signal was aborted.");

@@ -1,7 +1,8 @@
 import type { PageFilter } from "@dogear/contract";
 import type { BlendMode, SkCanvas, SkImage, SkSurface } from "@shopify/react-native-skia";
+import { yieldToEventLoop } from "../../timers";
 import { estimatePaperBackground } from "./paper-background";
-import { getImageSize, type SkiaWorkspace, yieldToEventLoop } from "./skia-workspace";
+import { getImageSize, type SkiaWorkspace } from "./skia-workspace";
 
 const BACKGROUND_LONG_EDGE_PX = 256;
 /** In pixels of the background image: wider than a stroke, narrower than a shadow. */

@@ -6,8 +6,9 @@ import {
   toPoints,
 } from "@dogear/vision/edges";
 import type { SkImage, SkSurface } from "@shopify/react-native-skia";
+import { yieldToEventLoop } from "../../timers";
 import { applyPageFilter } from "./page-filters";
-import { getImageSize, type SkiaWorkspace, yieldToEventLoop } from "./skia-workspace";
+import { getImageSize, type SkiaWorkspace } from "./skia-workspace";
 
 const PAGE_THUMBNAIL_LONG_EDGE_PX = 420;
 

@@ -28,11 +28,6 @@ export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
-/** Skia's calls are synchronous, so touches are handled only between the steps of a render. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /** Creates Skia objects and owns them until `disposeResources`. */
 export class SkiaWorkspace {
   private readonly resources: SkiaResource[] = [];
