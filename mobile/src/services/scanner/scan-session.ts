@@ -9,7 +9,7 @@ import { updateTotalsJob } from "../documents/document-totals";
 import type { DocumentRecord } from "../documents/read-document";
 import { processPageJob } from "./page-job";
 
-/** Set from a scan's first page until the user leaves the camera, so it outlives only a kill. */
+/** Set from a scan's first page until the user leaves the camera. An interrupted scan keeps it. */
 const activeScan = new StoredValue<{ documentId: string; isNewDocument: boolean }>("activeScan");
 
 export class PageLimitError extends Error {}

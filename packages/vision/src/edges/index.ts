@@ -3,6 +3,7 @@ export {
   areCornersConvex,
   getFullFrameCorners,
   scaleCorners,
+  shiftCorners,
   toCorners,
   toPoints,
 } from "./corners";

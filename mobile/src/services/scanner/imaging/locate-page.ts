@@ -1,8 +1,8 @@
+import type { Size } from "@dogear/contract";
 import {
   detectPageEdges,
   LIVE_LONG_EDGE,
   type PageEdges,
-  type Size,
   scaleCorners,
   splitSpread,
   STILL_LONG_EDGE,

@@ -24,7 +24,7 @@ function removeText(workspace: SkiaWorkspace, page: SkImage): SkImage {
   const image = workspace.shrinkImage(page, BACKGROUND_LONG_EDGE_PX);
   const dilation = Skia.ImageFilter.MakeDilate(TEXT_RADIUS_PX, TEXT_RADIUS_PX);
   const closing = Skia.ImageFilter.MakeErode(TEXT_RADIUS_PX, TEXT_RADIUS_PX, dilation);
-  // Clamping extends the image, so that the erosion does not eat into its border.
+  // Clamping extends the image, so that the erosion does not darken its border.
   const { Clamp } = TileMode;
   const shader = image.makeShaderOptions(Clamp, Clamp, FilterMode.Nearest, MipmapMode.None);
   for (const resource of [dilation, closing, shader]) workspace.trackResource(resource);

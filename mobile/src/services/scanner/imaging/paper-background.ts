@@ -8,14 +8,14 @@ const PAPER_PERCENTILE = 0.85;
 const PAPER_SAMPLE_STRIDE = 7;
 /** Anything darker is a blackboard or a dark cover. */
 const MIN_PAPER_LEVEL = 80;
-/** A shadow leaves at least this share of the light; anything darker is print. */
+/** A shadow leaves at least this fraction of the light; anything darker is print. */
 const MIN_ILLUMINATION = 0.25;
-/** A shadow dims its weakest channel to at least this share of its strongest; print can go lower. */
+/** The minimum ratio of a shadow's weakest channel to its strongest. Print can have a lower one. */
 const MIN_SHADOW_NEUTRALITY = 0.7;
 /** The color cast that is removed in full light, and the extra per unit of light lost. */
 const BASE_CAST_TOLERANCE = 0.03;
 const SHADOW_CAST_TOLERANCE = 0.35;
-/** Shadows enter through this border, which is wide enough to reach past a sliver of desk. */
+/** Shadows enter through this border, which is wide enough to reach past a strip of desk. */
 const BORDER_FRACTION = 0.02;
 const RECONSTRUCTION_PASS_COUNT = 2;
 

@@ -1,10 +1,5 @@
 import { type Corners, type PageFilter, PHOTO_LONG_EDGE_PX, type Rotation } from "@dogear/contract";
-import {
-  getOutputSize,
-  getPhotoToOutputHomography,
-  toCorners,
-  toPoints,
-} from "@dogear/vision/edges";
+import { getOutputSize, getPhotoToOutputHomography, shiftCorners } from "@dogear/vision/edges";
 import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 import { yieldToEventLoop } from "../../timers";
 import { applyPageFilter } from "./page-filters";
@@ -26,8 +21,7 @@ export interface RenderedPage {
 
 /** Reorders `corners` to start at the one that `rotation` brings to the top left. */
 function rotateCorners(corners: Corners, rotation: Rotation): Corners {
-  const points = toPoints(corners);
-  return toCorners(points.map((_, index) => points[(index + 4 - rotation / 90) % 4]));
+  return shiftCorners(corners, (4 - rotation / 90) % 4);
 }
 
 function correctPerspective(workspace: SkiaWorkspace, photo: SkImage, corners: Corners): SkSurface {

@@ -1,5 +1,5 @@
+import type { Size } from "@dogear/contract";
 import type { PixelImage } from "@dogear/vision";
-import type { Size } from "@dogear/vision/edges";
 import type * as ReactNativeSkia from "@shopify/react-native-skia";
 import type { SkCanvas, SkImage, SkPaint, SkSurface } from "@shopify/react-native-skia";
 import { PhotoError } from "../../photos/photo";
