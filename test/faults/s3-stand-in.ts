@@ -1,11 +1,11 @@
+import { listenOnLoopback } from "@dogear/dev-server/listen-on-loopback";
 import express from "express";
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
+import { createServer } from "node:http";
 
 /** Starts a server with S3's single-part PUT, GET and DELETE. It checks no signature. */
 export async function startS3StandIn() {
   const contentsByPath = new Map<string, Buffer>();
-  const server = express()
+  const app = express()
     // In this mode, Express does not print the error of an aborted upload.
     .set("env", "test")
     .put("/*path", express.raw({ type: () => true, limit: "5mb" }), (request, response) => {
@@ -16,12 +16,10 @@ export async function startS3StandIn() {
     .delete("/*path", (request, response) => {
       contentsByPath.delete(request.path);
       response.sendStatus(204);
-    })
-    .listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
+    });
+  const server = createServer(app);
   return {
-    url: `http://access-key:secret-key@127.0.0.1:${port}/dogear`,
+    url: `http://access-key:secret-key@${await listenOnLoopback(server)}/dogear`,
     stop: () => server.close(),
   };
 }

@@ -1,11 +1,5 @@
-import { once } from "node:events";
-import {
-  type AddressInfo,
-  connect,
-  createServer,
-  type NetConnectOpts,
-  type Socket,
-} from "node:net";
+import { listenOnLoopback } from "@dogear/dev-server/listen-on-loopback";
+import { connect, createServer, type NetConnectOpts, type Socket } from "node:net";
 import { Client } from "pg";
 
 /** Forwards loopback connections to `target`, and simulates the loss of that target. */
@@ -18,9 +12,8 @@ class TcpProxy {
   constructor(private readonly target: NetConnectOpts) {}
 
   /** Returns the proxy's `host:port`. */
-  async start(): Promise<string> {
-    await once(this.server.listen(0, "127.0.0.1"), "listening");
-    return `127.0.0.1:${(this.server.address() as AddressInfo).port}`;
+  start(): Promise<string> {
+    return listenOnLoopback(this.server);
   }
 
   /** Closes current and new connections, as a stopped server does. */

@@ -1,12 +1,12 @@
 import { loadCurriculum } from "@dogear/backend/bank/load-curriculum";
 import { loadEnvironment } from "@dogear/backend/common/settings";
 import { DEV_APP_DIRECTORY, runExpo } from "@dogear/dev-server/expo-cli";
+import { listenOnLoopback } from "@dogear/dev-server/listen-on-loopback";
 import { DEV_MODELS_DIRECTORY, ensureOfflineModels } from "@dogear/dev-server/models/dev-models";
 import { startTemporaryServer } from "@dogear/dev-server/start-temporary-server";
 import { buildRecognizerAssets } from "@dogear/mobile/recognizer/build-assets";
 import express from "express";
 import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 import path from "node:path";
 
 async function exportWebApp(modelsDirectory: string) {
@@ -19,11 +19,8 @@ async function serveUntilDisconnected() {
   const disconnected = once(process, "disconnect");
   const modelsDirectory = loadEnvironment().MODELS_DIR || DEV_MODELS_DIRECTORY;
   await ensureOfflineModels(modelsDirectory);
-  const fileServer = express()
-    .use(express.static(path.join(DEV_APP_DIRECTORY, "dist")))
-    .listen(0, "127.0.0.1");
-  await once(fileServer, "listening");
-  const appOrigin = `http://127.0.0.1:${(fileServer.address() as AddressInfo).port}`;
+  const fileServer = express().use(express.static(path.join(DEV_APP_DIRECTORY, "dist")));
+  const appOrigin = `http://${await listenOnLoopback(fileServer)}`;
 
   const server = await startTemporaryServer({ CORS_ORIGINS: appOrigin });
   try {

@@ -1,9 +1,8 @@
 import { Access } from "@dogear/backend/common/caller";
 import { Controller, Get } from "@nestjs/common";
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
+import { listenOnLoopback } from "../listen-on-loopback";
 
 /** An SMTP server on loopback that keeps messages instead of relaying them. */
 export class MailCatcher {
@@ -23,9 +22,7 @@ export class MailCatcher {
 
   /** Returns the server's URL. */
   async startServer(): Promise<string> {
-    const listener = this.server.listen(0, "127.0.0.1");
-    await once(listener, "listening");
-    return `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+    return `smtp://${await listenOnLoopback(this.server)}`;
   }
 
   stopServer(): Promise<void> {

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
-import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
+import { listenOnLoopback } from "../listen-on-loopback";
 
 export interface ChatRequest {
   /** The system message. */
@@ -56,10 +56,9 @@ export async function startChatServer(createReply: ChatHandler) {
       sendJson(response, 500, { error: { message: error.message } }),
     );
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  const { port } = server.address() as AddressInfo;
+  const host = await listenOnLoopback(server);
   return {
-    environment: { MODEL_SERVER_URL: `http://127.0.0.1:${port}/v1`, MODEL_NAME: "stand-in" },
+    environment: { MODEL_SERVER_URL: `http://${host}/v1`, MODEL_NAME: "stand-in" },
     stop: async () => {
       server.close().closeAllConnections();
       await once(server, "close");
