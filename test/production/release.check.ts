@@ -9,8 +9,13 @@ import { hash, randomUUID } from "node:crypto";
 import { existsSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import supertest from "supertest";
-import { createUserClient, generatePhoneNumber, signInUser } from "../support/test-accounts";
-import { createGuestClient, setUpTestServer } from "../support/test-server";
+import {
+  createGuestClient,
+  createUserClient,
+  generatePhoneNumber,
+  signInUser,
+} from "../support/test-accounts";
+import { setUpTestServer } from "../support/test-server";
 import { waitUntil } from "../support/wait-until";
 import { createReleaseDirectory, runNpm } from "./release-directory";
 import { createServerEnvironment, SAMPLE_PHOTO_PATH } from "./server-environment";

@@ -3,8 +3,6 @@ import {
   type TemporaryServer,
 } from "@dogear/dev-server/start-temporary-server";
 
-export { createGuestClient } from "./test-accounts";
-
 /** Runs a server for the enclosing Jest scope. The result is populated before its first test. */
 export function setUpTestServer(
   ...[environment, services]: Parameters<typeof startTemporaryServer>

@@ -2,8 +2,12 @@ import { DEVICE_ID_HEADER, TIME_ZONE_HEADER } from "@dogear/contract";
 import { JwtService } from "@nestjs/jwt";
 import { randomUUID } from "node:crypto";
 import supertest from "supertest";
-import { createUserClient, signInUser } from "../../../test/support/test-accounts";
-import { createGuestClient, setUpTestServer } from "../../../test/support/test-server";
+import {
+  createGuestClient,
+  createUserClient,
+  signInUser,
+} from "../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../test/support/test-server";
 
 // Opening a route takes both `@Access` and an entry in one of these lists.
 const PUBLIC_ROUTES = [

@@ -6,11 +6,12 @@ import { decodeJwt, UnsecuredJWT } from "jose";
 import { createHash, randomUUID } from "node:crypto";
 import supertest from "supertest";
 import {
+  createGuestClient,
   createUserClient,
   generatePhoneNumber,
   signInUser,
 } from "../../../test/support/test-accounts";
-import { createGuestClient, setUpTestServer } from "../../../test/support/test-server";
+import { setUpTestServer } from "../../../test/support/test-server";
 
 const server = setUpTestServer({ LOG_LEVEL: "silent" });
 

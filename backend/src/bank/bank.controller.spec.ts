@@ -3,7 +3,8 @@ import path from "node:path";
 import sharp from "sharp";
 import supertest from "supertest";
 import { createRecord, importRecords } from "../../../test/support/bank-records";
-import { createGuestClient, setUpTestServer } from "../../../test/support/test-server";
+import { createGuestClient } from "../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../test/support/test-server";
 
 const server = setUpTestServer();
 

@@ -1,4 +1,5 @@
-import { createGuestClient, setUpTestServer } from "../../../test/support/test-server";
+import { createGuestClient } from "../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../test/support/test-server";
 
 const server = setUpTestServer();
 

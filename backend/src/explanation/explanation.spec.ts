@@ -1,6 +1,5 @@
 import { EXPLANATION_TIMEOUT_MS } from "@dogear/contract";
-import { signInUser } from "../../../test/support/test-accounts";
-import { createGuestClient } from "../../../test/support/test-server";
+import { createGuestClient, signInUser } from "../../../test/support/test-accounts";
 import { waitUntil } from "../../../test/support/wait-until";
 import { setUpScriptedModel } from "../../../test/translate/scripted-model";
 import { ModelServerSettings } from "../model-server/model-server.settings";

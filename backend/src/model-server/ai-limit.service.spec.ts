@@ -1,8 +1,11 @@
 import { startDevServer } from "@dogear/dev-server/start-dev-server";
 import { days } from "@nestjs/throttler";
 import { eq } from "drizzle-orm";
-import { createUserClient, signInUser } from "../../../test/support/test-accounts";
-import { createGuestClient } from "../../../test/support/test-server";
+import {
+  createGuestClient,
+  createUserClient,
+  signInUser,
+} from "../../../test/support/test-accounts";
 import { waitUntil } from "../../../test/support/wait-until";
 import { setUpScriptedModel } from "../../../test/translate/scripted-model";
 import { DatabaseService } from "../database/database.service";

@@ -5,8 +5,12 @@ import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import sharp from "sharp";
-import { type SignedInUser, signInUser } from "../../../test/support/test-accounts";
-import { createGuestClient, setUpTestServer } from "../../../test/support/test-server";
+import {
+  createGuestClient,
+  type SignedInUser,
+  signInUser,
+} from "../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../test/support/test-server";
 import { PooledEngine } from "./pooled-engine";
 
 const QUESTION = "小明有24个苹果";

@@ -1,7 +1,8 @@
 import { MAX_PHOTO_BYTES, MAX_SEARCH_TEXT_LENGTH } from "@dogear/contract";
 import { renderPhoto } from "@dogear/dev-server/sample-photos/render-photo";
 import sharp from "sharp";
-import { createGuestClient, setUpTestServer } from "../../../test/support/test-server";
+import { createGuestClient } from "../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../test/support/test-server";
 import { BankImportService } from "../bank/import/bank-import.service";
 
 const STEMS = {

@@ -1,6 +1,7 @@
 import { listBankRecords } from "@dogear/curriculum";
 import { renderPhoto } from "@dogear/dev-server/sample-photos/render-photo";
-import { createGuestClient, setUpTestServer } from "../../../test/support/test-server";
+import { createGuestClient } from "../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../test/support/test-server";
 
 const server = setUpTestServer();
 

@@ -2,7 +2,8 @@ import { listBankRecords } from "@dogear/curriculum";
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createRecord, importRecords } from "../../../../test/support/bank-records";
-import { createGuestClient, setUpTestServer } from "../../../../test/support/test-server";
+import { createGuestClient } from "../../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../../test/support/test-server";
 import { loadCurriculum } from "../load-curriculum";
 import { BATCH_SIZE } from "./bank-import.service";
 

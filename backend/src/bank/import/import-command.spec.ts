@@ -3,7 +3,8 @@ import { createServer } from "node:http";
 import { once } from "node:events";
 import path from "node:path";
 import { create as createArchive } from "tar";
-import { createGuestClient, setUpTestServer } from "../../../../test/support/test-server";
+import { createGuestClient } from "../../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../../test/support/test-server";
 import { runImportCommand } from "./import-command";
 import { downloadAndImportPublicSet } from "./import-sources";
 

@@ -1,7 +1,7 @@
 import { IDEMPOTENCY_KEY_HEADER, TIME_ZONE_HEADER, TRIAL_DAYS } from "@dogear/contract";
 import { renderPhoto } from "@dogear/dev-server/sample-photos/render-photo";
-import { signInUser } from "../../../../test/support/test-accounts";
-import { createGuestClient, setUpTestServer } from "../../../../test/support/test-server";
+import { createGuestClient, signInUser } from "../../../../test/support/test-accounts";
+import { setUpTestServer } from "../../../../test/support/test-server";
 import { RecognitionService } from "../../recognition/recognition.service";
 
 const HOUR_MS = 3_600_000;
