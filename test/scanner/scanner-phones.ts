@@ -14,9 +14,9 @@ import { inspectImage } from "./page-photos";
 export const DOCUMENT_ID = "0b0e6a52-3c0d-4a5e-9d57-6f0c1f6b7a10";
 
 /** The scanner's job handlers. `recognizePage` runs in place of text recognition. */
-export async function createScannerHandlers(recognizePage = (_pageId: string) => {}) {
+export function createScannerHandlers(recognizePage = (_pageId: string) => {}) {
   return [
-    createProcessPageHandler(await loadSkia()),
+    createProcessPageHandler(loadSkia),
     updateTotalsHandler,
     createJobHandler(backgroundJobs.device, async (_, { key }) => recognizePage(key)),
   ];

@@ -38,7 +38,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   const { session } = await createApiUser(server);
-  const jobHandlers = await createScannerHandlers();
+  const jobHandlers = createScannerHandlers();
   scanningPhone = await startPhone({ session, jobHandlers });
   otherPhone = await startPhone({ session, jobHandlers });
   for (const photo of photos.slice(0, 2)) await scanPhoto(scanningPhone, photo);

@@ -20,7 +20,7 @@ async function buildPdf() {
 }
 
 beforeEach(async () => {
-  phone = await startPhone({ jobHandlers: await createScannerHandlers() });
+  phone = await startPhone({ jobHandlers: createScannerHandlers() });
   await scanPhoto(phone, await renderPagePhoto(1));
   [page] = await listProcessedPages(phone);
   const line = {

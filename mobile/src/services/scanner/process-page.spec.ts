@@ -30,7 +30,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   recognizePage.mockClear();
-  phone = await startPhone({ jobHandlers: await createScannerHandlers(recognizePage) });
+  phone = await startPhone({ jobHandlers: createScannerHandlers(recognizePage) });
 });
 
 async function scanPage(photo = firstPhoto) {

@@ -63,13 +63,13 @@ function applyEdit(page: PageRecord, edit: PageEdit): PageRecord {
   return { ...page, ...(isRetake && { corners: undefined, spreadIndex: undefined }), ...edit };
 }
 
-export function createProcessPageHandler(skia: SkiaModule): JobHandler {
+export function createProcessPageHandler(loadSkia: () => Promise<SkiaModule>): JobHandler {
   return createJobHandler(processPageJob, async (edit, { scope, key: pageId, signal }) => {
     const page = await scope.records.getRecord("page", pageId);
     if (!page) return;
     const editedPage = applyEdit(page, edit);
     const hasOriginal = await hasLocalOriginal(scope, editedPage.originalKey);
-    const patch = await runInSkiaWorkspace(skia, (workspace) =>
+    const patch = await runInSkiaWorkspace(await loadSkia(), (workspace) =>
       hasOriginal
         ? renderFromOriginal(scope, workspace, editedPage)
         : rotateFinishedImage(scope, workspace, page, editedPage.rotation ?? 0),
