@@ -3,7 +3,7 @@ import { defineStrings } from "../define-strings";
 export const captureStrings = defineStrings({
   en: {
     title: "Snap a question",
-    cropTitle: "Frame one question",
+    cropTitle: "Crop question",
     questionHint: "Drag the box around one whole question.",
     galleryHint: "You can also choose a photo from your gallery.",
     shutter: "Take photo",

@@ -20,7 +20,7 @@ export const scannerStrings = defineStrings({
     saving: "Saving {{number}}",
     saved: "Saved in your Library",
     typeText: "Type text",
-    retakeTitle: "Retake this page",
+    retakeTitle: "Retake page",
     retaken: "Page replaced",
     startNew: "Start a new document",
     skipped: {
