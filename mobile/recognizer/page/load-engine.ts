@@ -43,7 +43,9 @@ async function loadPaddleModels(workerCount: number) {
   );
   // The first worker loads alone, so that the others reuse its compiled runtime.
   const runDetection = await workers[0].loadModel(runtime, takeFile("detection_model"));
-  const recognitionRunners = await Promise.all(workers.map((worker) => worker.loadModel(runtime, recognitionModel)));
+  const recognitionRunners = await Promise.all(
+    workers.map((worker) => worker.loadModel(runtime, recognitionModel)),
+  );
   return { runDetection, recognitionRunners };
 }
 

@@ -11,7 +11,8 @@ export function findDoubtfulRanges({ text, lines }: OcrResponse): TextRange[] {
     const start = text.indexOf(line.text, end);
     if (start === -1) continue;
     end = start + line.text.length;
-    if ((line.minConfidence ?? line.confidence) < MIN_TRUSTED_CONFIDENCE) ranges.push({ start, end });
+    if ((line.minConfidence ?? line.confidence) < MIN_TRUSTED_CONFIDENCE)
+      ranges.push({ start, end });
   }
   return ranges;
 }
