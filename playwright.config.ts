@@ -5,8 +5,7 @@ export default defineConfig({
   testDir: "test",
   testMatch: "**/*.e2e.ts",
   globalSetup: "./test/support/playwright-global-setup.ts",
-  // The tests share one server, whose clock some of them advance.
-  workers: 1,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 120_000,

@@ -1,8 +1,6 @@
-import { loadEnvironment } from "@dogear/backend/common/settings";
 import { BYTES_PER_MB } from "@dogear/contract";
 import { runExpo } from "@dogear/dev-server/expo-cli";
-import { DEV_MODELS_DIRECTORY, ensureOfflineModels } from "@dogear/dev-server/models/dev-models";
-import { buildRecognizerAssets } from "@dogear/mobile/recognizer/build-assets";
+import { prepareAppAssets } from "@dogear/dev-server/models/prepare-app-assets";
 import assert from "node:assert/strict";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
@@ -56,9 +54,7 @@ function checkBundle(platform: Platform): void {
 }
 
 async function main(): Promise<void> {
-  const modelsDirectory = loadEnvironment().MODELS_DIR || DEV_MODELS_DIRECTORY;
-  await ensureOfflineModels(modelsDirectory);
-  await buildRecognizerAssets(modelsDirectory);
+  await prepareAppAssets();
   const platformArgs = PLATFORMS.flatMap((platform) => ["--platform", platform]);
   // hermesc has no build for Linux on Arm.
   const bytecodeArgs =

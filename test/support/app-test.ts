@@ -5,6 +5,7 @@ import path from "node:path";
 import sharp from "sharp";
 import { AppDriver } from "./app-driver";
 import { createLaunchOptions } from "./browser";
+import { startWebStack, type WebStackAddresses } from "./web-stack";
 
 export { expect };
 
@@ -17,7 +18,7 @@ export function createBlankPhoto() {
 /** Playwright's `test` with an `app` fixture: a fresh install, not yet launched. */
 export const test = baseTest.extend<
   { app: AppDriver; settings: object },
-  { cameraFilePath: string }
+  { addresses: WebStackAddresses; cameraFilePath: string }
 >({
   settings: [{}, { option: true }],
 
@@ -35,13 +36,18 @@ export const test = baseTest.extend<
     { scope: "worker" },
   ],
 
-  app: async ({ page, settings, cameraFilePath }, use) => {
-    const {
-      E2E_API_URL: apiUrl = "",
-      E2E_APP_URL: appUrl = "",
-      E2E_DATABASE_URL: databaseUrl = "",
-    } = process.env;
-    const app = new AppDriver(page, { apiUrl, appUrl, databaseUrl }, cameraFilePath);
+  // Each worker has its own server, because some tests advance the server's clock.
+  addresses: [
+    async ({ browserName: _browserName }, use) => {
+      const stack = await startWebStack();
+      await use(stack);
+      await stack.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  app: async ({ page, settings, addresses, cameraFilePath }, use) => {
+    const app = new AppDriver(page, addresses, cameraFilePath);
     const uncaughtErrors: Error[] = [];
     page.on("pageerror", (error) => uncaughtErrors.push(error));
     await app.presetSettings({ hasSeenWelcome: true, ...settings });
