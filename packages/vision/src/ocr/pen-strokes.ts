@@ -26,16 +26,19 @@ function listPlanes({ data, width, height }: PlanarImage): Float32Array[] {
 
 function mapInk(image: PlanarImage): InkMap {
   const planes = listPlanes(image);
-  const paperLevels = planes.map((plane) => createQuantileLookup(plane)(PAPER_QUANTILE) + 1);
+  const [bluePlane, greenPlane, redPlane] = planes;
+  const [blueScale, greenScale, redScale] = planes.map(
+    (plane) => 1 / (createQuantileLookup(plane)(PAPER_QUANTILE) + 1),
+  );
   const chroma = new Float32Array(image.width * image.height);
   const brightness = new Float32Array(chroma.length);
   for (let index = 0; index < chroma.length; index++) {
+    const blue = bluePlane[index] * blueScale;
+    const green = greenPlane[index] * greenScale;
+    const red = redPlane[index] * redScale;
     // The limit of 1 gives light text on a dark background no chroma.
-    const blue = Math.min(1, planes[0][index] / paperLevels[0]);
-    const green = Math.min(1, planes[1][index] / paperLevels[1]);
-    const red = Math.min(1, planes[2][index] / paperLevels[2]);
-    brightness[index] = Math.max(blue, green, red);
-    chroma[index] = brightness[index] - Math.min(blue, green, red);
+    brightness[index] = Math.min(1, Math.max(blue, green, red));
+    chroma[index] = brightness[index] - Math.min(1, blue, green, red);
   }
   return { chroma, brightness };
 }
