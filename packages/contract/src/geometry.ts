@@ -20,3 +20,9 @@ export interface Rectangle {
 
 /** Clockwise degrees. */
 export type Rotation = 0 | 90 | 180 | 270;
+
+/** Scales a size to fit inside `bounds`, by no more than `maxScale`. */
+export function fitSize({ width, height }: Size, bounds: Size, maxScale = Infinity): Size {
+  const scale = Math.min(maxScale, bounds.width / width, bounds.height / height);
+  return { width: width * scale, height: height * scale };
+}

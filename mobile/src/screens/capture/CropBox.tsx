@@ -1,9 +1,9 @@
-import type { Rectangle } from "@dogear/contract";
+import type { Rectangle, Size } from "@dogear/contract";
 import { useRef } from "react";
 import { View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { createUseStyles, MIN_TARGET_SIZE, radii } from "../../theme";
-import { dragCrop, type DraggedEnds, type Size } from "./crop-geometry";
+import { dragCrop, type DraggedEnds } from "./crop-geometry";
 
 const HANDLE_DOT_SIZE = 18;
 

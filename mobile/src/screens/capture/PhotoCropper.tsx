@@ -1,11 +1,10 @@
-import type { Rectangle } from "@dogear/contract";
+import { fitSize, type Rectangle } from "@dogear/contract";
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLayoutSize } from "../../components/useLayoutSize";
 import type { Photo } from "../../services/photos/photo";
 import { spacing } from "../../theme";
-import { fitSize } from "./crop-geometry";
 import { CropBox } from "./CropBox";
 
 interface PhotoCropperProps {

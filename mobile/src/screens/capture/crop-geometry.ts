@@ -1,12 +1,7 @@
-import type { Rectangle } from "@dogear/contract";
+import { fitSize, type Rectangle, type Size } from "@dogear/contract";
 
 /** Rectangles are in fractions of their frame's size. */
 export const MIN_CROP_FRACTION = 0.08;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** Which ends of an axis a drag moves. */
 export type DraggedEnds = "start" | "end" | "both";
@@ -57,12 +52,6 @@ export function dragCrop(crop: Rectangle, drag: CropDrag): Rectangle {
     drag.minFraction,
   );
   return { x, y, width, height };
-}
-
-/** Returns the largest size with the aspect ratio of `content` that fits in `frame`. */
-export function fitSize(content: Size, frame: Size): Size {
-  const scale = Math.min(frame.width / content.width, frame.height / content.height);
-  return { width: content.width * scale, height: content.height * scale };
 }
 
 /** Maps a crop of the camera preview, which shows the center of the photo, onto the photo. */

@@ -1,4 +1,4 @@
-import type { Rectangle } from "@dogear/contract";
+import type { Rectangle, Size } from "@dogear/contract";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
@@ -8,7 +8,7 @@ import { type Photo, WHOLE_PHOTO } from "../../services/photos/photo";
 import { convertAssetToPhoto, pickAssets } from "../../services/photos/pick-photos";
 import { renderPhoto } from "../../services/photos/render-photo";
 import { startPhotoSearch } from "../../services/search/searches";
-import { isLandscape, mapPreviewCrop, type Size } from "./crop-geometry";
+import { isLandscape, mapPreviewCrop } from "./crop-geometry";
 import type { Camera } from "./useCamera";
 
 const INITIAL_PREVIEW_CROP: Rectangle = { x: 0.06, y: 0.3, width: 0.88, height: 0.4 };

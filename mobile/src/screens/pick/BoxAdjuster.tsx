@@ -1,8 +1,7 @@
-import type { Rectangle } from "@dogear/contract";
+import type { Rectangle, Size } from "@dogear/contract";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
-import type { Size } from "../capture/crop-geometry";
 import { CropBox } from "../capture/CropBox";
 import { getPageFrame, MIN_BOX_FRACTION } from "./box-geometry";
 

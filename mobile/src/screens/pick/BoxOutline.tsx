@@ -1,3 +1,4 @@
+import type { Size } from "@dogear/contract";
 import BookCheck from "lucide-react-native/icons/book-check";
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
@@ -5,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { scaleRectangle } from "../../services/mistakes/photo-edit";
 import { createUseStyles, radii, spacing } from "../../theme";
-import type { Size } from "../capture/crop-geometry";
 import type { QuestionBox } from "./question-boxes";
 
 export const STATUS_ICONS = { unselected: Plus, selected: Check, added: BookCheck };

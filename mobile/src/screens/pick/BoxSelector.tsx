@@ -1,9 +1,9 @@
+import type { Size } from "@dogear/contract";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { ZoomableView } from "../../components/ZoomableView";
 import { spacing } from "../../theme";
-import type { Size } from "../capture/crop-geometry";
 import { findTappedItem, getPageFrame } from "./box-geometry";
 import { BoxOutline } from "./BoxOutline";
 import type { BoxEditor } from "./useBoxEditor";

@@ -1,9 +1,9 @@
+import type { Size } from "@dogear/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLayoutSize } from "../../components/useLayoutSize";
 import { radii, spacing } from "../../theme";
-import type { Size } from "../capture/crop-geometry";
 import { MediaImage } from "../sync/MediaImage";
 import { BoxAdjuster } from "./BoxAdjuster";
 import { BoxSelector } from "./BoxSelector";

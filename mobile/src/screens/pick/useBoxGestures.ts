@@ -1,8 +1,7 @@
-import type { Rectangle } from "@dogear/contract";
+import type { Rectangle, Size } from "@dogear/contract";
 import type { Point } from "@dogear/vision/edges";
 import { useRef, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import type { Size } from "../capture/crop-geometry";
 import { createBoxBetween } from "./box-geometry";
 
 /** In points. A shorter movement is a tap, or the start of a pinch. */

@@ -1,8 +1,8 @@
-import type { OcrLine, Rectangle, Rotation } from "@dogear/contract";
+import { fitSize, type OcrLine, type Rectangle, type Rotation } from "@dogear/contract";
 import type { SharedFile } from "../../device/sharing/sharing-service";
 import { type BuildContext, createStageReporter, mapWithProgress } from "./build-context";
 import { inspectPagePhoto, type PagePhoto } from "./jpeg-image";
-import { type Drawing, fitSize, type Graphic } from "./layout/graphics";
+import type { Drawing, Graphic } from "./layout/graphics";
 import { PAPER_SIZES } from "./layout/paper-sizes";
 import { writePdf } from "./writer/write-pdf";
 

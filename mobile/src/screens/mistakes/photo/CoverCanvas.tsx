@@ -1,4 +1,4 @@
-import type { PhotoEdit, Rectangle } from "@dogear/contract";
+import { fitSize, type PhotoEdit, type Rectangle, type Size } from "@dogear/contract";
 import { Canvas, Group, Image, Rect, type SkImage } from "@shopify/react-native-skia";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +13,6 @@ import {
   scaleRectangle,
 } from "../../../services/mistakes/photo-edit";
 import { spacing, useTheme } from "../../../theme";
-import { fitSize, type Size } from "../../capture/crop-geometry";
 
 /** In points. */
 const MIN_COVER_SIZE = 20;

@@ -1,8 +1,7 @@
-import type { Language, TextRange } from "@dogear/contract";
+import { fitSize, type Language, type TextRange } from "@dogear/contract";
 import { splitParagraphs } from "@dogear/text/layout";
 import { i18n } from "../../../i18n";
 import { inspectPagePhoto, type PagePhoto } from "../../pdf/jpeg-image";
-import { fitSize } from "../../pdf/layout/graphics";
 import type { DecoratedRun } from "../../pdf/layout/text-style";
 
 /** In points. It keeps handwriting legible, and leaves room for text on the same page. */

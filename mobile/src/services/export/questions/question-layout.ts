@@ -1,6 +1,6 @@
+import { fitSize } from "@dogear/contract";
 import { splitOptions, type StemOption } from "@dogear/text";
 import type { JpegImage } from "../../pdf/jpeg-image";
-import { fitSize } from "../../pdf/layout/graphics";
 import {
   addHangingLabel,
   concatenateLines,

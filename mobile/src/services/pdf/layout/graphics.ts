@@ -64,12 +64,6 @@ export function moveGraphics(graphics: Graphic[], offsetX: number, offsetY: numb
   }));
 }
 
-/** Scales `size` to fit inside `bounds`, by no more than `maxScale`. */
-export function fitSize({ width, height }: Size, bounds: Size, maxScale = Infinity): Size {
-  const scale = Math.min(maxScale, bounds.width / width, bounds.height / height);
-  return { width: width * scale, height: height * scale };
-}
-
 /** Fills an SVG path whose coordinates are in points. */
 export function createShape(path: string, color: string): OutlineGraphic {
   return { kind: "outline", x: 0, y: 0, scaleX: 1, scaleY: 1, path, color };
