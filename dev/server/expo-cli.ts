@@ -1,5 +1,5 @@
 import type { Environment } from "@dogear/backend/common/settings";
-import { type ChildProcess, spawn } from "node:child_process";
+import { type ChildProcess, spawn, type StdioOptions } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 
@@ -15,11 +15,12 @@ export function spawnExpo(
   projectDirectory: string,
   args: string[],
   environment: Environment = {},
+  stdio: StdioOptions = "inherit",
 ): ChildProcess {
   return spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
     cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
-    stdio: "inherit",
+    stdio,
   });
 }
 

@@ -5,6 +5,7 @@ import { buildRecognizerAssets } from "@dogear/mobile/recognizer/build-assets";
 import { once } from "node:events";
 import path from "node:path";
 import { parseArgs } from "node:util";
+import { compileBrowserApp } from "./compile-browser-app";
 import { DEV_APP_DIRECTORY, spawnExpo } from "./expo-cli";
 import { prepareDevDatabase } from "./local-database";
 import { DEV_MODELS_DIRECTORY, ensureModels } from "./models/dev-models";
@@ -12,6 +13,12 @@ import { startDevServer } from "./start-dev-server";
 
 const APP_PORT = "8081";
 const DEV_MEDIA_DIRECTORY = path.join(__dirname, "../../.data/media");
+
+async function prepareApp(modelsDirectory: string): Promise<void> {
+  console.log("Compiling the app. The first time takes a minute or two.");
+  await buildRecognizerAssets(modelsDirectory);
+  await compileBrowserApp();
+}
 
 /** Runs Expo's dev server until it exits. It accepts other hosts only when the API does. */
 async function serveApp(apiUrl: URL): Promise<void> {
@@ -31,7 +38,6 @@ async function main(): Promise<void> {
   const databaseUrl = await prepareDevDatabase(environment);
   const modelsDirectory = environment.MODELS_DIR || DEV_MODELS_DIRECTORY;
   await ensureModels(modelsDirectory);
-  if (options["with-app"]) await buildRecognizerAssets(modelsDirectory);
 
   const server = await startDevServer({
     ...environment,
@@ -40,7 +46,11 @@ async function main(): Promise<void> {
     CORS_ORIGINS:
       environment.CORS_ORIGINS || `http://localhost:${APP_PORT},http://127.0.0.1:${APP_PORT}`,
   });
-  await Promise.all([loadCurriculum(server.app), warmUpSearch(server.app)]);
+  await Promise.all([
+    loadCurriculum(server.app),
+    warmUpSearch(server.app),
+    options["with-app"] && prepareApp(modelsDirectory),
+  ]);
   console.log(`The Dogear API is ready at ${server.url}`);
 
   const stopEvents: Promise<unknown>[] = [once(process, "SIGINT"), once(process, "SIGTERM")];

@@ -23,6 +23,6 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">Loading Dogear…</div>
   </body>
 </html>
