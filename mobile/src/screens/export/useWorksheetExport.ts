@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { useTypesetterPreload } from "../../components/math/useTypesetterPreload";
 import { showToast } from "../../components/Toast";
 import { describeError } from "../../i18n/describe-error";
 import { useScope } from "../../offline/react/useSession";
@@ -18,6 +19,7 @@ export function useWorksheetExport() {
   const scope = useScope();
   const { files } = useAppServices().storage;
   const fileExport = useFileExport();
+  useTypesetterPreload();
 
   useEffect(() => {
     // The fonts load while the user chooses options. The build retries and reports a failure.
