@@ -17,7 +17,7 @@ import type { DocumentContent, PageRecord } from "../../services/documents/read-
 import { ExportProgressSheet } from "../export/ExportProgressSheet";
 import { useFileExport } from "../export/useFileExport";
 import { DocumentMenu } from "../library/DocumentMenu";
-import { useSelection } from "../mistakes/lists/useSelection";
+import { useSelection } from "../lists/useSelection";
 import { DocumentHeader } from "./DocumentHeader";
 import { DocumentLoader } from "./DocumentLoader";
 import { PageGrid } from "./grid/PageGrid";

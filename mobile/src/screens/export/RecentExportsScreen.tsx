@@ -10,7 +10,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { useLiveQuery } from "../../offline/react/useLiveQuery";
 import { useScope } from "../../offline/react/useSession";
 import { listRecentExports, readExportFile } from "../../services/export/recent-exports";
-import { showUndoToast } from "../mistakes/lists/show-undo-toast";
+import { showUndoToast } from "../lists/show-undo-toast";
 import { QuotaBanner } from "../sync/QuotaBanner";
 import { ExportProgressSheet } from "./ExportProgressSheet";
 import { RecentExportRow } from "./RecentExportRow";

@@ -16,10 +16,10 @@ import { useRootNavigation } from "../../navigation/useRootNavigation";
 import { useLiveQuery } from "../../offline/react/useLiveQuery";
 import { FAVORITE_ENTRY_SOURCES, loadFavoritePage } from "../../services/favorites/list-favorites";
 import { spacing } from "../../theme";
-import { SubjectFilter } from "../mistakes/lists/SubjectFilter";
-import { ListTitle } from "../mistakes/lists/ListTitle";
-import { SelectionBar } from "../mistakes/lists/SelectionBar";
-import { useSelection } from "../mistakes/lists/useSelection";
+import { SubjectFilter } from "../lists/SubjectFilter";
+import { ListTitle } from "../lists/ListTitle";
+import { SelectionBar } from "../lists/SelectionBar";
+import { useSelection } from "../lists/useSelection";
 import { FavoriteRow } from "./FavoriteRow";
 
 const PAGE_SIZE = 20;

@@ -13,7 +13,7 @@ import { useRootNavigation } from "../../navigation/useRootNavigation";
 import { useJob } from "../../offline/react/useJobs";
 import type { FavoriteEntry } from "../../services/favorites/list-favorites";
 import { downloadQuestionJob } from "../../services/mistakes/question-store";
-import { SelectableRow } from "../mistakes/lists/SelectableRow";
+import { SelectableRow } from "../lists/SelectableRow";
 import { StarSwitch } from "./StarSwitch";
 import { useRemoveFavorite } from "./useRemoveFavorite";
 

@@ -1,7 +1,7 @@
 import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
 import { useScope } from "../../offline/react/useSession";
-import { GuestTab } from "../mistakes/lists/GuestTab";
+import { GuestTab } from "../lists/GuestTab";
 import { FavoriteList } from "./FavoriteList";
 
 export function FavoritesScreen() {

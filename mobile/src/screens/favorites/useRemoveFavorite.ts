@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { showErrorToast } from "../../components/Toast";
 import { useScope } from "../../offline/react/useSession";
 import { removeFavorite } from "../../services/favorites/favorites";
-import { showUndoToast } from "../mistakes/lists/show-undo-toast";
+import { showUndoToast } from "../lists/show-undo-toast";
 
 /** Returns a function that removes a favorite and offers an undo. */
 export function useRemoveFavorite(): (questionId: string) => void {

@@ -5,7 +5,7 @@ import { IconButton } from "../../components/IconButton";
 import { showErrorToast } from "../../components/Toast";
 import { useScope } from "../../offline/react/useSession";
 import { deleteSearch, type SearchRecord } from "../../services/search/searches";
-import { showUndoToast } from "../mistakes/lists/show-undo-toast";
+import { showUndoToast } from "../lists/show-undo-toast";
 import { SearchRow } from "./SearchRow";
 
 export const DeletableSearchRow = memo(function DeletableSearchRow({

@@ -13,7 +13,7 @@ import { useLiveQuery } from "../../offline/react/useLiveQuery";
 import type { LibraryFilter } from "../../services/documents/list-documents";
 import { findInterruptedScan } from "../../services/scanner/scan-session";
 import { spacing } from "../../theme";
-import { ListTitle } from "../mistakes/lists/ListTitle";
+import { ListTitle } from "../lists/ListTitle";
 import { QuotaBanner } from "../sync/QuotaBanner";
 
 const MAX_SEARCH_LENGTH = 100;

@@ -1,7 +1,7 @@
 import LibraryBig from "lucide-react-native/icons/library-big";
 import { useTranslation } from "react-i18next";
 import { useScope } from "../../offline/react/useSession";
-import { GuestTab } from "../mistakes/lists/GuestTab";
+import { GuestTab } from "../lists/GuestTab";
 import { DocumentList } from "./DocumentList";
 
 export function LibraryScreen() {

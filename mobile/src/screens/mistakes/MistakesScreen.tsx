@@ -2,7 +2,7 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { useTranslation } from "react-i18next";
 import { useScope } from "../../offline/react/useSession";
 import { MistakeBook } from "./book/MistakeBook";
-import { GuestTab } from "./lists/GuestTab";
+import { GuestTab } from "../lists/GuestTab";
 
 export function MistakesScreen() {
   const { t } = useTranslation(["mistakes", "common"]);

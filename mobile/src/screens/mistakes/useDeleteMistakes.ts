@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { showErrorToast } from "../../components/Toast";
 import { useScope } from "../../offline/react/useSession";
-import { showUndoToast } from "./lists/show-undo-toast";
+import { showUndoToast } from "../lists/show-undo-toast";
 
 /** Returns a function that deletes mistakes and offers an undo. */
 export function useDeleteMistakes(): (ids: string[]) => void {

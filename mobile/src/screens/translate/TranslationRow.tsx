@@ -18,7 +18,7 @@ import { translateJob } from "../../services/translate/translate-job";
 import type { TranslationRecord } from "../../services/translate/translation-request";
 import { deleteTranslation } from "../../services/translate/translations";
 import { spacing } from "../../theme";
-import { showUndoToast } from "../mistakes/lists/show-undo-toast";
+import { showUndoToast } from "../lists/show-undo-toast";
 
 function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ");

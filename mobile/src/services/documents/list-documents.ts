@@ -7,7 +7,7 @@ import { documentRecords as documents } from "../../offline/records/tables/docum
 import { pageRecords as pages } from "../../offline/records/tables/page.schema";
 import { recognitionRecords as recognitions } from "../../offline/records/tables/recognition.schema";
 import type { Scope } from "../../offline/scope";
-import { createSearchPatterns } from "../mistakes/search-pattern";
+import { createSearchPatterns } from "../../offline/database/search-pattern";
 import type { DocumentRecord, PageRecord } from "./read-document";
 
 export interface LibraryFilter {

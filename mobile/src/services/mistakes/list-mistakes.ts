@@ -3,7 +3,7 @@ import { and, count, desc, eq, exists, inArray, or, type SQL, sql } from "drizzl
 import { mistakeMatchRecords, mistakeRecords } from "../../offline/records/tables/mistake.schema";
 import type { Scope } from "../../offline/scope";
 import { listMistakeEntries, type MistakeEntry } from "./mistake-entry";
-import { createSearchPatterns } from "./search-pattern";
+import { createSearchPatterns } from "../../offline/database/search-pattern";
 import { storedQuestions } from "./stored-questions.schema";
 
 const MASTERED_VALUES = { unmastered: [false], mastered: [true], all: [false, true] };

@@ -13,7 +13,7 @@ import { listIds } from "../../../offline/records/record-rows";
 import { type MoveDirection, shiftPages } from "../../../services/documents/page-order";
 import type { PageRecord } from "../../../services/documents/read-document";
 import { rotatePages } from "../../../services/scanner/edit-pages";
-import type { useSelection } from "../../mistakes/lists/useSelection";
+import type { useSelection } from "../../lists/useSelection";
 import { deleteWithUndo } from "../delete-with-undo";
 import { ToolButton } from "../ToolButton";
 

@@ -12,7 +12,7 @@ import { Column, Row } from "../../../components/Stack";
 import { useLiveQuery } from "../../../offline/react/useLiveQuery";
 import { listMistakeTags, type MistakeFilter } from "../../../services/mistakes/list-mistakes";
 import { CAUSE_TAGS, toggleTag } from "../../../services/mistakes/tags";
-import { SubjectFilter } from "../lists/SubjectFilter";
+import { SubjectFilter } from "../../lists/SubjectFilter";
 import { TagChips } from "../TagChips";
 
 const STATUSES = ["unmastered", "mastered", "all"] as const;

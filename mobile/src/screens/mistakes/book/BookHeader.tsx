@@ -5,7 +5,7 @@ import { Column } from "../../../components/Stack";
 import { SolutionBacklogBanner } from "../../pick/SolutionBacklogBanner";
 import { ReviewOverviewCard } from "../../review/ReviewOverviewCard";
 import { QuotaBanner } from "../../sync/QuotaBanner";
-import { ListTitle } from "../lists/ListTitle";
+import { ListTitle } from "../../lists/ListTitle";
 import { AddMistakeSheet } from "./AddMistakeSheet";
 import { BookFilters, type BookFiltersProps } from "./BookFilters";
 

@@ -15,7 +15,7 @@ import type { MistakeEntry } from "../../../services/mistakes/mistake-entry";
 import { radii, spacing } from "../../../theme";
 import { VERDICT_TONES } from "../../answer/VerdictBanner";
 import { MediaImage } from "../../sync/MediaImage";
-import { SelectableRow } from "../lists/SelectableRow";
+import { SelectableRow } from "../../lists/SelectableRow";
 import { useTagLabel } from "../useTagLabel";
 
 const THUMBNAIL_SIZE = 48;

@@ -3,11 +3,11 @@ import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { IconButton } from "../../../components/IconButton";
-import { Column, Row } from "../../../components/Stack";
-import { spacing } from "../../../theme";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { IconButton } from "../../components/IconButton";
+import { Column, Row } from "../../components/Stack";
+import { spacing } from "../../theme";
 
 interface SelectionBarProps {
   selectedCount: number;

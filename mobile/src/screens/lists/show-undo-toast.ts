@@ -1,7 +1,7 @@
-import { showErrorToast, showToast } from "../../../components/Toast";
-import { i18n } from "../../../i18n";
-import type { DeletedRecords } from "../../../offline/records/record-store";
-import type { Scope } from "../../../offline/scope";
+import { showErrorToast, showToast } from "../../components/Toast";
+import { i18n } from "../../i18n";
+import type { DeletedRecords } from "../../offline/records/record-store";
+import type { Scope } from "../../offline/scope";
 
 export function showUndoToast(scope: Scope, deletedRecords: DeletedRecords, message: string): void {
   // A repeated tap deletes nothing, and must not replace the first tap's undo.

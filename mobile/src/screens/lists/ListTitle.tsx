@@ -1,11 +1,11 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button, type ButtonProps } from "../../../components/Button";
-import { PageTitle } from "../../../components/PageTitle";
-import { Column, Row } from "../../../components/Stack";
-import { MIN_TARGET_SIZE } from "../../../theme";
-import { SyncIndicator } from "../../sync/SyncIndicator";
+import { Button, type ButtonProps } from "../../components/Button";
+import { PageTitle } from "../../components/PageTitle";
+import { Column, Row } from "../../components/Stack";
+import { MIN_TARGET_SIZE } from "../../theme";
+import { SyncIndicator } from "../sync/SyncIndicator";
 
 interface ListTitleProps {
   title: string;
@@ -19,8 +19,11 @@ export function ListTitle({ title, action, onStartSelecting }: ListTitleProps) {
   return (
     <Column gap="none">
       <PageTitle title={title} action={action} />
-      <Row justify="space-between" style={styles.statusRow}>
-        <SyncIndicator />
+      <Row style={styles.statusRow}>
+        {/* The indicator renders late, and must not move the button from under a finger. */}
+        <Row fill>
+          <SyncIndicator />
+        </Row>
         {onStartSelecting && (
           <Button
             variant="text"

@@ -1,7 +1,7 @@
 import type { Subject } from "@dogear/contract";
 import { useTranslation } from "react-i18next";
-import { ChipGroup } from "../../../components/Chip";
-import { ChipScroller } from "../../../components/ChipScroller";
+import { ChipGroup } from "../../components/Chip";
+import { ChipScroller } from "../../components/ChipScroller";
 
 interface SubjectFilterProps {
   subjects: Subject[];

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { useBackButton } from "../../../components/useBackButton";
+import { useBackButton } from "../../components/useBackButton";
 
 /** The multi-select mode of a list. `selectedIds` is in selection order, and null outside the mode. */
 export function useSelection() {

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../../components/EmptyState";
-import type { IconComponent } from "../../../components/Icon";
-import { PageTitle } from "../../../components/PageTitle";
-import { Screen } from "../../../components/Screen";
-import { useRootNavigation } from "../../../navigation/useRootNavigation";
+import { EmptyState } from "../../components/EmptyState";
+import type { IconComponent } from "../../components/Icon";
+import { PageTitle } from "../../components/PageTitle";
+import { Screen } from "../../components/Screen";
+import { useRootNavigation } from "../../navigation/useRootNavigation";
 
 interface GuestTabProps {
   tabTitle: string;

@@ -1,11 +1,11 @@
 import Check from "lucide-react-native/icons/check";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
-import { Card } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
-import { Row } from "../../../components/Stack";
-import { Touchable } from "../../../components/Touchable";
-import { createUseStyles, radii, spacing } from "../../../theme";
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Row } from "../../components/Stack";
+import { Touchable } from "../../components/Touchable";
+import { createUseStyles, radii, spacing } from "../../theme";
 
 const CHECKBOX_SIZE = 26;
 
