@@ -1,22 +1,16 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import migrationBundle from "../../../drizzle/migrations";
-import type { SqliteConnection, SqliteService, SqlValue } from "./storage-services";
+import { StatementCache } from "./statement-cache";
+import type { SqliteConnection, SqliteService } from "./storage-services";
 
 async function openDatabase(name: string): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(name);
   await database.execAsync("pragma journal_mode = wal");
+  const statementCache = new StatementCache(database);
   return {
-    async runStatement(sql, parameters) {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result =
-          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
-    },
+    runStatement: (sql, parameters) => statementCache.runStatement(sql, parameters),
     runScript: (sql) => database.execAsync(sql),
+    // Closing finalizes the cached statements.
     close: () => database.closeAsync(),
   };
 }

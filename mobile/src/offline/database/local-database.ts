@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import { getTableName, type Table } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import { EventEmitter } from "eventemitter3";
@@ -14,6 +14,8 @@ export interface DatabaseAccess {
 }
 
 const WRITTEN_TABLE_PATTERN = /\b(?:into|update|delete from)\s+"(\w+)"/i;
+const MAX_CONCURRENT_READ_COUNT = 8;
+const EXCLUSIVE_ACCESS = { weight: MAX_CONCURRENT_READ_COUNT };
 
 /** expo-sqlite exposes SQLITE_FULL only in the message, and Drizzle wraps it as `cause`. */
 function isDiskFull(error: unknown): boolean {
@@ -32,16 +34,21 @@ function createDrizzle(runStatement: SqliteConnection["runStatement"]): Database
   );
 }
 
-/** Serializes access to one SQLite connection, and reports which tables each commit wrote. */
+/**
+ * Queues access to one SQLite connection, and reports which tables each commit wrote. Consecutive
+ * reads run concurrently; a write or a transaction runs alone.
+ */
 export class LocalDatabase implements DatabaseAccess {
-  private readonly mutex = new Mutex();
+  private readonly semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
   private readonly events = new EventEmitter<{ commit: [tableNames: Set<string>] }>();
   private writtenTableNames = new Set<string>();
   private readonly transactionDb = createDrizzle((sql, parameters) =>
     this.runStatement(sql, parameters),
   );
   readonly db = createDrizzle((sql, parameters) =>
-    this.runExclusive(() => this.runStatement(sql, parameters)),
+    sql.startsWith("select")
+      ? this.semaphore.runExclusive(() => this.connection.runStatement(sql, parameters))
+      : this.runExclusive(() => this.runStatement(sql, parameters)),
   );
 
   constructor(private readonly connection: SqliteConnection) {}
@@ -84,16 +91,16 @@ export class LocalDatabase implements DatabaseAccess {
   }
 
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection.close());
+    return this.runExclusive(() => this.connection.close());
   }
 
   private runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(async () => {
+    return this.semaphore.runExclusive(async () => {
       this.writtenTableNames = new Set();
       const result = await operation();
       if (this.writtenTableNames.size > 0) this.events.emit("commit", this.writtenTableNames);
       return result;
-    });
+    }, EXCLUSIVE_ACCESS);
   }
 
   private runStatement(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
