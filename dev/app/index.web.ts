@@ -3,10 +3,12 @@ import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import canvasKitWasm from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { Asset } from "expo-asset";
 
-/** Skia's modules read CanvasKit when they are evaluated, so the app is imported after it loads. */
+/** Skia's modules read CanvasKit when the app first uses them, so the app starts after it loads. */
 async function loadBrowserApp(): Promise<void> {
-  await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri });
-  const { startBrowserApp } = await import("./browser/start-browser-app");
+  const [{ startBrowserApp }] = await Promise.all([
+    import("./browser/start-browser-app"),
+    LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri }),
+  ]);
   startBrowserApp();
 }
 

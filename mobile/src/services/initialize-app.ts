@@ -7,11 +7,15 @@ import { listJobHandlers } from "./job-handlers";
 
 /** Loads what the first screen needs, without the network. */
 export async function initializeApp(services: AppServices): Promise<OfflineClient> {
-  await Promise.all([restoreSettings(), loadInterfaceFonts()]);
-  return startOfflineClient({
+  await restoreSettings();
+  // Without its fonts the app is still usable, in the system font.
+  const fontsLoaded = loadInterfaceFonts().catch(console.error);
+  const client = await startOfflineClient({
     storage: services.storage,
     apiUrl: services.apiUrl,
     jobHandlers: listJobHandlers(services),
     getLanguage: () => useSettingsStore.getState().language,
   });
+  await fontsLoaded;
+  return client;
 }

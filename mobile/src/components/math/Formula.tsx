@@ -1,7 +1,7 @@
 import { convertToPlainText } from "@dogear/text";
 import type { Run } from "@dogear/text/layout";
 import { typesetFormula } from "@dogear/text/typeset";
-import { useMemo } from "react";
+import { createContext, memo, useContext, useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 import { createUseStyles, typography, useTheme } from "../../theme";
@@ -12,13 +12,13 @@ const MATH_FONT_SCALE = 1.1;
 const VERTICAL_PADDING = 3;
 const HORIZONTAL_MARGIN = 1;
 
-interface FormulaProps extends RunStyle {
-  run: Run;
-  /** A formula that is wider than its line shrinks, so that no part of it is hidden. */
-  lineWidth: number;
-}
+/** A formula that is wider than its line shrinks, so that no part of it is hidden. */
+export const LineWidthContext = createContext(Infinity);
 
-export function Formula({ run, lineWidth, variant, color }: FormulaProps) {
+const MemoizedSvgXml = memo(SvgXml);
+
+export function Formula({ run, variant, color }: RunStyle & { run: Run }) {
+  const lineWidth = useContext(LineWidthContext);
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -57,7 +57,7 @@ export function Formula({ run, lineWidth, variant, color }: FormulaProps) {
       >
         {/* On a phone, SvgXml truncates a numeric size to whole points, which shrinks a symbol. */}
         <View style={{ width, height: ascent + descent }}>
-          <SvgXml
+          <MemoizedSvgXml
             xml={formula.svg}
             width="100%"
             height="100%"

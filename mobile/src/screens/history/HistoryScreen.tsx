@@ -20,11 +20,11 @@ const PAGE_SIZE = 15;
 
 export function HistoryScreen({ navigation }: ScreenProps<"History">) {
   const { t } = useTranslation(["history", "common", "home"]);
-  useTypesetterPreload();
   const scope = useScope();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const { data: searches, error } = useLiveQuery(["search"], listRecentSearches, limit);
+  useTypesetterPreload(Boolean(searches?.length));
 
   const confirmClear = () => {
     setIsConfirmingClear(false);
