@@ -1,5 +1,6 @@
 import { FAILURE_MARKER } from "@dogear/dev-server/model-server/model-server-stand-in";
 import { renderPhoto } from "@dogear/dev-server/sample-photos/render-photo";
+import { getCenter, importPhotos } from "../scanner/scanner-driver";
 import type { AppDriver } from "../support/app-driver";
 import { launchSignedIn } from "../support/app-sign-in";
 import { expect, test } from "../support/app-test";
@@ -30,6 +31,7 @@ async function photographSentence(app: AppDriver) {
   await openCamera(app);
   await app.waitForCamera();
   await app.getButton("Take photo").click();
+  await app.getButton("Translate").click();
 }
 
 async function openTextEntry(app: AppDriver) {
@@ -79,6 +81,21 @@ test("an offline translation keeps its photo and text across a restart, and is s
   await expect(getTextField(app)).toHaveValue("The library opens at nine.");
 });
 
+test("only the text inside the adjusted corners is translated", async ({ app }) => {
+  await openCamera(app);
+  await importPhotos(app, [await renderPhoto("Keep off the grass.\n\n\n\nThe pool is closed.")]);
+  const top = await getCenter(app.getButton("Top left corner"));
+  const bottom = await getCenter(app.getButton("Bottom left corner"));
+  for (const name of ["Top left corner", "Top right corner"])
+    await app.dragElement(app.getButton(name), 0, (bottom.y - top.y) / 2);
+
+  await app.getButton("Translate").click();
+
+  await expect(getTextField(app)).toHaveValue("The pool is closed.", {
+    timeout: RECOGNITION_TIMEOUT_MS,
+  });
+});
+
 test("text that is detected as the target language waits for another target", async ({
   app,
   page,
@@ -92,8 +109,7 @@ test("text that is detected as the target language waits for another target", as
   await expect(page.getByTestId("translation")).toContainText("Ceci n'est pas une traduction");
 });
 
-test("a translation can be copied", async ({ app, page, context }) => {
-  await context.grantPermissions(["camera", "clipboard-read", "clipboard-write"]);
+test("a translation can be copied", async ({ app, page }) => {
   await translateTypedText(app, SENTENCE);
   await app.getButton("Copy").click();
   await expect

@@ -43,6 +43,7 @@ export const scannerStrings = defineStrings({
     corners: {
       title: "Adjust corners",
       hint: "Drag each ring onto a corner of the page.",
+      translateHint: "Only the text inside the outline is translated.",
       reset: "Reset",
       wholePhoto: "Whole photo",
       names: {
@@ -93,6 +94,7 @@ export const scannerStrings = defineStrings({
     corners: {
       title: "调整四角",
       hint: "把四个圆圈分别拖到页面的四个角。",
+      translateHint: "只翻译框内的文字，可拖动圆圈调整。",
       reset: "重置",
       wholePhoto: "整张照片",
       names: { topLeft: "左上角", topRight: "右上角", bottomRight: "右下角", bottomLeft: "左下角" },

@@ -1,31 +1,37 @@
-import { useImage } from "@shopify/react-native-skia";
-import { useEffect, useState } from "react";
+import type { Corners } from "@dogear/contract";
+import { useTranslation } from "react-i18next";
 import { DarkScope } from "../../../components/DarkScope";
 import type { ScreenProps } from "../../../navigation/types";
 import { useRecord } from "../../../offline/react/useLiveQuery";
-import { useMedia } from "../../../offline/react/useMedia";
+import { useScope } from "../../../offline/react/useSession";
+import { setPageCorners } from "../../../services/scanner/edit-pages";
 import { RecordFallbackScreen } from "../../document/RecordFallbackScreen";
-import { CornerEditor } from "./CornerEditor";
+import { CornerEditorLoader } from "./CornerEditorLoader";
 
 export function AdjustCornersScreen({ route, navigation }: ScreenProps<"AdjustCorners">) {
-  const { data: page, isLoading: isPageLoading, error } = useRecord("page", route.params.pageId);
-  const original = useMedia(page?.originalKey);
-  const [decodeError, setDecodeError] = useState<Error>();
-  const photo = useImage(original.uri, setDecodeError);
-  const isPhotoLoading = ["loading", "local"].includes(original.status) && !decodeError;
+  const { t } = useTranslation(["scanner", "common"]);
+  const scope = useScope();
+  const { pageId } = route.params;
+  const { data: page, isLoading, error } = useRecord("page", pageId);
 
-  // On iOS, dragging a left handle would also start the swipe that goes back.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  const saveCorners = async (corners: Corners) => {
+    await setPageCorners(scope, pageId, corners);
+    if (navigation.isFocused()) navigation.goBack();
+  };
 
   return (
     <DarkScope>
-      {page && photo ? (
-        <CornerEditor page={page} photo={photo} />
-      ) : (
-        <RecordFallbackScreen
-          isLoading={isPageLoading || isPhotoLoading}
-          error={error ?? decodeError}
+      {page ? (
+        <CornerEditorLoader
+          originalKey={page.originalKey}
+          initialCorners={page.corners}
+          spreadIndex={page.spreadIndex}
+          hint={t("corners.hint")}
+          confirmLabel={t("common:save")}
+          onConfirm={saveCorners}
         />
+      ) : (
+        <RecordFallbackScreen isLoading={isLoading} error={error} />
       )}
     </DarkScope>
   );

@@ -4,7 +4,7 @@ import * as skia from "@shopify/react-native-skia";
 import { useMutation } from "@tanstack/react-query";
 import Maximize from "lucide-react-native/icons/maximize";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -13,9 +13,6 @@ import { Column, Row } from "../../../components/Stack";
 import { showErrorToast } from "../../../components/Toast";
 import { useLayoutSize } from "../../../components/useLayoutSize";
 import { useRootNavigation } from "../../../navigation/useRootNavigation";
-import { useScope } from "../../../offline/react/useSession";
-import type { PageRecord } from "../../../services/documents/read-document";
-import { setPageCorners } from "../../../services/scanner/edit-pages";
 import { locatePage } from "../../../services/scanner/imaging/locate-page";
 import { getImageSize, runInSkiaWorkspace } from "../../../services/scanner/imaging/skia-workspace";
 import { createViewport, moveCorner, projectCorners } from "./corner-geometry";
@@ -24,21 +21,42 @@ import { CornerHandle } from "./CornerHandle";
 
 const CORNER_NAMES = ["topLeft", "topRight", "bottomRight", "bottomLeft"] as const;
 
-export function CornerEditor({ page, photo }: { page: PageRecord; photo: skia.SkImage }) {
-  const { t } = useTranslation(["scanner", "common"]);
-  const scope = useScope();
+export interface CornerEditorProps {
+  photo: skia.SkImage;
+  /** The default is the whole photo. */
+  initialCorners?: Corners;
+  spreadIndex?: 0 | 1;
+  hint: string;
+  confirmLabel: string;
+  onConfirm: (corners: Corners) => Promise<void>;
+  onBack?: () => void;
+}
+
+export function CornerEditor({
+  photo,
+  initialCorners,
+  spreadIndex,
+  hint,
+  confirmLabel,
+  onConfirm,
+  onBack,
+}: CornerEditorProps) {
+  const { t } = useTranslation("scanner");
   const navigation = useRootNavigation();
   const [frame, handleLayout] = useLayoutSize();
   const photoSize = getImageSize(photo);
-  const [corners, setCorners] = useState(page.corners ?? getFullFrameCorners(photoSize));
+  const [corners, setCorners] = useState(initialCorners ?? getFullFrameCorners(photoSize));
   // The viewport follows a reset but not a drag, so the photo stays still under the finger.
   const [fittedCorners, setFittedCorners] = useState(corners);
   const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const viewport = frame && createViewport(photoSize, fittedCorners, frame);
   const points = viewport ? projectCorners(corners, viewport) : [];
 
-  const save = useMutation({
-    mutationFn: () => setPageCorners(scope, page.id, corners),
+  // On iOS, dragging a left handle would also start the swipe that goes back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
+  const confirmation = useMutation({
+    mutationFn: () => onConfirm(corners),
     onError: showErrorToast,
   });
   const replaceCorners = (nextCorners: Corners) => {
@@ -47,13 +65,13 @@ export function CornerEditor({ page, photo }: { page: PageRecord; photo: skia.Sk
   };
   const resetCorners = () =>
     runInSkiaWorkspace(skia, (workspace) =>
-      replaceCorners(locatePage(workspace, photo, page.spreadIndex).corners),
+      replaceCorners(locatePage(workspace, photo, spreadIndex).corners),
     ).catch(showErrorToast);
 
   const footer = (
     <>
       <AppText variant="caption" color="secondary" align="center">
-        {t("corners.hint")}
+        {hint}
       </AppText>
       <Row wrap justify="space-evenly">
         <Button
@@ -72,15 +90,15 @@ export function CornerEditor({ page, photo }: { page: PageRecord; photo: skia.Sk
         />
       </Row>
       <Button
-        label={t("common:save")}
-        isLoading={save.isPending}
-        onPress={() => save.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+        label={confirmLabel}
+        isLoading={confirmation.isPending}
+        onPress={confirmation.mutate}
       />
     </>
   );
 
   return (
-    <Screen layout="full" title={t("corners.title")} footer={footer}>
+    <Screen layout="full" title={t("corners.title")} onBack={onBack} footer={footer}>
       <Column fill onLayout={handleLayout}>
         {viewport && (
           <>
