@@ -1,6 +1,10 @@
 import { addFavorite, removeFavorite } from "@dogear/mobile/src/services/favorites/favorites";
 import { loadFavoritePage } from "@dogear/mobile/src/services/favorites/list-favorites";
-import { downloadFigureHandler } from "@dogear/mobile/src/services/figures/figure-store";
+import { trimMediaCache } from "@dogear/mobile/src/offline/media/trim-media-cache";
+import {
+  downloadFigureHandler,
+  loadFigureKey,
+} from "@dogear/mobile/src/services/figures/figure-store";
 import { storedFigures } from "@dogear/mobile/src/services/figures/figures.schema";
 import { attachMatch, createMistake } from "@dogear/mobile/src/services/mistakes/create-mistake";
 import { getMistakeEntry } from "@dogear/mobile/src/services/mistakes/mistake-entry";
@@ -101,6 +105,25 @@ describe("a second phone that is offline", () => {
 
   test("has a similar question to try", async () => {
     expect((await loadQuestion(phoneB.scope, detail.similar[0].id)).question.id).toBe("circle");
+  });
+});
+
+describe("a figure in a full cache", () => {
+  let phone, mediaKey;
+
+  beforeEach(async () => {
+    phone = await startPhone({ ...user, jobHandlers });
+    mediaKey = await loadFigureKey(phone.scope, detail.question.imageUrls[0]);
+    await trimMediaCache(phone.scope, 0);
+  });
+
+  test("is evicted", async () => {
+    expect(await phone.scope.media.findLocalFile(mediaKey)).toBeUndefined();
+  });
+
+  test("is downloaded again when it is shown", async () => {
+    await loadFigureKey(phone.scope, detail.question.imageUrls[0]);
+    expect((await sharp(await phone.scope.media.readBytes(mediaKey)).metadata()).width).toBe(8);
   });
 });
 

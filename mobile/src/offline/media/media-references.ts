@@ -1,5 +1,5 @@
 import { formatRecordKey, listMediaReferences } from "@dogear/contract";
-import { and, eq, exists, ne, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, exists, notInArray, type SQL, type SQLWrapper } from "drizzle-orm";
 import { isInList, replaceRows } from "../database/bulk-sql";
 import type { Database } from "../database/local-database";
 import type { RecordContent } from "../records/record-rows";
@@ -23,5 +23,5 @@ export function hasReference(db: Database, keyColumn: SQLWrapper, condition?: SQ
 
 /** The condition that a record needs the file of `keyColumn` on the server. */
 export function hasSyncedReference(db: Database, keyColumn: SQLWrapper): SQL {
-  return hasReference(db, keyColumn, ne(mediaReferences.role, "local"));
+  return hasReference(db, keyColumn, notInArray(mediaReferences.role, ["local", "cached"]));
 }

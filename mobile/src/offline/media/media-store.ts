@@ -84,9 +84,9 @@ export class MediaStore {
     return download;
   }
 
-  /** Keeps a file that no record or job names, until the scope is erased. */
-  retainFile(holder: string, key: string): Promise<void> {
-    return replaceRows(this.scope.db, mediaReferences, [{ holder, key, role: "local" }]);
+  /** Keeps a file that no record or job names until the cache is full. `holder` can fetch it again. */
+  markAsCached(holder: string, key: string): Promise<void> {
+    return replaceRows(this.scope.db, mediaReferences, [{ holder, key, role: "cached" }]);
   }
 
   /** Deletes the phone's copy of a file if its row still meets `condition`. */

@@ -17,10 +17,10 @@ export type MediaFile = typeof mediaFiles.$inferSelect;
 export const mediaReferences = sqliteTable(
   "media_references",
   {
-    /** A record key, or the `holder` argument of `retainFile`. */
+    /** A record key, or the `holder` argument of `markAsCached`. */
     holder: text().notNull(),
     key: text().notNull(),
-    role: text().$type<MediaRole>().notNull(),
+    role: text().$type<MediaRole | "cached">().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.holder, table.key, table.role] }),

@@ -65,11 +65,11 @@ function matchCachedFiles(db: Database): SQL | undefined {
     eq(mediaReferences.role, "local"),
     inArray(mediaReferences.holder, unsentHolders),
   );
-  return and(
+  const isDownloadable = or(
     eq(mediaFiles.isUploaded, true),
-    not(hasReference(db, mediaFiles.key, isRetained)),
-    isUnusedByJobs,
+    hasReference(db, mediaFiles.key, eq(mediaReferences.role, "cached")),
   );
+  return and(isDownloadable, not(hasReference(db, mediaFiles.key, isRetained)), isUnusedByJobs);
 }
 
 /** Evicts the least recently used files, thumbnails last, until `maxCacheBytes` remain. */

@@ -1,21 +1,23 @@
 import { eq } from "drizzle-orm";
 import { z } from "zod";
 import { fetchFigure } from "../../api/bank";
+import { replaceRows } from "../../offline/database/bulk-sql";
 import { createJobHandler, defineJob } from "../../offline/jobs/job-type";
 import type { Scope } from "../../offline/scope";
 import { storedFigures } from "./figures.schema";
 
-/** Returns the media key of a bank figure, downloading it on first use. */
+/** Returns the media key of a bank figure, downloading it if it is not in the cache. */
 export async function loadFigureKey(scope: Scope, imageUrl: string): Promise<string> {
   const [storedFigure] = await scope.db
     .select()
     .from(storedFigures)
     .where(eq(storedFigures.imageUrl, imageUrl));
-  if (storedFigure) return storedFigure.mediaKey;
+  if (storedFigure && (await scope.media.findLocalFile(storedFigure.mediaKey)))
+    return storedFigure.mediaKey;
 
   const mediaKey = await scope.media.saveBytes(await fetchFigure(scope.api, imageUrl));
-  await scope.media.retainFile(`figure:${imageUrl}`, mediaKey);
-  await scope.db.insert(storedFigures).values({ imageUrl, mediaKey }).onConflictDoNothing();
+  await scope.media.markAsCached(`figure:${imageUrl}`, mediaKey);
+  await replaceRows(scope.db, storedFigures, [{ imageUrl, mediaKey }]);
   return mediaKey;
 }
 
