@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { NavigationContext } from "@react-navigation/native";
 import { type ReactNode, useContext, useState } from "react";
 import { View } from "react-native";
 import {
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createUseStyles, MAX_CONTENT_WIDTH, spacing } from "../theme";
 import { BackgroundGlows } from "./BackgroundGlows";
 import { ScreenHeader } from "./ScreenHeader";
+import { ToastOffset } from "./Toast";
 
 /** The `contentContainerStyle` of a list inside a Screen with the `list` layout. */
 export const LIST_CONTENT_STYLE = {
@@ -44,6 +46,8 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const isInNavigator = useContext(NavigationContext) !== undefined;
+  const bottomBarHeight = (tabBarHeight ?? 0) + (footer ? footerHeight : 0);
 
   const footerView = footer ? (
     <View
@@ -67,6 +71,7 @@ export function Screen({
       ]}
     >
       <BackgroundGlows />
+      {isInNavigator && <ToastOffset bottomBarHeight={bottomBarHeight} />}
       {title !== undefined && (
         <ScreenHeader title={title} actions={headerActions} onBack={onBack} />
       )}

@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,8 +11,6 @@ import { Button } from "./Button";
 
 const DURATION_MS = 3_500;
 const EXTENDED_DURATION_MS = 8_000;
-/** Clears the tab bar or a screen's footer. */
-const BOTTOM_OFFSET = 96;
 
 interface Toast {
   message: string;
@@ -19,7 +18,10 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useToastStore = create<{ toast: Toast | null; bottomBarHeight: number }>(() => ({
+  toast: null,
+  bottomBarHeight: 0,
+}));
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
@@ -35,10 +37,16 @@ function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Keeps toasts above the footer and tab bar of the focused screen. */
+export function ToastOffset({ bottomBarHeight }: { bottomBarHeight: number }) {
+  useFocusEffect(useCallback(() => useToastStore.setState({ bottomBarHeight }), [bottomBarHeight]));
+  return null;
+}
+
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const { toast, bottomBarHeight } = useToastStore();
 
   useEffect(() => {
     if (!toast) return;
@@ -57,7 +65,7 @@ export function ToastHost() {
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.container, { bottom: insets.bottom + bottomBarHeight + spacing.lg }]}
     >
       <View role="status" style={styles.toast}>
         <View style={styles.text}>

@@ -122,7 +122,7 @@ export const exportStrings = defineStrings({
       answerWarning: "答案：{{warning}}",
       moveUp: "上移第 {{number}} 题",
       moveDown: "下移第 {{number}} 题",
-      swap: "把第 {{number}} 题换成相似题",
+      swap: "换一题：把第 {{number}} 题换成相似题",
       swapShort: "换一题",
       remove: "移除第 {{number}} 题",
       removed: "已从这份练习卷中移除",

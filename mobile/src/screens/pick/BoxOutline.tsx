@@ -20,6 +20,8 @@ interface BoxOutlineProps extends Pick<QuestionBox, "box" | "status"> {
 export function BoxOutline({ box, status, frame }: BoxOutlineProps) {
   const styles = useStyles();
   const { x, y, width, height } = scaleRectangle(box, frame);
+  // The badge lies beside the box as far as the page allows, so that it covers no text.
+  const badgeOverhang = Math.min(BADGE_SIZE - 1, frame.width - x - width + spacing.xs);
   return (
     <View
       testID={`question-box-${status}`}
@@ -27,7 +29,7 @@ export function BoxOutline({ box, status, frame }: BoxOutlineProps) {
     >
       <View style={[StyleSheet.absoluteFill, styles.rounded, styles[`${status}Fill`]]} />
       <View style={[StyleSheet.absoluteFill, styles.rounded, styles[`${status}Border`]]} />
-      <View style={[styles.badge, styles[`${status}Badge`]]}>
+      <View style={[styles.badge, styles[`${status}Badge`], { marginRight: -badgeOverhang }]}>
         <Icon
           icon={STATUS_ICONS[status]}
           size={11}
@@ -55,7 +57,6 @@ const useStyles = createUseStyles(({ colors }) => ({
   badge: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,
-    marginRight: -spacing.xs,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,
