@@ -1,3 +1,4 @@
+import { type OutlinedFormula, outlineFormula } from "@dogear/text/typeset";
 import type { Font } from "@pdf-lib/fontkit";
 import type { FontLoader, FontName } from "./font-loader";
 
@@ -56,9 +57,10 @@ function shapeCharacters(characters: string[], font: Font): ShapedGlyph[] {
   }));
 }
 
-/** Shapes text in the bundled fonts. A character that none of them has prints as an empty box. */
+/** Shapes text and formulas. A character that no bundled font has prints as an empty box. */
 export class FontSet {
   private readonly clusterCache = new Map<string, Cluster>();
+  private readonly formulaCache = new Map<string, OutlinedFormula | null>();
 
   constructor(readonly fontsByName: Record<FontName, Font>) {}
 
@@ -69,6 +71,13 @@ export class FontSet {
       const isCjkPunctuation = isCjk && CJK_PUNCTUATION.test(clusterText);
       return this.getCluster(clusterText, isCjkPunctuation ? "cjk" : latinFontName);
     });
+  }
+
+  /** Returns null for invalid TeX. */
+  shapeFormula(tex: string): OutlinedFormula | null {
+    const formula = this.formulaCache.get(tex) ?? outlineFormula(tex);
+    this.formulaCache.set(tex, formula);
+    return formula;
   }
 
   private getCluster(text: string, preferredFontName: FontName): Cluster {

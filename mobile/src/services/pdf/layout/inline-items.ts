@@ -1,6 +1,6 @@
 import { convertToPlainText } from "@dogear/text";
 import { splitWords } from "@dogear/text/layout";
-import { type OutlinedFormula, outlineFormula } from "@dogear/text/typeset";
+import type { OutlinedFormula } from "@dogear/text/typeset";
 import { CJK_CHARACTER, type Cluster } from "../fonts/font-set";
 import type { DecoratedRun, TextStyle } from "./text-style";
 
@@ -43,7 +43,7 @@ function compressPunctuation(cluster: Cluster, index: number, clusters: Cluster[
 }
 
 function measureRun(run: DecoratedRun, style: TextStyle, isCjk: boolean): InlineItem[] {
-  const formula = run.kind === "math" ? outlineFormula(run.value) : null;
+  const formula = run.kind === "math" ? style.fonts.shapeFormula(run.value) : null;
   if (formula) {
     // A formula shrinks to fit its line, with one em left for the punctuation that follows it.
     const emSize = Math.min(style.size * MATH_FONT_SCALE, style.width / (formula.widthEm + 1));

@@ -55,7 +55,8 @@ export class PdfResources {
 
   private writeOutline(path: string): PDFRef {
     const dictionary = { Type: "XObject", Subtype: "Form", BBox: OUTLINE_BOUNDS };
-    const form = this.context.flateStream(convertPathToOperators(path), dictionary);
+    // Setting up a compressor for each glyph takes long, and saves few bytes.
+    const form = this.context.stream(convertPathToOperators(path), dictionary);
     return this.context.register(form);
   }
 }
