@@ -1,5 +1,4 @@
 import type { Language } from "@dogear/contract";
-import { detect } from "tinyld";
 import type { PixelImage } from "../image";
 import { isLegible, readUpright, selectSampleRegions } from "../ocr/orientation";
 import { flipRegion, type Region } from "../ocr/region";
@@ -51,7 +50,9 @@ function isWrittenIn(reading: Reading, pattern: RegExp, minRatio: number): boole
   return reading.confidence >= MIN_TESSERACT_CONFIDENCE && getRatio(reading, pattern) >= minRatio;
 }
 
-function identifyLatinLanguage(text: string): Language {
+async function identifyLatinLanguage(text: string): Promise<Language> {
+  // Loading builds its profiles, which the worker threads that import this package never use.
+  const { detect } = await import("tinyld");
   const code = detect(text, { only: [...LATIN_LANGUAGES] });
   return LATIN_LANGUAGES.find((language) => language === code) ?? "en";
 }
