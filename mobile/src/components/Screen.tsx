@@ -13,8 +13,7 @@ import { BackgroundGlows } from "./BackgroundGlows";
 import { ScreenHeader } from "./ScreenHeader";
 import { ToastOffset } from "./Toast";
 
-/** The `contentContainerStyle` of a list inside a Screen with the `list` layout. */
-export const LIST_CONTENT_STYLE = {
+export const SCREEN_CONTENT_STYLE = {
   paddingHorizontal: spacing.lg,
   paddingTop: spacing.md,
   paddingBottom: spacing.xxl,
@@ -25,7 +24,7 @@ interface ScreenProps {
   title?: string;
   headerActions?: ReactNode;
   onBack?: () => void;
-  /** `scroll` scrolls and pads the children. `list` leaves both to them. `full` also uses the whole width. */
+  /** `scroll` scrolls and pads the children. `list` leaves both to a ScreenList. `full` also uses the whole width. */
   layout?: "scroll" | "list" | "full";
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -102,7 +101,7 @@ const useStyles = createUseStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   centered: { alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH },
-  scrollContent: { ...LIST_CONTENT_STYLE, gap: spacing.lg },
+  scrollContent: { ...SCREEN_CONTENT_STYLE, gap: spacing.lg },
   footer: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.background },
   footerContent: {
     gap: spacing.sm,

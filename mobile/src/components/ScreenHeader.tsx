@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +19,7 @@ export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = onBack ?? navigation.goBack;
-  useBackButton(useIsFocused() && onBack !== undefined, goBack);
+  useBackButton(onBack !== undefined, goBack);
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={ArrowLeft} label={t("back")} onPress={goBack} />

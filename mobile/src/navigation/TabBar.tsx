@@ -7,7 +7,7 @@ import LibraryBig from "lucide-react-native/icons/library-big";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Star from "lucide-react-native/icons/star";
 import UserRound from "lucide-react-native/icons/user-round";
-import { useContext } from "react";
+import { memo, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../components/AppText";
@@ -75,6 +75,23 @@ function Tab({
       onPress={onPress}
       style={styles.tab}
     >
+      <TabContent name={name} isSelected={isSelected} />
+    </Touchable>
+  );
+}
+
+/** Memoized, because the bar renders again whenever any screen opens. */
+const TabContent = memo(function TabContent({
+  name,
+  isSelected,
+}: {
+  name: TabName;
+  isSelected: boolean;
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <>
       <View style={[styles.icon, isSelected && styles.selectedIcon]}>
         <Icon icon={TAB_ICONS[name]} color={isSelected ? "onAction" : "muted"} size={22} />
       </View>
@@ -86,9 +103,9 @@ function Tab({
       >
         {t(`tabs.${name}`)}
       </AppText>
-    </Touchable>
+    </>
   );
-}
+});
 
 const useStyles = createUseStyles(({ colors, elevation }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.background },

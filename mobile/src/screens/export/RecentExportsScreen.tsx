@@ -1,15 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import FileClock from "lucide-react-native/icons/file-clock";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
-import { LIST_CONTENT_STYLE, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { Skeleton } from "../../components/Skeleton";
 import { showErrorToast } from "../../components/Toast";
 import type { ScreenProps } from "../../navigation/types";
 import { useLiveQuery } from "../../offline/react/useLiveQuery";
 import { useScope } from "../../offline/react/useSession";
 import { listRecentExports, readExportFile } from "../../services/export/recent-exports";
+import { spacing } from "../../theme";
 import { showUndoToast } from "../lists/show-undo-toast";
 import { QuotaBanner } from "../sync/QuotaBanner";
 import { ExportProgressSheet } from "./ExportProgressSheet";
@@ -41,8 +42,9 @@ export function RecentExportsScreen({ navigation }: ScreenProps<"RecentExports">
 
   return (
     <Screen layout="list" title={t("recent.title")}>
-      <FlashList
+      <ScreenList
         data={records}
+        initialRowCount={8}
         keyExtractor={(record) => record.id}
         renderItem={({ item }) => (
           <RecentExportRow
@@ -52,9 +54,8 @@ export function RecentExportsScreen({ navigation }: ScreenProps<"RecentExports">
           />
         )}
         ListHeaderComponent={<QuotaBanner />}
+        ListHeaderComponentStyle={{ marginBottom: spacing.sm }}
         ListEmptyComponent={renderPlaceholder()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
       />
       <ExportProgressSheet fileExport={fileExport} />
     </Screen>

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import FileClock from "lucide-react-native/icons/file-clock";
 import FileText from "lucide-react-native/icons/file-text";
 import Printer from "lucide-react-native/icons/printer";
@@ -7,7 +6,8 @@ import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { IconButton } from "../../components/IconButton";
-import { LIST_CONTENT_STYLE, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { SectionHeader } from "../../components/SectionHeader";
 import { Column } from "../../components/Stack";
 import { useRootNavigation } from "../../navigation/useRootNavigation";
@@ -81,8 +81,9 @@ export function WorksheetEditor({
         )
       }
     >
-      <FlashList
+      <ScreenList
         data={questions}
+        initialRowCount={3}
         keyExtractor={(question) => question.key}
         renderItem={({ item, index }) => (
           <PreviewRow question={item} index={index} options={options} list={list} />
@@ -96,9 +97,6 @@ export function WorksheetEditor({
             action={{ label: t("empty.action"), onPress: navigation.goBack }}
           />
         }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
       />
       <ExportProgressSheet fileExport={fileExport} />
     </Screen>

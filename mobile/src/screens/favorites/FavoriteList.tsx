@@ -1,5 +1,4 @@
 import type { Subject } from "@dogear/contract";
-import { FlashList } from "@shopify/flash-list";
 import Clock from "lucide-react-native/icons/clock";
 import Printer from "lucide-react-native/icons/printer";
 import Star from "lucide-react-native/icons/star";
@@ -9,7 +8,8 @@ import { StyleSheet } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
 import { ListRow } from "../../components/ListRow";
-import { LIST_CONTENT_STYLE, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { Skeleton } from "../../components/Skeleton";
 import { Column } from "../../components/Stack";
 import { useRootNavigation } from "../../navigation/useRootNavigation";
@@ -75,8 +75,9 @@ export function FavoriteList() {
 
   return (
     <Screen layout="list" footer={selectionBar}>
-      <FlashList
+      <ScreenList
         data={entries}
+        initialRowCount={5}
         extraData={selectedIds}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => (
@@ -85,8 +86,6 @@ export function FavoriteList() {
         onEndReached={loadMoreEntries}
         ListHeaderComponent={header}
         ListEmptyComponent={<FavoritesPlaceholder isLoading={!entries} error={error} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
       />
     </Screen>
   );

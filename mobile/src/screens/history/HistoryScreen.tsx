@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +6,8 @@ import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
 import { useTypesetterPreload } from "../../components/math/useTypesetterPreload";
-import { LIST_CONTENT_STYLE, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { Skeleton } from "../../components/Skeleton";
 import { showErrorToast } from "../../components/Toast";
 import type { ScreenProps } from "../../navigation/types";
@@ -60,14 +60,13 @@ export function HistoryScreen({ navigation }: ScreenProps<"History">) {
         ) : null
       }
     >
-      <FlashList
+      <ScreenList
         data={searches}
+        initialRowCount={9}
         keyExtractor={(search) => search.id}
         renderItem={({ item }) => <DeletableSearchRow search={item} />}
         onEndReached={() => searches?.length === limit && setLimit(2 * limit)}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={renderPlaceholder()}
-        contentContainerStyle={LIST_CONTENT_STYLE}
       />
       <ConfirmationSheet
         isVisible={isConfirmingClear}

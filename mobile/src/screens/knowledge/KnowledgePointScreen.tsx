@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { fetchKnowledgePointQuestions } from "../../api/bank";
 import { InlineError } from "../../components/ErrorState";
-import { LIST_CONTENT_STYLE, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { SectionHeader } from "../../components/SectionHeader";
 import { Skeleton } from "../../components/Skeleton";
 import { Column } from "../../components/Stack";
@@ -31,8 +31,9 @@ export function KnowledgePointScreen({ route }: ScreenProps<"KnowledgePoint">) {
 
   return (
     <Screen layout="list" title={t("title")}>
-      <FlashList
+      <ScreenList
         data={data?.pages.flatMap((page) => page.questions)}
+        initialRowCount={3}
         keyExtractor={(question) => question.id}
         renderItem={({ item }) => (
           <View style={styles.item}>
@@ -40,7 +41,6 @@ export function KnowledgePointScreen({ route }: ScreenProps<"KnowledgePoint">) {
           </View>
         )}
         onEndReached={loadNextPage}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <Column gap="lg">
             <KnowledgePointSummary knowledgePoint={knowledgePoint} />

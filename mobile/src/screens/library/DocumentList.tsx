@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import LibraryBig from "lucide-react-native/icons/library-big";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -7,7 +6,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
-import { LIST_CONTENT_STYLE, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { Skeleton } from "../../components/Skeleton";
 import { useRootNavigation } from "../../navigation/useRootNavigation";
 import { useLiveQuery } from "../../offline/react/useLiveQuery";
@@ -73,15 +73,14 @@ export function DocumentList() {
 
   return (
     <Screen layout="list">
-      <FlashList
+      <ScreenList
         data={items}
+        initialRowCount={5}
         keyExtractor={({ document }) => document.id}
         renderItem={({ item }) => (
           <DocumentRow item={item} searchText={filter.searchText} onOpenMenu={setMenuDocumentId} />
         )}
         onEndReached={() => items?.length === limit && setLimit(limit + BATCH_SIZE)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <LibraryHeader
             filter={filter}
@@ -91,7 +90,6 @@ export function DocumentList() {
           />
         }
         ListEmptyComponent={renderPlaceholder()}
-        contentContainerStyle={LIST_CONTENT_STYLE}
       />
       <ScanKindSheet isVisible={isChoosingKind} onClose={() => setIsChoosingKind(false)} />
       {menuItem && (

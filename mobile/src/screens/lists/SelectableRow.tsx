@@ -1,11 +1,9 @@
 import Check from "lucide-react-native/icons/check";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
-import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
-import { Row } from "../../components/Stack";
-import { Touchable } from "../../components/Touchable";
-import { createUseStyles, radii, spacing } from "../../theme";
+import { RowCard } from "../../components/RowCard";
+import { createUseStyles, radii } from "../../theme";
 
 const CHECKBOX_SIZE = 26;
 
@@ -30,34 +28,27 @@ export function SelectableRow({
   const styles = useStyles();
   const isSelecting = isSelected !== undefined;
   return (
-    <Card variant="flat" style={[styles.card, isSelected && styles.selectedCard]}>
-      <Touchable
-        testID={testID}
-        role={isSelecting ? "checkbox" : "button"}
-        aria-checked={isSelected}
-        onPress={isSelecting ? onToggle : onOpen}
-        onLongPress={onToggle}
-        style={styles.target}
-      >
-        <Row style={styles.content}>
-          {children}
-          {isSelecting && (
-            <View style={[styles.checkbox, isSelected && styles.checkedBox]}>
-              {isSelected && <Icon icon={Check} color="onAction" size={16} />}
-            </View>
-          )}
-        </Row>
-      </Touchable>
-      {!isSelecting && trailing}
-    </Card>
+    <RowCard
+      testID={testID}
+      role={isSelecting ? "checkbox" : "button"}
+      aria-checked={isSelected}
+      onPress={isSelecting ? onToggle : onOpen}
+      onLongPress={onToggle}
+      trailing={!isSelecting && trailing}
+      style={isSelected && styles.selectedCard}
+    >
+      {children}
+      {isSelecting && (
+        <View style={[styles.checkbox, isSelected && styles.checkedBox]}>
+          {isSelected && <Icon icon={Check} color="onAction" size={16} />}
+        </View>
+      )}
+    </RowCard>
   );
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  card: { flexDirection: "row", gap: 0, padding: 0, marginBottom: spacing.sm },
   selectedCard: { borderColor: colors.link },
-  target: { flex: 1 },
-  content: { gap: spacing.sm + spacing.xs, padding: spacing.sm + spacing.xs },
   checkbox: {
     width: CHECKBOX_SIZE,
     height: CHECKBOX_SIZE,

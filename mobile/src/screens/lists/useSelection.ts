@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useBackButton } from "../../components/useBackButton";
 
@@ -6,7 +5,7 @@ import { useBackButton } from "../../components/useBackButton";
 export function useSelection() {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const stopSelecting = () => setSelectedIds(null);
-  useBackButton(useIsFocused() && selectedIds !== null, stopSelecting);
+  useBackButton(selectedIds !== null, stopSelecting);
 
   const toggleId = useCallback((id: string) => {
     setSelectedIds((currentIds) => {

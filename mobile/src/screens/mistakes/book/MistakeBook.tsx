@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { LIST_CONTENT_STYLE, Screen } from "../../../components/Screen";
+import { Screen } from "../../../components/Screen";
+import { ScreenList } from "../../../components/ScreenList";
 import { showErrorToast } from "../../../components/Toast";
 import { useRootNavigation } from "../../../navigation/useRootNavigation";
 import { useScope } from "../../../offline/react/useSession";
@@ -42,8 +42,9 @@ export function MistakeBook() {
 
   return (
     <Screen layout="list" footer={selectionBar}>
-      <FlashList
+      <ScreenList
         data={items}
+        initialRowCount={5}
         extraData={selectedIds}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
@@ -64,9 +65,6 @@ export function MistakeBook() {
             onClearFilter={() => updateFilter(EMPTY_FILTER)}
           />
         }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
       />
     </Screen>
   );
