@@ -17,6 +17,11 @@ x-server: &server
     S3_REGION: us-east-1
     MODELS_DIR: /models
     MODEL_SERVER_URL: ${MODEL_NAME:+http://ollama:11434/v1}
+    # Empty unless Sign in with Apple is offered, which needs all four.
+    APPLE_CLIENT_IDS: ${APPLE_CLIENT_IDS:-}
+    APPLE_TEAM_ID: ${APPLE_TEAM_ID:-}
+    APPLE_KEY_ID: ${APPLE_KEY_ID:-}
+    APPLE_PRIVATE_KEY: ${APPLE_PRIVATE_KEY:-}
   volumes:
     - recognition-models:/models
   depends_on:

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from "@nestjs/common";
 import { eq } from "drizzle-orm";
+import { AppleTokenService } from "../auth/apple/apple-token.service";
 import { SessionService } from "../auth/session.service";
 import { DatabaseService } from "../database/database.service";
 import { JobsService } from "../jobs/jobs.service";
@@ -13,6 +14,7 @@ export class AccountDeletionService implements OnModuleInit {
   constructor(
     private readonly database: DatabaseService,
     private readonly sessionService: SessionService,
+    private readonly appleTokenService: AppleTokenService,
     private readonly jobsService: JobsService,
     private readonly storedObjectsService: StoredObjectsService,
   ) {}
@@ -28,6 +30,7 @@ export class AccountDeletionService implements OnModuleInit {
     return this.database.db.transaction(async (transaction) => {
       await transaction.update(users).set({ authId: null }).where(eq(users.id, userId));
       await this.sessionService.revokeDeletedAccountSessions(userId, transaction);
+      await this.appleTokenService.enqueueRevocations(userId, transaction);
       await this.jobsService.enqueueJob(ERASE_USER_QUEUE, { userId }, { transaction });
     });
   }

@@ -1,4 +1,5 @@
 import type { Provider } from "@nestjs/common";
+import { APPLE_API_URL, APPLE_ORIGIN } from "../auth/apple/apple-api.service";
 import {
   createIdentityIssuers,
   IDENTITY_ISSUERS,
@@ -17,6 +18,8 @@ export interface AccountServices {
   smsService?: SmsService;
   /** Defaults to Apple's and Google's own issuers. */
   identityIssuers?: IdentityIssuers;
+  /** The origin of the Sign in with Apple REST API. Defaults to Apple's; no setting can change it. */
+  appleApiUrl?: string;
   /** Defaults to Apple's root certificate. No setting can change it. */
   appStoreTrust?: AppStoreTrust;
 }
@@ -25,6 +28,7 @@ export function listAccountServiceProviders(services: AccountServices): Provider
   return [
     { provide: SMS_SERVICE, useValue: services.smsService ?? null },
     { provide: IDENTITY_ISSUERS, useValue: services.identityIssuers ?? createIdentityIssuers() },
+    { provide: APPLE_API_URL, useValue: services.appleApiUrl ?? APPLE_ORIGIN },
     { provide: APP_STORE_TRUST, useValue: services.appStoreTrust ?? appleRootTrust },
   ];
 }

@@ -51,8 +51,11 @@ export class AuthController {
   @HttpCode(200)
   @Access("public")
   async signInWithIdentityToken(@Body() body: OAuthSignInDto): Promise<SignInResponse> {
-    const subject = await this.identityTokenService.verifyToken(body);
-    return this.signInService.signInUser(body.provider, subject);
+    const { provider, authorizationCode } = body;
+    const { subject, clientId } = await this.identityTokenService.verifyToken(body);
+    const appleGrant =
+      provider === "apple" && authorizationCode ? { clientId, authorizationCode } : undefined;
+    return this.signInService.signInUser(provider, subject, appleGrant);
   }
 
   @Post("signout")

@@ -5,7 +5,7 @@ import {
   type PhoneCodeRequest,
   type PhoneSignInRequest,
 } from "@dogear/contract";
-import { IsIn, IsString, Length, MaxLength } from "class-validator";
+import { IsIn, IsOptional, IsString, Length, MaxLength } from "class-validator";
 
 export class PhoneCodeDto implements PhoneCodeRequest {
   @MaxLength(64)
@@ -30,4 +30,9 @@ export class OAuthSignInDto implements OAuthSignInRequest {
   @Length(16, 256)
   @IsString()
   nonce!: string;
+
+  @IsOptional()
+  @Length(1, 1_024)
+  @IsString()
+  authorizationCode?: string;
 }

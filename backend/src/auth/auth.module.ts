@@ -2,7 +2,11 @@ import { Module } from "@nestjs/common";
 import { JwtModule } from "@nestjs/jwt";
 import { createSecretKey } from "node:crypto";
 import { provideSettings } from "../common/settings";
+import { JobsModule } from "../jobs/jobs.module";
 import { MembershipModule } from "../membership/membership.module";
+import { AppleApiService } from "./apple/apple-api.service";
+import { AppleTokenService } from "./apple/apple-token.service";
+import { TokenCipher } from "./apple/token-cipher";
 import { AuthController } from "./auth.controller";
 import { AuthGuard } from "./auth.guard";
 import { AuthSettings } from "./auth.settings";
@@ -14,6 +18,7 @@ import { SignInService } from "./sign-in.service";
 
 @Module({
   imports: [
+    JobsModule,
     MembershipModule,
     JwtModule.registerAsync({
       extraProviders: [provideSettings(AuthSettings)],
@@ -27,13 +32,16 @@ import { SignInService } from "./sign-in.service";
   controllers: [AuthController],
   providers: [
     provideSettings(AuthSettings),
+    AppleApiService,
+    AppleTokenService,
     AuthGuard,
     IdentityTokenService,
     PhoneCodeService,
     SessionService,
     SignInService,
     SmsLimitService,
+    TokenCipher,
   ],
-  exports: [AuthGuard, SessionService],
+  exports: [AppleTokenService, AuthGuard, SessionService],
 })
 export class AuthModule {}

@@ -1,7 +1,31 @@
-import { IsInt, IsOptional, IsString, Min, MinLength } from "class-validator";
+import {
+  IsInt,
+  IsOptional,
+  IsString,
+  Length,
+  Min,
+  MinLength,
+  ValidateBy,
+  ValidateIf,
+} from "class-validator";
+import { parseApplePrivateKey } from "./apple/apple-private-key";
+
+function RequiredWithApple(): PropertyDecorator {
+  return ValidateIf((settings: AuthSettings) => settings.APPLE_CLIENT_IDS !== undefined);
+}
+
+function IsApplePrivateKey(): PropertyDecorator {
+  return ValidateBy({
+    name: "isApplePrivateKey",
+    validator: {
+      validate: (value?: string) => parseApplePrivateKey(value) !== null,
+      defaultMessage: () => "$property must be a P-256 key as base64 of PKCS #8 DER",
+    },
+  });
+}
 
 export class AuthSettings {
-  /** Signs session tokens and keys the hashes of sign-in codes. Changing it ends all sessions. */
+  /** Keys session tokens, code hashes and stored Apple tokens. Changing it ends all sessions. */
   @MinLength(32, { message: "AUTH_SECRET must be a random string of at least 32 characters" })
   AUTH_SECRET!: string;
 
@@ -9,6 +33,19 @@ export class AuthSettings {
   @IsOptional()
   @IsString()
   APPLE_CLIENT_IDS?: string;
+
+  @RequiredWithApple()
+  @Length(10, 10, { message: "APPLE_TEAM_ID must have 10 characters" })
+  APPLE_TEAM_ID?: string;
+
+  @RequiredWithApple()
+  @Length(10, 10, { message: "APPLE_KEY_ID must have 10 characters" })
+  APPLE_KEY_ID?: string;
+
+  /** The Sign in with Apple key: its `.p8` file without the first and last lines. */
+  @RequiredWithApple()
+  @IsApplePrivateKey()
+  APPLE_PRIVATE_KEY?: string;
 
   @IsOptional()
   @IsString()

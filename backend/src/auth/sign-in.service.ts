@@ -6,6 +6,7 @@ import { users } from "../account/users.schema";
 import { Clock } from "../common/clock";
 import { DatabaseService } from "../database/database.service";
 import { MembershipService } from "../membership/membership.service";
+import { type AppleGrant, AppleTokenService } from "./apple/apple-token.service";
 import { SessionService } from "./session.service";
 
 @Injectable()
@@ -14,11 +15,16 @@ export class SignInService {
     private readonly database: DatabaseService,
     private readonly sessionService: SessionService,
     private readonly membershipService: MembershipService,
+    private readonly appleTokenService: AppleTokenService,
     private readonly clock: Clock,
   ) {}
 
   /** Starts a session for a verified `subject`. The first one creates the user and the trial. */
-  signInUser(method: SignInMethod, subject: string): Promise<SignInResponse> {
+  signInUser(
+    method: SignInMethod,
+    subject: string,
+    appleGrant?: AppleGrant,
+  ): Promise<SignInResponse> {
     const authId = `${method}:${subject}`;
     const newUserId = randomUUID();
     const now = this.clock.now();
@@ -34,6 +40,8 @@ export class SignInService {
         const trial = { type: "trial", occurredAt: now.getTime() } as const;
         await this.membershipService.recordEvents(user.id, [trial], transaction);
       }
+      if (appleGrant)
+        await this.appleTokenService.enqueueExchange(user.id, appleGrant, transaction);
       const token = await this.sessionService.createSession(user.id, transaction);
       return { token, user: convertToUser(user), trialGranted };
     });

@@ -1,4 +1,4 @@
-import { IDENTITY_PROVIDERS } from "@dogear/contract";
+import { IDENTITY_PROVIDERS, type IdentityCredential } from "@dogear/contract";
 import type { IdentityService } from "@dogear/mobile/src/device/identity/identity-service";
 import { getDevApi, showPrompt } from "./dev-state";
 
@@ -8,14 +8,14 @@ const TEST_ACCOUNTS = { student: "Test student", teacher: "Test teacher" };
 export const testIdentityService: IdentityService = {
   listProviders: async () => [...IDENTITY_PROVIDERS],
 
-  async requestIdentityToken(provider, nonceHash) {
+  async requestCredential(provider, nonceHash) {
     const subject = await showPrompt("Test sign-in", "Choose a test account.", TEST_ACCOUNTS);
     if (!subject) return null;
-    const { data } = await getDevApi().post<{ identityToken: string }>("/dev/identity", {
+    const { data } = await getDevApi().post<IdentityCredential>("/dev/identity", {
       provider,
       subject,
       nonceHash,
     });
-    return data.identityToken;
+    return data;
   },
 };

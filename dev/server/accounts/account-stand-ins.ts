@@ -10,6 +10,7 @@ import { StoreEventService } from "./store/store-event.service";
 import { StoreNotifier } from "./store/store-notifier";
 import { TestAlipay } from "./store/test-alipay";
 import { TEST_APP, TestAppStore } from "./store/test-app-store";
+import { TestAppleApi } from "./test-apple-api";
 import { DevIdentityController, TEST_CLIENT_ID, TestIdentityIssuer } from "./test-identity-issuer";
 
 const FIXED_ENVIRONMENT = {
@@ -31,10 +32,11 @@ class DevAccountsModule {}
 export async function startAccountStandIns(clock: AdjustableClock): Promise<StandIn> {
   const smsInbox = new SmsInbox();
   const issuer = new TestIdentityIssuer(clock);
+  const appleApi = new TestAppleApi(TEST_CLIENT_ID, clock);
   const appStore = new TestAppStore();
   const alipay = new TestAlipay();
   const mailCatcher = new MailCatcher();
-  const providers = [smsInbox, issuer, appStore, alipay, mailCatcher].map((standIn) => ({
+  const providers = [smsInbox, issuer, appleApi, appStore, alipay, mailCatcher].map((standIn) => ({
     provide: standIn.constructor,
     useValue: standIn,
   }));
@@ -42,14 +44,19 @@ export async function startAccountStandIns(clock: AdjustableClock): Promise<Stan
     services: {
       smsService: smsInbox,
       identityIssuers: { apple: issuer.getIssuer("apple"), google: issuer.getIssuer("google") },
+      appleApiUrl: await appleApi.startServer(),
       appStoreTrust: appStore,
       extraModules: [{ module: DevAccountsModule, providers }],
     },
     environment: {
       ...FIXED_ENVIRONMENT,
+      ...appleApi.getEnvironment(),
       ...alipay.getEnvironment(),
       SMTP_URL: await mailCatcher.startServer(),
     },
-    stop: () => mailCatcher.stopServer(),
+    stop: async () => {
+      await appleApi.stopServer();
+      await mailCatcher.stopServer();
+    },
   };
 }

@@ -1,10 +1,15 @@
 import type { IdentityIssuer } from "@dogear/backend/auth/oauth/identity-issuers";
 import { Access } from "@dogear/backend/common/caller";
 import type { Clock } from "@dogear/backend/common/clock";
-import { IDENTITY_PROVIDERS, type IdentityProvider } from "@dogear/contract";
+import {
+  IDENTITY_PROVIDERS,
+  type IdentityCredential,
+  type IdentityProvider,
+} from "@dogear/contract";
 import { Body, Controller, HttpCode, Post } from "@nestjs/common";
 import { IsIn, IsString, Matches } from "class-validator";
 import { generateKeyPair, type GenerateKeyPairResult, type JWTPayload, SignJWT } from "jose";
+import { TestAppleApi } from "./test-apple-api";
 
 export const TEST_CLIENT_ID = "app.dogear.dev";
 const TOKEN_LIFETIME_SECONDS = 600;
@@ -53,16 +58,20 @@ class IssueTokenDto {
 
 @Controller("dev/identity")
 export class DevIdentityController {
-  constructor(private readonly issuer: TestIdentityIssuer) {}
+  constructor(
+    private readonly issuer: TestIdentityIssuer,
+    private readonly appleApi: TestAppleApi,
+  ) {}
 
   @Post()
   @HttpCode(200)
   @Access("public")
-  async issueToken(
+  async issueCredential(
     @Body() { provider, subject, nonceHash }: IssueTokenDto,
-  ): Promise<{ identityToken: string }> {
+  ): Promise<IdentityCredential> {
     return {
       identityToken: await this.issuer.issueToken(provider, { sub: subject, nonce: nonceHash }),
+      authorizationCode: provider === "apple" ? this.appleApi.issueCode(subject) : undefined,
     };
   }
 }

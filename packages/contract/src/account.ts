@@ -39,10 +39,16 @@ export interface PhoneSignInRequest extends PhoneCodeRequest {
   code: string;
 }
 
-/** Body of `POST /auth/oauth`. */
-export interface OAuthSignInRequest {
-  provider: IdentityProvider;
+/** What a provider gives the app after the user signs in. */
+export interface IdentityCredential {
   identityToken: string;
+  /** Apple's only. The server exchanges it for the token that the account's deletion revokes. */
+  authorizationCode?: string;
+}
+
+/** Body of `POST /auth/oauth`. */
+export interface OAuthSignInRequest extends IdentityCredential {
+  provider: IdentityProvider;
   /** A random value. The token's `nonce` claim must be its SHA-256 digest in hexadecimal. */
   nonce: string;
 }

@@ -16,8 +16,14 @@ import { IDENTITY_ISSUERS, type IdentityIssuer, type IdentityIssuers } from "./i
 
 interface IdentityClaims {
   sub: string;
+  aud: string;
   exp: number;
   nonce: string;
+}
+
+interface Identity {
+  subject: string;
+  clientId: string;
 }
 
 /** Distinguishes an issuer that is unreachable from a token that names an unknown key. */
@@ -46,15 +52,15 @@ export class IdentityTokenService {
     return IDENTITY_PROVIDERS.filter((provider) => this.listClientIds(provider).length > 0);
   }
 
-  /** Consumes the token and returns its subject. */
-  async verifyToken({ provider, identityToken, nonce }: OAuthSignInRequest): Promise<string> {
+  /** Consumes the token and returns its subject and audience. */
+  async verifyToken({ provider, identityToken, nonce }: OAuthSignInRequest): Promise<Identity> {
     if (!this.listProviders().includes(provider))
       throw new ApiError("SIGN_IN_UNAVAILABLE", `No client id is configured for ${provider}.`);
     const claims = await this.readClaims(provider, identityToken);
     if (claims.nonce !== createHash("sha256").update(nonce).digest("hex"))
       throw new ApiError("INVALID_IDENTITY_TOKEN", "nonce does not match identityToken.");
     await this.consumeNonce(claims);
-    return claims.sub;
+    return { subject: claims.sub, clientId: claims.aud };
   }
 
   private listClientIds(provider: IdentityProvider): string[] {

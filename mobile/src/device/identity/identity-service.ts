@@ -1,8 +1,11 @@
-import type { IdentityProvider } from "@dogear/contract";
+import type { IdentityCredential, IdentityProvider } from "@dogear/contract";
 
 export interface IdentityService {
   /** The providers that this device and build support. */
   listProviders(): Promise<IdentityProvider[]>;
-  /** Returns a token whose `nonce` claim is `nonceHash`, or null when the user cancels. */
-  requestIdentityToken(provider: IdentityProvider, nonceHash: string): Promise<string | null>;
+  /** The token's `nonce` claim is `nonceHash`. Returns null when the user cancels. */
+  requestCredential(
+    provider: IdentityProvider,
+    nonceHash: string,
+  ): Promise<IdentityCredential | null>;
 }

@@ -1,4 +1,4 @@
-import { IDENTITY_PROVIDERS } from "@dogear/contract";
+import { IDENTITY_PROVIDERS, type IdentityCredential } from "@dogear/contract";
 import * as AppleAuthentication from "expo-apple-authentication";
 import { AuthRequest, exchangeCodeAsync, Prompt } from "expo-auth-session";
 import { Platform } from "react-native";
@@ -16,9 +16,12 @@ const GOOGLE_ENDPOINTS = {
   tokenEndpoint: "https://oauth2.googleapis.com/token",
 };
 
-async function requestAppleToken(nonce: string): Promise<string | null> {
+async function requestAppleCredential(nonce: string): Promise<IdentityCredential | null> {
   try {
-    return (await AppleAuthentication.signInAsync({ nonce })).identityToken;
+    const { identityToken, authorizationCode } = await AppleAuthentication.signInAsync({ nonce });
+    if (!identityToken || !authorizationCode)
+      throw new Error("Apple's credential lacks identityToken or authorizationCode.");
+    return { identityToken, authorizationCode };
   } catch (error) {
     if (error instanceof Error && "code" in error && error.code === "ERR_REQUEST_CANCELED")
       return null;
@@ -27,7 +30,7 @@ async function requestAppleToken(nonce: string): Promise<string | null> {
 }
 
 /** Uses the authorization code flow with PKCE, which needs no client secret. */
-async function requestGoogleToken(nonce: string): Promise<string | null> {
+async function requestGoogleCredential(nonce: string): Promise<IdentityCredential | null> {
   const client = { clientId: GOOGLE_CLIENT_ID, redirectUri: GOOGLE_REDIRECT_URI };
   const request = new AuthRequest({
     ...client,
@@ -45,7 +48,7 @@ async function requestGoogleToken(nonce: string): Promise<string | null> {
     GOOGLE_ENDPOINTS,
   );
   if (!idToken) throw new Error("Google's token response has no id_token.");
-  return idToken;
+  return { identityToken: idToken };
 }
 
 export const phoneIdentityService: IdentityService = {
@@ -56,6 +59,6 @@ export const phoneIdentityService: IdentityService = {
     };
     return IDENTITY_PROVIDERS.filter((provider) => isSupported[provider]);
   },
-  requestIdentityToken: (provider, nonceHash) =>
-    provider === "apple" ? requestAppleToken(nonceHash) : requestGoogleToken(nonceHash),
+  requestCredential: (provider, nonceHash) =>
+    provider === "apple" ? requestAppleCredential(nonceHash) : requestGoogleCredential(nonceHash),
 };

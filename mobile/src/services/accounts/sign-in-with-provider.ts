@@ -13,6 +13,6 @@ export async function signInWithProvider(
   // The provider sees only the hash, so an intercepted token is useless without `nonce`.
   const nonce = randomUUID();
   const nonceHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);
-  const identityToken = await identity.requestIdentityToken(provider, nonceHash);
-  return identityToken ? verifyIdentityToken(api, { provider, identityToken, nonce }) : null;
+  const credential = await identity.requestCredential(provider, nonceHash);
+  return credential ? verifyIdentityToken(api, { provider, nonce, ...credential }) : null;
 }
