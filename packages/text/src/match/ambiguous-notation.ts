@@ -1,8 +1,23 @@
+import { convertQueryToPlainText } from "../plain-text";
 import type { Comparison } from "./comparison";
 import type { QueryToken } from "./query";
 
-/** The bar of `1/2x` and the radical of `√2x` may or may not extend over the letter. */
-const UNDELIMITED_OPERATOR = /(?:(?<=\d)\/|√)(?=\d+[a-z](?![a-z]))/g;
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+const VARIABLES = "(?![cdkm]m|[km]g|m[lL]|lb|ft|oz|in|st|nd|rd|th)[a-zα-ω]{1,2}(?![a-z])";
+/** Each matches an operator that may or may not extend over the last operand shown. */
+const UNDELIMITED_OPERATORS = [
+  // `1/2x`, `1/2(x+1)`, `1/2√3`
+  String.raw`(?<=\d)/(?=${NUMBER}(?:${VARIABLES}|[(√]))`,
+  // `√2x`, `√xy`, `√x+1`
+  String.raw`[√∛](?=(?:${NUMBER}|[a-z])${VARIABLES}|[a-z][+-][\da-z])`,
+  // `e^2x`, `2^xy`. After a power of ten, the letters are a unit.
+  String.raw`(?<=[\de])(?<!10)\^(?=(?:\d+|[a-z])${VARIABLES})`,
+  // `2^4√16`, where 4 may be the root's degree.
+  String.raw`\^(?=\d+√)`,
+  // `log2x`, where 2 may be the base.
+  String.raw`(?<=log)\d(?=\d*${VARIABLES})`,
+];
+const UNDELIMITED_OPERATOR = new RegExp(UNDELIMITED_OPERATORS.join("|"), "g");
 const NUMBER_WITH_PERIOD = /(?:^|\n)\s*\d+\.\s+$/;
 const YEAR_OR_CENTURY = /^(?:\d{4}年|\d\d世纪)/;
 
@@ -23,7 +38,8 @@ export function listAmbiguousTokens(comparison: Comparison): QueryToken[] {
   const operatorOffsets = new Set(
     Array.from(query.foldedText.matchAll(UNDELIMITED_OPERATOR), (match) => match.index),
   );
-  // A photo shows where a bar or a radical ends.
-  const tokens = block.tokens.filter(({ offset }) => !query.isPhoto && operatorOffsets.has(offset));
+  // A photo and pasted TeX both show where a bar or a radical ends.
+  const isLinear = !query.isPhoto && convertQueryToPlainText(query.source) === query.source;
+  const tokens = block.tokens.filter(({ offset }) => isLinear && operatorOffsets.has(offset));
   return mayStartInsideDecimal(comparison) ? [query.tokens[runs[0].queryStart], ...tokens] : tokens;
 }

@@ -1,55 +1,51 @@
-import type { Comparison } from "./comparison";
-import { getTextBetween } from "./edits";
-import { joinTokens, type Token, type TokenizedText } from "./tokens";
+import type { Boundary, BoundarySide } from "./boundaries";
 
 export const BLANK = /\(\s*\)|__/;
-/** A whole line of a poem, as in `举头望明月，____。`. The other line could be asked for instead. */
-const CLAUSE_BLANK = /,\s*_{2,}\s*(?:[,。;"]|$)|[:"。]\s*_{2,}\s*,/;
-const CONTEXT_LENGTH = 2;
 
-interface Blank {
-  /** The characters on each side, either of which identifies the blank in the other text. */
-  textBefore: string;
-  textAfter: string;
-  adjacentTokens: Token[];
-  isClause: boolean;
+/** A blank as it is printed or typed. A lone `_` or `?` is one only where an operand is expected. */
+const ANY_BLANK =
+  /\(\s*\)|_{2,}|(?<=[,:=+×÷-] ?)[_?]|[_?](?= ?[=+×÷,])|(?<![\w)])[_?](?=\d)|(?<=,) *(?=,)/g;
+const BLANK_MARKER = "\ufffc";
+const REQUIRED_BLANKS = [
+  // An item of a list, or a line of a poem: `2, 4, __, 8` and `举头望明月，____。`.
+  /,\s*\ufffc\s*(?:[,.。;"]|$)/,
+  /[:"。]\s*\ufffc\s*,(?! [a-z]{2})/,
+  // A digit of a number.
+  /\ufffc\d/,
+];
+
+function markBlanks({ text, textBefore, textAfter }: BoundarySide): string {
+  const paddedText = (textBefore.slice(-1) || " ") + text + (textAfter.charAt(0) || " ");
+  return paddedText.replace(ANY_BLANK, BLANK_MARKER).slice(1, -1);
 }
 
-/** Lists the blanks before, between and after `tokens`, which are consecutive in `text`. */
-function listBlanks(text: TokenizedText, tokens: Token[]): Blank[] {
-  const firstIndex = text.tokens.indexOf(tokens[0]);
-  const blanks: Blank[] = [];
-  for (let index = 0; index <= tokens.length; index++) {
-    const gapText = getTextBetween(text, firstIndex + index, firstIndex + index);
-    if (!BLANK.test(gapText)) continue;
-    const before = tokens.slice(Math.max(0, index - CONTEXT_LENGTH), index);
-    const after = tokens.slice(index, index + CONTEXT_LENGTH);
-    const isChinese = [...before, ...after].every(({ kind }) => kind === "ideograph");
-    blanks.push({
-      textBefore: joinTokens(before),
-      textAfter: joinTokens(after),
-      adjacentTokens: [...before, ...after],
-      isClause: isChinese && CLAUSE_BLANK.test(index === 0 ? `。${gapText}` : gapText),
-    });
-  }
-  return blanks;
+function countBlanks(side: BoundarySide): number {
+  return side.text === "" ? 0 : markBlanks(side).split(BLANK_MARKER).length - 1;
 }
 
-function listUnpairedBlanks(blanks: Blank[], otherBlanks: Blank[]): Blank[] {
-  return blanks.filter(({ textBefore, textAfter }) =>
-    otherBlanks.every((other) => other.textBefore !== textBefore && other.textAfter !== textAfter),
-  );
+/** True when the rest of the text would not show that a blank was here. */
+function hasRequiredBlank(side: BoundarySide): boolean {
+  const text = (side.textBefore === "" ? ":" : "") + markBlanks(side) + side.textAfter;
+  return REQUIRED_BLANKS.some((pattern) => pattern.test(text));
 }
 
-/** A blank has no token, and may be left out. Lists the tokens beside one that may have moved. */
-export function listMovedBlankTokens({ stem, query, block }: Comparison): Token[] {
-  const stemBlanks = listBlanks(stem, stem.tokens);
-  if (stemBlanks.length === 0) return [];
-  const queryBlanks = listBlanks(query, block.tokens);
-  const missingBlanks = listUnpairedBlanks(stemBlanks, queryBlanks);
-  const extraBlanks = listUnpairedBlanks(queryBlanks, stemBlanks);
-  const mayHaveMoved = missingBlanks.some(({ isClause }) => isClause || extraBlanks.length > 0);
-  return mayHaveMoved
-    ? [...missingBlanks, ...extraBlanks].flatMap(({ adjacentTokens }) => adjacentTokens)
-    : [];
+/** A blank has no token, and may be left out. Lists the boundaries where one may have moved. */
+export function listChangedBlanks(boundaries: Boundary[], isPhoto: boolean): Boundary[] {
+  const counts = boundaries.map((boundary) => ({
+    boundary,
+    stemCount: countBlanks(boundary.stem),
+    queryCount: countBlanks(boundary.query),
+  }));
+  const changes = counts.filter(({ stemCount, queryCount }) => stemCount !== queryCount);
+  const hasMoved =
+    changes.some(({ stemCount }) => stemCount === 0) &&
+    changes.some(({ queryCount }) => queryCount === 0);
+  // Recognition loses some blanks and not others, whereas whoever types one blank types them all.
+  const areBlanksTyped =
+    !isPhoto && counts.some(({ stemCount, queryCount }) => stemCount > 0 && queryCount > 0);
+  return changes
+    .map(({ boundary }) => boundary)
+    .filter(
+      ({ stem, query }) => hasMoved || areBlanksTyped || [stem, query].some(hasRequiredBlank),
+    );
 }

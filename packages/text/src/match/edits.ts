@@ -1,8 +1,9 @@
 import type { TextRange } from "@dogear/contract";
 import { type Alignment, createGap, type Gap } from "./alignment";
+import { findWordEnd, findWordStart } from "./operands";
 import type { PreparedQuery, QueryToken } from "./query";
 import type { QuestionBlock } from "./question-block";
-import { findWordEnd, findWordStart, joinTokens, type Token, type TokenizedText } from "./tokens";
+import { joinTokens, type Token, type TokenizedText } from "./tokens";
 
 export interface AlignedTexts extends Alignment {
   stem: TokenizedText;

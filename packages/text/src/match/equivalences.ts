@@ -1,9 +1,11 @@
+import { splitSegments } from "../segments";
 import type { Comparison } from "./comparison";
 import type { Edit } from "./edits";
+import { FUNCTION_NAME, isProseWord } from "./operands";
 import { getWord, isGenotype, joinTokens, type Token, type TokenizedText } from "./tokens";
 
-const ORDINARY_WORD =
-  /^(?:[A-Za-z][a-z]{2,}|[Ii][fnst]?|[Aa][nst]|[Oo][fn]|[HW]e|[DST]o|[BM]y|M[rs])$/;
+const WHOLE_FUNCTION_NAME = new RegExp(`^${FUNCTION_NAME}$`, "i");
+const DEGREES = /^(?:°|度|degrees?)$/;
 const SAME_SHAPE_IN_BOTH_CASES = /[cijkopsuvwxyz]/i;
 /** Recognition has no character for it. */
 const VECTOR_ARROW = "\u20d7";
@@ -11,7 +13,7 @@ const FOLLOWING_DIGIT_GROUP = /^[, ]\d{3}(?![\d/]|,\d{1,2}\b)/;
 const PRECEDING_DIGIT_GROUPS = /(?<!\d|\d[.,])[1-9]\d{0,2}(?:[, ]\d{3})*$/;
 
 /** Chinese text does not group digits with a comma, so there `135,140` is two numbers. */
-function isThousandsSeparator(foldedText: string, offset: number): boolean {
+export function isThousandsSeparator(foldedText: string, offset: number): boolean {
   if (foldedText[offset] === "," && /\p{Script=Han}/u.test(foldedText)) return false;
   return (
     FOLLOWING_DIGIT_GROUP.test(foldedText.slice(offset)) &&
@@ -24,21 +26,47 @@ function isOptionalToken({ foldedText }: TokenizedText, { character, kind, offse
   return kind === "separator" ? isThousandsSeparator(foldedText, offset) : character === "$";
 }
 
-/** Case matters in a symbol (`Aa`, `CO`, `R` beside `r`), and `x` is `×` only between numbers. */
-function isEquivalentVariant(edit: Edit, { stem, query }: Comparison): boolean {
+function isInFormula(stemSource: string, token: Token): boolean {
+  return splitSegments(stemSource).some(
+    ({ kind, start, end }) => kind === "math" && start <= token.start && token.start < end,
+  );
+}
+
+/** Case matters in a symbol: `Aa`, `CO`, `Mgh`, and `R` beside `r`. */
+function isEquivalentCase(edit: Edit, { stem, stemSource, query }: Comparison): boolean {
   const [stemToken, queryToken] = [edit.stemTokens[0], edit.queryTokens[0]];
-  if (stemToken.character === "×" || queryToken.character === "×") {
-    const isBetweenNumbers =
-      /[\d)%]$/.test(joinTokens(edit.tokensBefore)) && /^\d/.test(joinTokens(edit.tokensAfter));
-    return query.isPhoto || isBetweenNumbers;
-  }
   const word = getWord(stem, stemToken);
-  if (isGenotype(word)) return false;
-  const isArticle = /^A [a-z\d]{2}/.test(
+  if (isGenotype(word) || !/[a-z]/i.test(stemToken.character)) return false;
+  if (query.isPhoto && SAME_SHAPE_IN_BOTH_CASES.test(stemToken.character)) return true;
+  const isArticle = /^A (?:[a-z]{2}|\d)/.test(
     stem.foldedText.slice(stemToken.offset, stemToken.offset + 4),
   );
-  if (isArticle || ORDINARY_WORD.test(word)) return true;
-  return query.isPhoto && SAME_SHAPE_IN_BOTH_CASES.test(stemToken.character);
+  if (isArticle || WHOLE_FUNCTION_NAME.test(word)) return true;
+  const queryWord = getWord(query, queryToken);
+  // `at` in a formula is a product, and `NO` among lowercase words is a compound.
+  const isCompound = /^[A-Z]{2}$/.test(queryWord) && /[a-z]/.test(query.foldedText);
+  if (word.length === 2 && (isCompound || isInFormula(stemSource, stemToken))) return false;
+  return isProseWord(word) && (query.isPhoto || !/[a-z][A-Z]/.test(queryWord));
+}
+
+/** A typed `x` is `×` only between numbers. */
+function isEquivalentVariant(edit: Edit, comparison: Comparison): boolean {
+  if (edit.stemText !== "×" && edit.queryText !== "×") return isEquivalentCase(edit, comparison);
+  const hasSubscript = /^_[^_]/.test(
+    comparison.stem.foldedText.slice(edit.stemTokens[0].offset + 1),
+  );
+  const isBetweenNumbers =
+    /[\d)%]$/.test(joinTokens(edit.tokensBefore)) && /^\d/.test(joinTokens(edit.tokensAfter));
+  return comparison.query.isPhoto || (isBetweenNumbers && !hasSubscript);
+}
+
+/** A space separates as well as a comma does in `A B`, `5 cm 6 cm` and `x=2 y=3`, but not in `2 x`. */
+function canSpaceSeparate({ tokensBefore, tokensAfter, queryText }: Edit): boolean {
+  const [textBefore, textAfter] = [joinTokens(tokensBefore), joinTokens(tokensAfter)];
+  const isBetweenEquations = textBefore.includes("=") && /^[a-zα-ω|][^+)-]*=/.test(textAfter);
+  // No line ends inside a product.
+  const isLineBreak = queryText.includes("\n") && /^[a-z]/.test(textAfter);
+  return isBetweenEquations || isLineBreak || /^[A-Z\d{∠□○△☆]/.test(textAfter);
 }
 
 /** True when the two sides of `edit` are two ways to write the same thing. */
@@ -52,12 +80,11 @@ export function isEquivalentNotation(edit: Edit, comparison: Comparison): boolea
   const queryText = joinTokens(edit.queryTokens.filter((token) => !isOptionalToken(query, token)));
   // The same punctuation can be masked on one side only, when the spacing around it differs.
   const [stemGap, queryGap] = [edit.stemText, edit.queryText].map((text) =>
-    text.replace(/\s/g, ""),
+    text.replace(/\s/g, "").replace(/"/g, "''"),
   );
   if (stemGap === queryGap && /^[,;:'!()-]+$/.test(stemGap)) return true;
-  // A space keeps `A B` apart as well as a comma does.
-  const isBeforeCapital = /^[A-Z]/.test(joinTokens(edit.tokensAfter));
-  if (stemText + queryText === " " && isBeforeCapital) {
+  if (DEGREES.test(stemText) && DEGREES.test(queryText)) return true;
+  if (stemText + queryText === " " && canSpaceSeparate(edit)) {
     return edit.stemText !== "" && edit.queryText !== "";
   }
   // `48÷6` asks what `48÷6=` does.

@@ -12,9 +12,21 @@ export interface FoldedText {
 /** Most characters fold to themselves, and testing for them is faster than NFKC. */
 const CANONICAL_CHARACTER = /[\w ,.\u4e00-\u9fff]/;
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/;
+const UNIT_WITH_EXPONENT = /[㎟-㎦]/;
 /** These keep a change of level visible once NFKC has flattened it. */
 const LEVEL_OPENERS = { superscript: "^(", subscript: "_(", circled: "(", baseline: "" };
 type Level = keyof typeof LEVEL_OPENERS;
+
+/** Signs that a keyboard lacks, each with what is typed for it. */
+const SIGN_SPELLINGS: [string, RegExp][] = [
+  ["≤", /<=(?= ?[\w(|√α-ω-])/g],
+  ["≥", />=(?= ?[\w(|√α-ω-])/g],
+  ["≠", /=\u0338/g],
+  ["√", /sqrt|根号/g],
+  ["π", /(?<![A-Za-z])pi(?![a-z])/g],
+  ["∥", /\/\//g],
+  ["|", /[丨∣]/g],
+];
 
 function getLevel(character: string): Level {
   if (/[¹²³⁰-ⁿʰ-ʸˡ-ˣᴬ-ᵡᶜᶠᶻ]/.test(character)) return "superscript";
@@ -22,9 +34,25 @@ function getLevel(character: string): Level {
   return /[①-⑳]/.test(character) ? "circled" : "baseline";
 }
 
-/** NFKC alone would turn `2½` into `21/2`. */
+/** NFKC alone would turn `2½` into `21/2`, `30º` into `30o` and `㎡` into `m2`. */
 function foldCharacter(character: string): string {
-  return foldCharacters(character.replace(VULGAR_FRACTION, " $& "));
+  if (character === "º") return "°";
+  const text = foldCharacters(character.replace(VULGAR_FRACTION, " $& "));
+  return UNIT_WITH_EXPONENT.test(character) ? text.replace(/\d/, "^($&)") : text;
+}
+
+function replaceSignSpellings({ text, sources }: FoldedText): FoldedText {
+  for (const [sign, spelling] of SIGN_SPELLINGS) {
+    let removedCount = 0;
+    text = text.replace(spelling, ({ length }, offset: number) => {
+      const index = offset - removedCount;
+      const source = { start: sources[index].start, end: sources[index + length - 1].end };
+      sources.splice(index, length, source);
+      removedCount += length - 1;
+      return sign;
+    });
+  }
+  return { text, sources };
 }
 
 /** Folds `runs` character by character: `x²` to `x^(2)`, `a₁` to `a_(1)` and `①` to `(1)`. */
@@ -53,5 +81,5 @@ export function foldRuns(runs: PrintedRun[]): FoldedText {
     }
   }
   if (previousLevel !== "baseline") appendText(")", folded.sources[folded.text.length - 1]);
-  return folded;
+  return replaceSignSpellings(folded);
 }

@@ -53,18 +53,23 @@ function isSpuriousPunctuation(
   return blockText.split("(").length !== blockText.split(")").length;
 }
 
-/** An ellipsis read as loose dots, or the brace that print puts before a system of equations. */
+/** An ellipsis read as loose dots, or a system of equations read with its brace or on one line. */
 function isLayoutMark(
   { stemTokens, queryTokens, stemRange }: Edit,
   { stem, stemSource }: Comparison,
 ): boolean {
   const reading = joinTokens(queryTokens);
-  if (stemTokens.length > 0) return joinTokens(stemTokens) === "…" && /^[×.]{2,}$/.test(reading);
+  const printed = joinTokens(stemTokens);
+  if (printed === "…") return /^[×.]{2,}$/.test(reading);
   const source = stemSource.slice(
     stem.tokens[stemRange.start - 1]?.end,
     stem.tokens[stemRange.end]?.start,
   );
-  return /^[({]$/.test(reading) && source.includes("\\begin");
+  if (printed === " ")
+    return (
+      reading === "" && source.includes("\\\\") && stem.tokens[stemRange.end].kind === "letter"
+    );
+  return printed === "" && /^[({]$/.test(reading) && source.includes("\\begin");
 }
 
 /** `②③` read as `2③`, where only the query separates the two. */

@@ -2,7 +2,8 @@ import type { Comparison } from "./comparison";
 import { MIN_LEGIBLE_CONFIDENCE } from "./confidence";
 import { hasDecidingWord } from "./deciding-words";
 import { type Edit, getEditedWords } from "./edits";
-import { findWordEnd, findWordStart, isGenotype, joinTokens } from "./tokens";
+import { findWordEnd, findWordStart } from "./operands";
+import { isGenotype, joinTokens } from "./tokens";
 
 const ORDINARY_WORD = /^(?:[A-Za-z][a-z]{3,}|I[fnt])$/;
 /** A printed letter followed by what a pen stroke or a blur turns it into. */

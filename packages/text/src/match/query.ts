@@ -34,6 +34,7 @@ export interface QueryToken extends Token {
 }
 
 export interface PreparedQuery extends TokenizedText {
+  source: string;
   isPhoto: boolean;
   tokens: QueryToken[];
   lines: QueryLine[];
@@ -43,7 +44,8 @@ export interface PreparedQuery extends TokenizedText {
 const QUESTION_NUMBER =
   /^\s*(?:Q|例|第)?([\d０-９]{1,3})\s*(?:[.．](?![\d０-９])|[.．](?=\d{4}年|\d\d世纪)|[、，,)）题](?!\s*[\d０-９]))/;
 /** The 2 of `2, -4, 8` or `2，x，8` is an item of the list. */
-const LEADING_LIST = /^\s*\d+\s*[、，,]\s*[-−+√a-z][\d./]*\s*[、，,]/;
+const LEADING_LIST =
+  /^\s*\d+\s*[、，,]\s*(?![a-z]{4})[-−+√|(a-zα-ω][-−+√|()a-zα-ω\d./^²³]*\s*[、，,]/;
 
 function getCenterDistance({ x, y, width, height }: Rectangle): number {
   const horizontalGap = Math.max(0, x - 0.5, 0.5 - x - width);
@@ -87,6 +89,7 @@ export function prepareQuery({ text, photoLines }: SearchQuery): PreparedQuery {
     return Object.assign(token, { confidence: confidences[token.start - start] ?? 1, lineIndex });
   });
   return {
+    source: text,
     isPhoto: photoLines !== undefined,
     foldedText,
     keys,

@@ -3,10 +3,8 @@ import { getCharacterWeight } from "../shingles";
 import type { PrintedRun } from "../tex/printed-runs";
 import { foldRuns } from "./folded-text";
 import { maskFormatting } from "./mask-formatting";
-import { OPERAND_END, OPERAND_START } from "./operand-patterns";
+import { findWordEnd, findWordStart, isOperandEnd, isOperandStart } from "./operands";
 
-const PRECEDING_OPERAND = new RegExp(`${OPERAND_END}$`);
-const FOLLOWING_OPERAND = new RegExp(`^${OPERAND_START}`);
 const MIXED_NUMBER = /^\d {1,2}\d+\/\d/;
 /** Chinese writes this between the parts of a mixed number. */
 const MIXED_NUMBER_SEPARATOR = "又";
@@ -50,8 +48,8 @@ function isSeparator(foldedText: string, start: number, end: number): boolean {
   return (
     /[,;]/.test(foldedText.slice(start, end)) &&
     !hasOneCapital &&
-    PRECEDING_OPERAND.test(foldedText.substring(start - 2, start)) &&
-    FOLLOWING_OPERAND.test(foldedText.slice(end, end + 3))
+    isOperandEnd(foldedText, start) &&
+    isOperandStart(foldedText, end)
   );
 }
 
@@ -96,18 +94,6 @@ export function sumWeights(tokens: Token[]): number {
 
 export function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.character).join("");
-}
-
-export function findWordStart(text: string, offset: number): number {
-  let start = offset;
-  while (/[a-z]/i.test(text.charAt(start - 1))) start--;
-  return start;
-}
-
-export function findWordEnd(text: string, offset: number): number {
-  let end = offset;
-  while (/[a-z]/i.test(text.charAt(end))) end++;
-  return end;
 }
 
 /** Returns the run of Latin letters that contains `token`. */

@@ -1,25 +1,20 @@
 import type { MatchDifferences, Verdict, VerdictReason } from "@dogear/contract";
 import { listAmbiguousTokens } from "./ambiguous-notation";
-import { listMovedBlankTokens } from "./blanks";
 import type { Comparison } from "./comparison";
 import { listDoubtfulTokens } from "./doubtful-tokens";
 import type { Edit } from "./edits";
+import { listEmphasisTokens } from "./emphasis";
 import { isEquivalentNotation } from "./equivalences";
 import { hasFigureReference } from "./figure-reference";
 import { classifyEdit, type Finding } from "./findings";
+import { type Doubt, listFormattingDoubts } from "./formatting-doubts";
 import { markDifferences } from "./marks";
 import { isIgnorableMisreading } from "./misreadings";
-import type { Token } from "./tokens";
 
 export interface Assessment {
   verdict: Verdict;
   reason: VerdictReason | null;
   differences: MatchDifferences;
-}
-
-interface Doubt {
-  reason: VerdictReason;
-  tokens: Token[];
 }
 
 /** The first of these that applies is the reason given. */
@@ -45,17 +40,16 @@ function listMaterialEdits(comparison: Comparison): Edit[] {
 
 /** Lists what may distinguish the two questions where their tokens agree. */
 function listDoubts(comparison: Comparison, otherComparisons: Comparison[]): Doubt[] {
-  const { query, block } = comparison;
-  const doubts: Doubt[] = [
+  const { stem, query, block } = comparison;
+  return [
     { reason: "unreadable", tokens: listDoubtfulTokens(comparison, otherComparisons) },
     { reason: "extra_parts", tokens: block.instructionTokens },
     {
       reason: query.isPhoto ? "unreadable" : "values_differ",
       tokens: listAmbiguousTokens(comparison),
     },
-    { reason: "missing_parts", tokens: listMovedBlankTokens(comparison) },
+    { reason: "missing_parts", tokens: listEmphasisTokens(stem) },
   ];
-  return doubts.filter(({ tokens }) => tokens.length > 0);
 }
 
 /** The verdict is `same` only when no material edit remains, and nothing else is in doubt. */
@@ -70,7 +64,10 @@ export function assessComparison(
     findings.push({ verdict: "unsure", reason: "figure" });
   }
   if (comparison.block.isNeighbor) findings.push({ verdict: "unsure", reason: "extra_parts" });
-  const doubts = listDoubts(comparison, otherComparisons);
+  const doubts = [
+    ...listDoubts(comparison, otherComparisons),
+    ...(edits.length === 0 ? listFormattingDoubts(comparison) : []),
+  ].filter(({ tokens }) => tokens.length > 0);
   for (const { reason } of doubts) findings.push({ verdict: "unsure", reason });
   const doubtfulTokens = doubts.flatMap(({ tokens }) => tokens);
 
