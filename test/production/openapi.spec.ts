@@ -4,6 +4,8 @@ import supertest from "supertest";
 import { setUpTestServer } from "../support/test-server";
 import { createApiUser } from "../sync/sync-api";
 import { listBadRequests } from "./bad-requests";
+import { createResponseValidator } from "./response-validator";
+import { createSmallFixture, sendValidRequest } from "./valid-requests";
 
 /** Below the strictest rate limit of any route. */
 const REQUESTS_PER_USER = 15;
@@ -55,3 +57,36 @@ test("no bad request to any route gives a 500 or an unknown error", async () => 
   }
   expect(failures).toEqual([]);
 }, 180_000);
+
+test("every route's success has the status and the body that the document declares", async () => {
+  const findViolation = createResponseValidator(document);
+  const fixture = await createSmallFixture(server);
+  const violations = [];
+  for (const entry of listOperations(document)) {
+    const response = await sendValidRequest(entry, fixture);
+    const declaredResponse = entry.operation.responses[response.status];
+    const violation = declaredResponse
+      ? findViolation(declaredResponse, response)
+      : `${response.status} ${response.text}`;
+    if (violation) violations.push(`${entry.route}: ${violation}`);
+  }
+  expect(violations).toEqual([]);
+});
+
+test("every route declares the body of a failure", async () => {
+  const findViolation = createResponseValidator(document);
+  const failure = await supertest(server.url).get("/account").expect(401);
+  const undeclaredOperations = listOperations(document).filter(({ operation }) =>
+    findViolation(operation.responses.default, failure),
+  );
+  expect(undeclaredOperations).toEqual([]);
+});
+
+test.each([
+  ["a missing field", {}],
+  ["an undeclared field", { remainingToday: 1, usedToday: 9 }],
+])("%s violates the document", (_name, body) => {
+  const declaredResponse = document.paths["/search/allowance"].get.responses[200];
+  const response = { type: "application/json", body };
+  expect(createResponseValidator(document)(declaredResponse, response)).not.toBeNull();
+});

@@ -1,3 +1,4 @@
+import type { HealthResponse } from "@dogear/contract";
 import { Controller, Get } from "@nestjs/common";
 import { Access } from "../common/caller";
 import { DatabaseService } from "../database/database.service";
@@ -12,7 +13,7 @@ export class HealthController {
 
   @Get()
   @Access("public")
-  async checkHealth(): Promise<{ status: "ok" }> {
+  async checkHealth(): Promise<HealthResponse> {
     await this.database.pool.query("select 1");
     await this.recognition.warmUp();
     return { status: "ok" };

@@ -1,23 +1,11 @@
-import { ERROR_STATUS_CODES, TIME_ZONE_HEADER } from "@dogear/contract";
-import { getSchemaPath } from "@nestjs/swagger";
+import { TIME_ZONE_HEADER } from "@dogear/contract";
+import { errorResponseSchema } from "@dogear/contract/responses";
+import { ZodType } from "zod";
 import type { Operation, Parameter, Schema } from "./openapi-types";
+import { createJsonContent } from "./response-schemas";
 import type { RouteDescription } from "./route-descriptions";
 
 const JSON_TYPE = "application/json";
-
-export const ERROR_RESPONSE_SCHEMA: Schema = {
-  type: "object",
-  required: ["statusCode", "code", "message"],
-  properties: {
-    statusCode: { type: "integer" },
-    code: { type: "string", enum: Object.keys(ERROR_STATUS_CODES) },
-    message: { type: "string" },
-    usedBytes: { type: "integer" },
-    quotaBytes: { type: "integer" },
-    remainingAttempts: { type: "integer" },
-    retryAfterSeconds: { type: "integer" },
-  },
-};
 
 const TIME_ZONE_PARAMETER: Parameter = {
   name: TIME_ZONE_HEADER,
@@ -57,14 +45,15 @@ function getRequestBody(
   };
 }
 
-function getResponses({ responses }: Operation, responseType = "No body"): Operation["responses"] {
+function getResponses(
+  { responses }: Operation,
+  { response }: Partial<RouteDescription>,
+): Operation["responses"] {
   const [successStatus] = Object.keys(responses);
+  const content = response instanceof ZodType ? createJsonContent(response) : response;
   return {
-    [successStatus]: { description: responseType },
-    default: {
-      description: "A failure",
-      content: { [JSON_TYPE]: { schema: { $ref: getSchemaPath("ErrorResponse") } } },
-    },
+    [successStatus]: { description: "Success", content: content ?? undefined },
+    default: { description: "Failure", content: createJsonContent(errorResponseSchema) },
   };
 }
 
@@ -76,5 +65,5 @@ export function completeOperation(
   operation.summary = description.summary;
   operation.parameters = listParameters(operation);
   operation.requestBody = getRequestBody(operation, description);
-  operation.responses = getResponses(operation, description.responseType);
+  operation.responses = getResponses(operation, description);
 }

@@ -2,8 +2,9 @@ import { DEVICE_ID_HEADER } from "@dogear/contract";
 import type { INestApplication, Type } from "@nestjs/common";
 import { DiscoveryService } from "@nestjs/core";
 import { DocumentBuilder, type OpenAPIObject, SwaggerModule } from "@nestjs/swagger";
-import { completeOperation, ERROR_RESPONSE_SCHEMA } from "./complete-operation";
+import { completeOperation } from "./complete-operation";
 import { describeController } from "./describe-controller";
+import { createResponseSchemas } from "./response-schemas";
 import { ROUTE_DESCRIPTIONS } from "./route-descriptions";
 
 const HTTP_METHODS = ["get", "post", "put", "patch", "delete"] as const;
@@ -23,14 +24,14 @@ function createOpenApiDocument(app: INestApplication, modules: Type[]): OpenAPIO
 
   const baseDocument = new DocumentBuilder()
     .setTitle("Dogear API")
-    .setDescription("The response types are declared in `packages/contract`.")
+    .setOpenAPIVersion("3.1.0")
     .addBearerAuth()
     .addApiKey({ type: "apiKey", in: "header", name: DEVICE_ID_HEADER }, "device")
     .build();
   const document = SwaggerModule.createDocument(app, baseDocument, { include: modules });
   for (const { route, operation } of listOperations(document))
     completeOperation(operation, ROUTE_DESCRIPTIONS[route]);
-  const schemas = { ...document.components?.schemas, ErrorResponse: ERROR_RESPONSE_SCHEMA };
+  const schemas = { ...document.components?.schemas, ...createResponseSchemas() };
   return { ...document, components: { ...document.components, schemas } };
 }
 

@@ -1,6 +1,4 @@
-import type { QuestionDetail } from "./bank";
-import type { Match } from "./search";
-import type { Solution } from "./solution";
+import type { Match, QuestionDetail, Solution } from "./responses";
 
 /** An answer with its origin, which decides the label or warning that is always shown with it. */
 export type Answer =

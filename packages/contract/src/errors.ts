@@ -39,19 +39,3 @@ export const ERROR_STATUS_CODES = {
   LANGUAGE_UNAVAILABLE: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
-
-export interface ErrorDetails {
-  /** Set with QUOTA_EXCEEDED. */
-  usedBytes?: number;
-  quotaBytes?: number;
-  /** Set with CODE_INCORRECT. */
-  remainingAttempts?: number;
-  /** Also sent as the Retry-After header. */
-  retryAfterSeconds?: number;
-}
-
-export interface ErrorResponse extends ErrorDetails {
-  statusCode: number;
-  code: ErrorCode;
-  message: string;
-}

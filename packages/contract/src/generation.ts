@@ -10,20 +10,9 @@ export interface TranslateRequest {
   text: string;
 }
 
-export interface TranslateResponse {
-  /** The request's language, or the detected one for `auto`. */
-  sourceLang: Language;
-  resultText: string;
-}
-
 /** The grade is the account's, and the language is that of the Accept-Language header. */
 export interface ExplainRequest {
   text: string;
-}
-
-export interface ExplainResponse {
-  /** Text with TeX between `$…$`. */
-  explanation: string;
 }
 
 /** False for numbers and formulas: a lone Latin or Greek letter is a variable. */

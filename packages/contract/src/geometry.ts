@@ -11,16 +11,6 @@ export interface Size {
 /** Four x, y pairs, clockwise from the top left. */
 export type Corners = [number, number, number, number, number, number, number, number];
 
-export interface Rectangle {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
-
-/** Clockwise degrees. */
-export type Rotation = 0 | 90 | 180 | 270;
-
 /** Scales a size to fit inside `bounds`, by no more than `maxScale`. */
 export function fitSize({ width, height }: Size, bounds: Size, maxScale = Infinity): Size {
   const scale = Math.min(maxScale, bounds.width / width, bounds.height / height);

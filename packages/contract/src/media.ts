@@ -7,24 +7,6 @@ export const MAX_MEDIA_LOOKUP_KEY_COUNT = 1_000;
 export const STORAGE_KINDS = ["documents", "mistakes", "exports", "history", "other"] as const;
 export type StorageKind = (typeof STORAGE_KINDS)[number];
 
-/** Response of `GET /media/usage`. */
-export interface StorageUsage {
-  usedBytes: number;
-  quotaBytes: number;
-  bytesByKind: Record<StorageKind, number>;
-}
-
-/** Response of `POST /media`. */
-export interface MediaUploadResponse {
-  key: string;
-  bytes: number;
-}
-
-/** Response of `POST /media/lookup`, which takes `{keys}`. */
-export interface MediaLookupResponse {
-  missingKeys: string[];
-}
-
 export interface MediaFormat {
   extension: "jpg" | "png" | "webp" | "pdf";
   contentType: string;

@@ -1,4 +1,5 @@
-export type MembershipState = "none" | "trial" | "active" | "grace" | "expired";
+export const MEMBERSHIP_STATES = ["none", "trial", "active", "grace", "expired"] as const;
+export type MembershipState = (typeof MEMBERSHIP_STATES)[number];
 
 export const PAID_PLANS = ["monthly_auto", "quarter", "month"] as const;
 export type PaidPlan = (typeof PAID_PLANS)[number];
@@ -19,18 +20,6 @@ export const PLAN_TERMS: Record<PaidPlan, PlanTerms> = {
   month: { monthCount: 1, priceFen: 1_900, appStoreProductId: "app.dogear.month" },
 };
 
-export interface Membership {
-  state: MembershipState;
-  plan: "trial" | PaidPlan | null;
-  /** In the grace state, the end of the grace period. */
-  expiresAt: string | null;
-  source: "trial" | PaymentSource | null;
-  /** Whether the store will charge again. */
-  willRenew: boolean;
-  /** Whether a refund suspended other paid time, which `POST /membership/restore` resumes. */
-  hasRestorableTime: boolean;
-}
-
 export function isMemberState(state: MembershipState): boolean {
   return state === "trial" || state === "active" || state === "grace";
 }
@@ -39,22 +28,6 @@ export function isMemberState(state: MembershipState): boolean {
 export interface CreateOrderRequest {
   plan: PaidPlan;
   source: PaymentSource;
-}
-
-/** A purchase that was started and is neither confirmed nor canceled. */
-export interface PendingOrder extends CreateOrderRequest {
-  id: string;
-  createdAt: string;
-}
-
-/** What a store needs in order to charge for an order. */
-export type Checkout =
-  | { source: "appstore"; productId: string; appAccountToken: string }
-  | { source: "alipay"; orderString: string };
-
-export interface CreateOrderResponse {
-  order: PendingOrder;
-  checkout: Checkout;
 }
 
 export const MAX_RECEIPT_COUNT = 200;

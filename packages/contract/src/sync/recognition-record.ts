@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LANGUAGES } from "../languages";
-import type { OcrLine } from "../recognition";
+import type { OcrLine } from "../responses/recognition";
 import { createSnapshotSchema, mediaKeySchema, recordIdSchema } from "./fields";
 import { defineRecord } from "./record-definition";
 

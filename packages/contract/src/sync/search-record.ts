@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { SearchResponse } from "../search";
+import type { SearchResponse } from "../responses/search";
 import { createSnapshotSchema, mediaKeySchema } from "./fields";
 import { defineRecord } from "./record-definition";
 
