@@ -1,4 +1,5 @@
 import Ajv from "ajv";
+import supertest from "supertest";
 
 /** The document allows later fields, but a field that is sent today must be in it. */
 function forbidUnknownProperties(_key, schema) {
@@ -18,4 +19,10 @@ export function createResponseValidator(document) {
     if (mediaType !== "application/json") return null;
     return ajv.validate(`document${schema.$ref}`, body) ? null : JSON.stringify(ajv.errors);
   };
+}
+
+/** Checks one response of `POST path` against the document that `server` publishes. */
+export async function findPostViolation(server, path: string, response) {
+  const { body: document } = await supertest(server.url).get("/openapi.json");
+  return createResponseValidator(document)(document.paths[path].post.responses[200], response);
 }

@@ -1,8 +1,14 @@
+import { KnowledgePointClassifier } from "@dogear/backend/bank/classification/knowledge-point-classifier";
 import { FiguresService } from "@dogear/backend/bank/figures.service";
+import { BatchWriter } from "@dogear/backend/bank/import/batch-writer";
+import { prepareQuestion } from "@dogear/backend/bank/import/prepare-question";
+import { saveKnowledgePoints } from "@dogear/backend/bank/import/save-knowledge-points";
+import { validateRecord } from "@dogear/backend/bank/import/validate-record";
+import { DatabaseService } from "@dogear/backend/database/database.service";
 import sharp from "sharp";
 import { ACCOUNT_CASES } from "../../bench/routes/account-cases";
 import { STUDY_CASES } from "../../bench/routes/study-cases";
-import { createRecord, importRecords } from "../support/bank-records";
+import { createRecord } from "../support/bank-records";
 import { createApiUser, createChange } from "../sync/sync-api";
 import { SAMPLE_PHOTO_PATH } from "./server-environment";
 
@@ -10,25 +16,37 @@ const CASES = {
   ...ACCOUNT_CASES,
   ...STUDY_CASES,
   "POST /search": STUDY_CASES["POST /search (text)"],
-  // Detecting the language would load more models.
-  "POST /ocr": ({ photo }) => ({ body: { lang: "zh" }, files: { photo } }),
-  "POST /search/page": ({ photo }) => ({
-    body: { boxes: JSON.stringify([{ x: 0, y: 0, width: 1, height: 1 }]) },
-    files: { photo },
-  }),
   "POST /sync": () => ({ body: { changes: [{ type: "unknown" }] } }),
 };
 /** Has a computed solution, and differs from both of the bank's questions. */
 const QUESTION = "Solve the equation 3x + 5 = 20";
+const QUESTION_IDS = ["23", "26"];
+const POINT = {
+  id: "equations",
+  subject: "math",
+  gradeBand: "P4",
+  name: { en: "Equations", zh: "方程" },
+  summary: { en: "Undo each step.", zh: "逆向运算。" },
+  keywords: { en: [], zh: [] },
+};
+
+/** `importRecords` would also load the whole curriculum, which takes longer than every request. */
+async function saveQuestions(server) {
+  const { db, pool } = server.app.get(DatabaseService);
+  await saveKnowledgePoints(db, [POINT]);
+  const classifier = new KnowledgePointClassifier([POINT]);
+  const questions = QUESTION_IDS.map((id) => {
+    const record = validateRecord(createRecord({ id, stem: QUESTION.replace("20", id) }));
+    return prepareQuestion(record, { name: "Workbook", license: "CC0" }, classifier);
+  });
+  await BatchWriter.runWithWriter(pool, (writer) => writer.writeBatch(questions));
+}
 
 export async function createSmallFixture(server) {
-  const records = ["23", "26"].map((id) =>
-    createRecord({ id, stem: QUESTION.replace("20", id), knowledgePoints: ["Equations"] }),
-  );
-  await importRecords(server, records);
+  await saveQuestions(server);
   const user = await createApiUser(server);
   await user.pushChanges(createChange("mistake", { subject: "math" }));
-  const photo = await sharp(SAMPLE_PHOTO_PATH).resize(400).toBuffer();
+  const photo = await sharp(SAMPLE_PHOTO_PATH).resize(64).toBuffer();
   const figure = { id: "figure", content: photo, mimeType: "image/jpeg" };
   return {
     server,
@@ -38,7 +56,7 @@ export async function createSmallFixture(server) {
     photo,
     figurePath: await server.app.get(FiguresService).saveFigure(figure),
     createText: () => QUESTION,
-    pickQuestionId: () => records[0].id,
+    pickQuestionId: () => QUESTION_IDS[0],
   };
 }
 

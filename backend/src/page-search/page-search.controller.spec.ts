@@ -11,6 +11,7 @@ import {
   renderPaper,
   SECOND_LINE,
 } from "../../../test/pick/paper-fixtures";
+import { findPostViolation } from "../../../test/production/response-validator";
 import { setUpTestServer } from "../../../test/support/test-server";
 import { type ApiUser, createFreeUser } from "../../../test/sync/sync-api";
 
@@ -117,4 +118,9 @@ test.each([
 
 test("a request without a photo is refused", async () => {
   expect((await user.client.post("/search/page")).body.code).toBe("INVALID_REQUEST");
+});
+
+test("the response is as the OpenAPI document declares", async () => {
+  const response = await searchPage(paper);
+  expect(await findPostViolation(server, "/search/page", response)).toBeNull();
 });

@@ -10,6 +10,7 @@ import {
   Min,
   ValidateNested,
 } from "class-validator";
+import { JSONSchema } from "class-validator-jsonschema";
 import { ApiError } from "../common/api-error";
 
 function IsFraction(): PropertyDecorator {
@@ -39,7 +40,10 @@ function parseBoxes(json: string): unknown {
 }
 
 export class PageSearchDto {
-  /** A multipart field that holds a JSON array. */
+  @JSONSchema(() => ({
+    type: "string",
+    description: "A JSON array of Rectangle, in fractions of the photo's width and height.",
+  }))
   @IsOptional()
   @ValidateNested()
   @IsObject({ each: true })

@@ -5,6 +5,7 @@ import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import sharp from "sharp";
+import { findPostViolation } from "../../../test/production/response-validator";
 import {
   createGuestClient,
   type SignedInUser,
@@ -167,4 +168,9 @@ describe("worker pools", () => {
     await server.app.get(PooledEngine)["readerPool"]["pool"].threads[0].terminate();
     expect(await recognizeText(questionPhoto)).toBe(QUESTION);
   });
+});
+
+test("the response is as the OpenAPI document declares", async () => {
+  const response = await postPhoto(questionPhoto);
+  expect(await findPostViolation(server, "/ocr", response)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { LANGUAGES } from "@dogear/contract";
+import { findPostViolation } from "../../../test/production/response-validator";
 import { signInUser } from "../../../test/support/test-accounts";
 import { setUpScriptedModel } from "../../../test/translate/scripted-model";
 
@@ -93,4 +94,9 @@ test("one failed batch fails the whole text", async () => {
     content: model.requests.length === 2 ? input : translateSentences(input),
   });
   expect((await postTranslate({ text: LONG_PARAGRAPH })).code).toBe("TRANSLATION_UNAVAILABLE");
+});
+
+test("the response is as the OpenAPI document declares", async () => {
+  const response = await client.post("/translate").send({ targetLang: "vi", text: SENTENCES.en });
+  expect(await findPostViolation(server, "/translate", response)).toBeNull();
 });
