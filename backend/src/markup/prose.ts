@@ -14,36 +14,38 @@ export function transformProse(
   markup: string,
   transform: (prose: string, restoreFormulas: (prose: string) => string) => string,
 ): string {
-  const source = markup.replace(PLACEHOLDER, "");
   const formulas: string[] = [];
-  let prose = "";
-  let offset = 0;
-  for (const { kind, value, start, end } of splitSegments(source)) {
-    if (kind !== "math") continue;
-    prose += source.slice(offset, start - 1);
-    prose += String.fromCharCode(FIRST_PLACEHOLDER_CODE + formulas.length);
-    formulas.push(`$${value}$`);
-    offset = end + 1;
-  }
+  const prose = replaceFormulas(markup, (tex) => {
+    formulas.push(`$${tex}$`);
+    return String.fromCharCode(FIRST_PLACEHOLDER_CODE + formulas.length - 1);
+  });
   const restoreFormulas = (text: string) =>
     text.replace(PLACEHOLDER, (match) => formulas[match.charCodeAt(0) - FIRST_PLACEHOLDER_CODE]);
-  return restoreFormulas(transform(prose + source.slice(offset), restoreFormulas));
+  return restoreFormulas(transform(prose, restoreFormulas));
 }
 
 /** Replaces each formula, delimiters included, with what `transform` returns for its TeX. */
 export function replaceFormulas(markup: string, transform: (tex: string) => string): string {
-  return transformProse(markup, (prose, restoreFormulas) =>
-    prose.replace(PLACEHOLDER, (match) => transform(restoreFormulas(match).slice(1, -1))),
-  );
+  const source = markup.replace(PLACEHOLDER, "");
+  let result = "";
+  let offset = 0;
+  for (const { kind, value, start, end } of splitSegments(source)) {
+    if (kind !== "math") continue;
+    result += source.slice(offset, start - 1) + transform(value);
+    offset = end + 1;
+  }
+  return result + source.slice(offset);
 }
 
 export type Replacement = readonly [pattern: RegExp, replacement: string];
 
 export function applyReplacements(text: string, replacements: readonly Replacement[]): string {
-  return replacements.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+  let result = text;
+  for (const [pattern, replacement] of replacements) {
+    // Few patterns match, and `test` fails faster than `replace`, which resets `lastIndex` after a match.
+    if (pattern.test(result)) result = result.replace(pattern, replacement);
+  }
+  return result;
 }
 
 export function hasChinese(text: string): boolean {
@@ -52,5 +54,10 @@ export function hasChinese(text: string): boolean {
 
 /** Returns the width of `text` in columns, of which a full-width character takes two. */
 export function getColumnWidth(text: string): number {
-  return 2 * text.length - text.replace(/[\u2e80-\uffef]+/g, "").length;
+  let width = text.length;
+  for (let index = 0; index < text.length; index++) {
+    const characterCode = text.charCodeAt(index);
+    if (characterCode >= 0x2e80 && characterCode <= 0xffef) width++;
+  }
+  return width;
 }

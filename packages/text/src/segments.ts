@@ -17,7 +17,9 @@ export function splitSegments(source: string): Segment[] {
   };
 
   let textStart = 0;
-  for (const match of source.matchAll(ESCAPED_DOLLAR_OR_FORMULA)) {
+  // `matchAll` copies its pattern, which costs more than searching a short text.
+  const matches = source.includes("$") ? source.matchAll(ESCAPED_DOLLAR_OR_FORMULA) : [];
+  for (const match of matches) {
     const matchEnd = match.index + match[0].length;
     const isFormula = match[1] !== undefined;
     addSegment("text", textStart, match.index);

@@ -22,6 +22,7 @@ import { saveKnowledgePoints } from "./save-knowledge-points";
 import { validateRecord } from "./validate-record";
 
 export const BATCH_SIZE = 5_000;
+const FIRST_BATCH_SIZE = 500;
 /** Preparation is synchronous. It yields this often, so that the previous batch can be written. */
 const RECORDS_PER_EVENT_LOOP_TURN = 25;
 /** Smaller imports leave the vacuum to PostgreSQL's own schedule. */
@@ -42,6 +43,11 @@ const ZERO_COUNTS: ImportCounts = {
   invalid: 0,
   withdrawn: 0,
 };
+
+/** Nothing overlaps the last write, so a batch stays a small part of the records before it. */
+function getBatchSize(previousRecordCount: number): number {
+  return Math.min(BATCH_SIZE, Math.max(FIRST_BATCH_SIZE, Math.floor(previousRecordCount / 5)));
+}
 
 function reportResults(
   results: (ImportOutcome | RejectedRecord)[],
@@ -93,6 +99,7 @@ export class BankImportService {
   ): AsyncGenerator<Batch> {
     let batch: Batch = { questions: [], rejections: [] };
     let recordCount = 0;
+    let batchStart = 0;
     for await (const entry of entries) {
       const result = isRejectedRecord(entry) ? entry : await this.prepareRecord(entry, options);
       if (isRejectedRecord(result)) batch.rejections.push(result);
@@ -100,12 +107,13 @@ export class BankImportService {
 
       recordCount++;
       if (recordCount % RECORDS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
-      if (recordCount % BATCH_SIZE === 0) {
+      if (recordCount === batchStart + getBatchSize(batchStart)) {
         yield batch;
+        batchStart = recordCount;
         batch = { questions: [], rejections: [] };
       }
     }
-    if (recordCount % BATCH_SIZE > 0) yield batch;
+    if (recordCount > batchStart) yield batch;
   }
 
   private async prepareRecord(
