@@ -116,3 +116,9 @@ test("a sign that is typed as a word is marked whole", () => {
   const [{ differences }] = rankStems({ text }, [tex`Work out $\sqrt{16}+25$ exactly`]);
   expect(differences.query).toEqual([{ start: 18, end: 22 }]);
 });
+
+test("a system of equations that is read as one line is the same", () => {
+  const stem = tex`解方程组$\begin{cases}x+y=3 \\ ax-y=1\end{cases}$`;
+  const [{ verdict }] = rankStems(createRecognizedQuery("解方程组x+y=3ax-y=1"), [stem]);
+  expect(verdict).toBe("same");
+});
