@@ -8,7 +8,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { Logo } from "../../components/Logo";
-import { LIST_CONTENT_STYLE, Screen } from "../../components/Screen";
+import { SCREEN_CONTENT_STYLE, Screen } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { useBackButton } from "../../components/useBackButton";
 import { createUseStyles, MIN_TARGET_SIZE, radii, spacing } from "../../theme";
@@ -73,7 +73,7 @@ export function WelcomeScreen({ onFinish }: { onFinish: () => void }) {
 }
 
 const useStyles = createUseStyles(({ colors, elevation }) => ({
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  content: { ...SCREEN_CONTENT_STYLE, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
   slide: { flexGrow: 1 },
   sticker: {
     ...elevation.card,
