@@ -47,6 +47,7 @@ export const searchStrings = defineStrings({
       extra_parts: "Yours has parts that this one doesn't.",
       missing_parts: "This one has parts we didn't find in yours.",
       figure: "It depends on a figure, which we can't compare.",
+      emphasis: "It depends on what is underlined or bold, which we can't compare.",
       unreadable: "Part of your photo was hard to read.",
     },
     selector: {
@@ -123,6 +124,7 @@ export const searchStrings = defineStrings({
       extra_parts: "你的题里有这道题没有的内容。",
       missing_parts: "这道题有些内容在你的题里没找到。",
       figure: "这道题要看图，而我们无法比较图形。",
+      emphasis: "这道题要看画线或加点的位置，而我们无法比较这些标记。",
       unreadable: "照片里有些地方看不清。",
     },
     selector: {

@@ -15,6 +15,7 @@ export const verdictReasonSchema = z
     "extra_parts",
     "missing_parts",
     "figure",
+    "emphasis",
     "unreadable",
   ])
   .describe("Why a verdict is not `same`.");

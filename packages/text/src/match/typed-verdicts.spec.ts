@@ -105,6 +105,12 @@ test.each([
   ],
   ["a reference to a figure", `如图，${RECTANGLE}`, `如图，${RECTANGLE}`, "figure"],
   ["a measurement without data", "这个粮仓的容积是多少？", "这个粮仓的容积是多少？", "figure"],
+  [
+    "a reference to underlining",
+    "Name the underlined digit: 4352",
+    "Name the underlined digit: $4\\underline{3}52$",
+    "emphasis",
+  ],
   ["a reference to a diagram", "Find x in the diagram.", "Find $x$ in the diagram.", "figure"],
 ])("%s makes a match unsure", (_name, text, stem, reason) => {
   expect(rankStems({ text }, [stem])).toMatchObject([{ verdict: "unsure", reason }]);

@@ -22,6 +22,7 @@ const REASON_PRIORITY: VerdictReason[] = [
   "values_differ",
   "wording_differs",
   "figure",
+  "emphasis",
   "extra_parts",
   "missing_parts",
   "unreadable",
@@ -48,7 +49,7 @@ function listDoubts(comparison: Comparison, otherComparisons: Comparison[]): Dou
       reason: query.isPhoto ? "unreadable" : "values_differ",
       tokens: listAmbiguousTokens(comparison),
     },
-    { reason: "missing_parts", tokens: listEmphasisTokens(stem) },
+    { reason: "emphasis", tokens: listEmphasisTokens(stem) },
   ];
 }
 
