@@ -23,7 +23,7 @@ export const legalStrings = defineStrings({
         },
         {
           title: "Who else is involved",
-          body: "A text-message carrier delivers your sign-in code. Apple or Google confirms who you are if you sign in with them. The store takes payments and tells us what was bought, never your card details. Text is read, translated and explained on Dogear's own servers.",
+          body: "A text-message carrier delivers your sign-in code. Apple or Google confirms who you are if you sign in with them. Apple also gives us a key, which we use only to disconnect Dogear from your Apple Account when you delete your account. The store takes payments and tells us what was bought, never your card details. Text is read, translated and explained on Dogear's own servers.",
         },
         {
           title: "Feedback and logs",
@@ -93,7 +93,7 @@ export const legalStrings = defineStrings({
         },
         {
           title: "还有谁参与",
-          body: "验证码由短信服务商发送。用 Apple 或 Google 登录时，由它们确认你的身份。付款由商店处理，我们只知道买了什么，不会得到银行卡信息。文字识别、翻译和讲解都在折角自己的服务器上完成。",
+          body: "验证码由短信服务商发送。用 Apple 或 Google 登录时，由它们确认你的身份。Apple 还会提供一个凭证，我们只在你注销账号时用它解除授权。付款由商店处理，我们只知道买了什么，不会得到银行卡信息。文字识别、翻译和讲解都在折角自己的服务器上完成。",
         },
         {
           title: "反馈和日志",
