@@ -1,20 +1,11 @@
-const swcOptions = {
-  jsc: {
-    target: "es2022",
-    parser: { syntax: "typescript", decorators: true },
-    transform: { legacyDecorator: true, decoratorMetadata: true, useDefineForClassFields: false },
-  },
-};
-
 module.exports = {
   roots: ["packages", "backend/src", "mobile", "dev", "test"],
   testMatch: ["**/*.spec.ts"],
-  testEnvironment: "./test/support/jest-environment.js",
+  // Each worker loads the server's modules once. Jest's own runner loads them again for every spec.
+  // The child-process variant can hang, when one worker starts later than the other.
+  runner: "jest-light-runner",
   globalSetup: "./test/support/jest-global-setup.js",
-  transform: { "\\.[jt]s$": ["@swc/jest", swcOptions] },
-  // jose ships only ES modules.
-  transformIgnorePatterns: ["/node_modules/(?!jose/)", "/test/support/jest-"],
-  testTimeout: 60_000,
+  setupFiles: ["./test/support/jest-register-hooks.mjs"],
+  transform: {},
   maxWorkers: 2,
-  workerIdleMemoryLimit: "1GB",
 };

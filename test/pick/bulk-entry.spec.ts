@@ -10,15 +10,16 @@ import {
 } from "@dogear/mobile/src/services/pick/backlog";
 import { searchPage } from "@dogear/mobile/src/services/pick/page-search";
 import { findSolutionsHandler } from "@dogear/mobile/src/services/pick/solution-job";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import sharp from "sharp";
 import { setUpSimulatedPhones } from "../support/simulated-phones";
 import { setUpTestServer } from "../support/test-server";
 import { createApiUser, expireTrials } from "../sync/sync-api";
 import { FIRST_LINE, importPaperQuestions, renderPaper, SECOND_LINE } from "./paper-fixtures";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
-);
+// Outside a phone, AsyncStorage needs a browser.
+beforeAll(() => void jest.spyOn(AsyncStorage, "setItem").mockResolvedValue());
+afterAll(() => jest.restoreAllMocks());
 
 const server = setUpTestServer();
 const startPhone = setUpSimulatedPhones(server);

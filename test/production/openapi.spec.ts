@@ -58,7 +58,7 @@ test("no bad request to any route gives a 500 or an unknown error", async () => 
     }
   }
   expect(failures).toEqual([]);
-}, 180_000);
+});
 
 test("every route's success has the status and the body that the document declares", async () => {
   const findViolation = createResponseValidator(document);

@@ -21,7 +21,6 @@ import { createReleaseDirectory, runNpm } from "./release-directory";
 import { createServerEnvironment, SAMPLE_PHOTO_PATH } from "./server-environment";
 import { COMPILED_SERVER_ARGUMENTS, ServerProcess } from "./server-process";
 
-const SETUP_TIMEOUT_MS = 600_000;
 const OPERATOR_ENTRY_POINT = `
   const { runServer } = require("@dogear/backend/run-server");
   runServer({ smsService: { sendSignInCode: async (_phone, code) => console.log("SMS " + code) } });`;
@@ -37,7 +36,7 @@ beforeAll(async () => {
   await runNpm(releaseDirectory, ["run", "bank:import", "--", "dogear"], environment.variables);
   server = new ServerProcess(COMPILED_SERVER_ARGUMENTS, environment.variables, releaseDirectory);
   await server.start();
-}, SETUP_TIMEOUT_MS);
+});
 
 afterAll(async () => {
   await server?.stop();

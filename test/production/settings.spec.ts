@@ -1,6 +1,7 @@
 import { listSettingsClasses } from "@dogear/backend/settings-classes";
 import { getMetadataStorage } from "class-validator";
 import { readdirSync, readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import path from "node:path";
 
 const EXAMPLE_ENTRIES = [...readFileSync(".env.example", "utf8").matchAll(/^(?:# )?(\w+)=(.*)$/gm)];
@@ -17,7 +18,7 @@ function findVariableNames(filePaths: string[], pattern: RegExp) {
 
 function listDeclaredClasses() {
   return listFiles("backend/src", /\.settings\.ts$/)
-    .flatMap((filePath) => Object.values(jest.requireActual(filePath)))
+    .flatMap((filePath) => Object.values(createRequire(__filename)(filePath)))
     .filter((exported) => typeof exported === "function");
 }
 

@@ -7,6 +7,6 @@ const {
 
 module.exports = async function setUpJest() {
   await ensureOfflineModels(loadEnvironment().MODELS_DIR || DEV_MODELS_DIRECTORY);
-  // Jest does not transform the TypeScript that worker threads and child processes load.
+  // Jest's workers, and the threads and processes that they start, load TypeScript too.
   process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ""} --require @swc-node/register`;
 };

@@ -25,6 +25,7 @@ function shuffleById(records: BankRecord[]): BankRecord[] {
 export async function loadCurriculum(
   app: INestApplicationContext,
   listeners: ImportListeners = {},
+  listRecords: () => Iterable<BankRecord> = listBankRecords,
 ): Promise<ImportCounts | null> {
   const { db } = app.get(DatabaseService);
   const version = getCurriculumVersion();
@@ -34,13 +35,11 @@ export async function loadCurriculum(
     .where(eq(bankSourceVersions.sourceName, CURRICULUM_SOURCE.name));
   if (loaded?.version === version) return null;
 
-  const counts = await app
-    .get(BankImportService)
-    .importRecords(shuffleById([...listBankRecords()]), {
-      source: CURRICULUM_SOURCE,
-      replacesSource: true,
-      ...listeners,
-    });
+  const counts = await app.get(BankImportService).importRecords(shuffleById([...listRecords()]), {
+    source: CURRICULUM_SOURCE,
+    replacesSource: true,
+    ...listeners,
+  });
   await db
     .insert(bankSourceVersions)
     .values({ sourceName: CURRICULUM_SOURCE.name, version })

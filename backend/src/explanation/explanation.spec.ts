@@ -65,9 +65,22 @@ test("an error of the model server makes the explanation unavailable", async () 
   expect(await postExplain()).toMatchObject(UNAVAILABLE);
 });
 
-test("without a model server the explanation is unavailable", async () => {
-  jest.replaceProperty(server.app.get(ModelServerSettings), "MODEL_SERVER_URL", undefined);
-  expect(await postExplain()).toEqual({ ...UNAVAILABLE, message: "MODEL_SERVER_URL is not set." });
+describe("without a model server", () => {
+  let settings, modelServerUrl;
+
+  beforeEach(() => {
+    settings = server.app.get(ModelServerSettings);
+    modelServerUrl = settings.MODEL_SERVER_URL;
+    settings.MODEL_SERVER_URL = undefined;
+  });
+  afterEach(() => (settings.MODEL_SERVER_URL = modelServerUrl));
+
+  test("the explanation is unavailable", async () => {
+    expect(await postExplain()).toEqual({
+      ...UNAVAILABLE,
+      message: "MODEL_SERVER_URL is not set.",
+    });
+  });
 });
 
 test("a method without an answer is not a refusal", async () => {

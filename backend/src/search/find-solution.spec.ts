@@ -1,14 +1,16 @@
 import { Logger } from "@nestjs/common";
 import { findSolution } from "./find-solution";
 
-jest.mock("@dogear/curriculum/solver", () => ({
-  solveProblem: () => {
-    throw new RangeError("Division by zero");
+const failingPage = {
+  get lines() {
+    throw new RangeError("Invalid array length");
   },
-}));
+};
 
-test("a solver failure is logged and gives no solution", () => {
+afterEach(() => jest.restoreAllMocks());
+
+test("a failure is logged and gives no solution", () => {
   const errorSpy = jest.spyOn(Logger.prototype, "error").mockImplementation();
-  expect(findSolution("1+1", "en")).toBeNull();
+  expect(findSolution("1+1", "en", failingPage)).toBeNull();
   expect(errorSpy).toHaveBeenCalledWith(expect.any(RangeError));
 });

@@ -1,4 +1,3 @@
-import { listBankRecords } from "@dogear/curriculum";
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createRecord, importRecords } from "../../../../test/support/bank-records";
@@ -6,12 +5,6 @@ import { createGuestClient } from "../../../../test/support/test-accounts";
 import { setUpTestServer } from "../../../../test/support/test-server";
 import { loadCurriculum } from "../load-curriculum";
 import { BATCH_SIZE } from "./bank-import.service";
-
-// Expanding the real families would take most of this suite's time.
-jest.mock("@dogear/curriculum", () => ({
-  ...jest.requireActual("@dogear/curriculum"),
-  listBankRecords: jest.fn(),
-}));
 
 const server = setUpTestServer();
 const OTHER_SOURCE = { name: "Other", license: null };
@@ -201,8 +194,8 @@ describe("invalid records", () => {
 });
 
 it("reads the curriculum only on the first load of a version", async () => {
-  listBankRecords.mockReturnValue([createRecord({ id: "own", stem: "One of our own." })]);
-  expect(await loadCurriculum(server.app)).toMatchObject({ added: 1 });
-  expect(await loadCurriculum(server.app)).toBeNull();
-  expect(listBankRecords).toHaveBeenCalledTimes(1);
+  const listRecords = jest.fn(() => [createRecord({ id: "own", stem: "One of our own." })]);
+  expect(await loadCurriculum(server.app, {}, listRecords)).toMatchObject({ added: 1 });
+  expect(await loadCurriculum(server.app, {}, listRecords)).toBeNull();
+  expect(listRecords).toHaveBeenCalledTimes(1);
 });

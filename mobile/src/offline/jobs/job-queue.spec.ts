@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { z } from "zod";
+import { setUpFakeTimers } from "../../../../test/support/fake-timers";
 import { setUpSimulatedPhones } from "../../../../test/support/simulated-phones";
 import { ApiError } from "../../api/api-error";
 import { listQueuedJobs } from "./job-state";
@@ -10,6 +11,7 @@ const sendJob = defineJob({ name: "send", lane: "send", needsNetwork: true, payl
 const scanJob = defineJob({ name: "scan", lane: "scan", needsNetwork: false, payloadSchema });
 
 const startPhone = setUpSimulatedPhones();
+const advanceTime = setUpFakeTimers();
 const runSend = jest.fn();
 const runScan = jest.fn();
 const jobHandlers = [createJobHandler(sendJob, runSend), createJobHandler(scanJob, runScan)];
@@ -20,16 +22,13 @@ let phone;
 
 async function enqueueJob(type, key, payload = key) {
   await phone.scope.jobs.enqueueJob(type, key, payload);
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTime(0);
 }
 
 beforeEach(async () => {
   jest.resetAllMocks();
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
   phone = await startPhone({ jobHandlers });
 });
-
-afterAll(() => jest.useRealTimers());
 
 test("a network job survives a restart offline and runs once on reconnect", async () => {
   phone.setOnline(false);
@@ -101,7 +100,7 @@ test("a transient failure is retried with a doubling delay", async () => {
   runSend.mockRejectedValue(new ApiError("NETWORK_UNAVAILABLE", "unreachable"));
   await enqueueJob(sendJob, "key");
   // Delays of 1, 2, 4 and 8 s, each with up to 25% jitter, fit; the next one of 16 s does not.
-  await jest.advanceTimersByTimeAsync(20_000);
+  await advanceTime(20_000);
   expect(runSend).toHaveBeenCalledTimes(5);
 });
 
@@ -117,9 +116,9 @@ test("Retry-After holds the lane, even through a reconnect", async () => {
   runSend.mockRejectedValueOnce(new ApiError("BUSY", "busy", { retryAfterSeconds: 20 }));
   await enqueueJob(sendJob, "key");
   await phone.reconnectAndSync();
-  await jest.advanceTimersByTimeAsync(19_999);
+  await advanceTime(19_999);
   expect(runSend).toHaveBeenCalledTimes(1);
-  await jest.advanceTimersByTimeAsync(5_001);
+  await advanceTime(5_001);
   expect(runSend).toHaveBeenCalledTimes(2);
 });
 
@@ -147,7 +146,7 @@ test("a refused job keeps its error code until it is retried", async () => {
 test("a job that throws an unexpected error is reported and fails after three attempts", async () => {
   runScan.mockRejectedValue(new TypeError("defect"));
   await enqueueJob(scanJob, "page");
-  await jest.advanceTimersByTimeAsync(60_000);
+  await advanceTime(60_000);
   expect(phone.reportedErrors.splice(0)).toHaveLength(3);
   expect(await listQueuedJobs(phone.scope, "scan")).toMatchObject([{ isFailed: true }]);
 });

@@ -1,9 +1,11 @@
+import { setUpFakeTimers } from "../../../../../test/support/fake-timers";
 import { READY_MESSAGE_ID } from "../../../device/recognizer/protocol";
 import { DeviceRecognitionError, DeviceRecognizer, IDLE_TIMEOUT_MS } from "./device-recognizer";
 import { RESPONSE_TIMEOUT_MS } from "./host-session";
 
 const RESULT = { text: "光合作用", lang: "zh", lines: [] };
 
+const advanceTime = setUpFakeTimers();
 const host = { readText: async () => "<html>", readBase64: async (uri) => btoa(uri) };
 const files = { hasFile: (name) => name === "tesseract_vi", getFileUri: async (name) => name };
 
@@ -27,7 +29,6 @@ function mountPage({ ref, onMessage, onCrash }) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["setImmediate"] });
   mountCount = 0;
   pageBehavior = {
     appendChunk: jest.fn(sendResult),
@@ -37,8 +38,6 @@ beforeEach(() => {
   recognizer = new DeviceRecognizer(host, files);
   recognizer.store.subscribe((engine) => engine && mountPage(engine.session.viewProps));
 });
-
-afterAll(() => jest.useRealTimers());
 
 test("languages of one engine share a mount", async () => {
   await Promise.all([recognizer.recognizePhoto("a", "zh"), recognizer.recognizePhoto("b", "en")]);
@@ -63,9 +62,9 @@ test("a large file arrives whole, in chunks that decode on their own", async () 
 
 test("the page is unmounted when idle", async () => {
   await recognizer.recognizePhoto("a", "zh");
-  jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
+  await advanceTime(IDLE_TIMEOUT_MS - 1);
   expect(recognizer.store.getState()).not.toBeNull();
-  jest.advanceTimersByTime(1);
+  await advanceTime(1);
   expect(recognizer.store.getState()).toBeNull();
 });
 
@@ -76,9 +75,7 @@ test("a photo is read again after a crash", async () => {
 });
 
 test("a photo is read again after a timeout", async () => {
-  pageBehavior.recognizePhoto.mockImplementationOnce(() =>
-    jest.advanceTimersByTime(RESPONSE_TIMEOUT_MS),
-  );
+  pageBehavior.recognizePhoto.mockImplementationOnce(() => advanceTime(RESPONSE_TIMEOUT_MS));
   expect(await recognizer.recognizePhoto("a", "zh")).toEqual(RESULT);
   expect(mountCount).toBe(2);
 });
@@ -106,7 +103,7 @@ describe("an engine that misreads the known line", () => {
 
   test("is tried again after an idle period", async () => {
     pageBehavior.loadEngine.mockImplementation(sendResult);
-    jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
+    await advanceTime(IDLE_TIMEOUT_MS);
     expect(await recognizer.recognizePhoto("b", "zh")).toEqual(RESULT);
   });
 });
