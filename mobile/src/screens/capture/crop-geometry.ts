@@ -1,4 +1,5 @@
 import { fitSize, type Rectangle, type Size } from "@dogear/contract";
+import { clampValue } from "@dogear/vision/edges";
 
 /** Rectangles are in fractions of their frame's size. */
 export const MIN_CROP_FRACTION = 0.08;
@@ -16,10 +17,6 @@ export interface CropDrag {
 
 export function isLandscape({ width, height }: Size): boolean {
   return width > height;
-}
-
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(maximum, value));
 }
 
 function dragInterval(

@@ -1,7 +1,6 @@
 import { fitSize, type Rectangle, type Size } from "@dogear/contract";
-import type { Point } from "@dogear/vision/edges";
+import { clampValue, type Point } from "@dogear/vision/edges";
 import { WHOLE_PHOTO } from "../../services/photos/photo";
-import { clampValue } from "../capture/crop-geometry";
 
 // Boxes, points and these lengths are in fractions of the page.
 /** About one line of print. */

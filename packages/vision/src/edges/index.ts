@@ -1,4 +1,5 @@
 export type { Point, Size } from "@dogear/contract";
+export { clampValue } from "../statistics";
 export {
   areCornersConvex,
   getFullFrameCorners,

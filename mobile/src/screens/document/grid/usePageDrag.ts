@@ -1,4 +1,4 @@
-import type { Point } from "@dogear/vision/edges";
+import { clampValue, type Point } from "@dogear/vision/edges";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
@@ -8,7 +8,6 @@ import { useLayoutSize } from "../../../components/useLayoutSize";
 import { playCaptureHaptic } from "../../../device/haptics";
 import { movePage } from "../../../services/documents/page-order";
 import type { PageRecord } from "../../../services/documents/read-document";
-import { clampValue } from "../../capture/crop-geometry";
 import { getAutoScrollStep, getTileIndex, type GridLayout } from "./grid-layout";
 
 const LONG_PRESS_MS = 300;

@@ -1,6 +1,12 @@
 import type { Corners } from "@dogear/contract";
-import { areCornersConvex, type Point, type Size, toCorners, toPoints } from "@dogear/vision/edges";
-import { clampValue } from "../../capture/crop-geometry";
+import {
+  areCornersConvex,
+  clampValue,
+  type Point,
+  type Size,
+  toCorners,
+  toPoints,
+} from "@dogear/vision/edges";
 
 /** Keeps a handle's touch target inside the frame and clear of the system's edge swipes. */
 export const FRAME_MARGIN = 28;
