@@ -1,17 +1,21 @@
 import { getIntersectionOverUnion } from "../../../../bench/edges/overlap";
 import { renderScene } from "../../../../bench/edges/page-scene";
 import {
+  createBandTexture,
   createSpreadTexture,
   getFormPageColor,
+  getFramedPageColor,
   getPicturePageColor,
   getRuledPageColor,
   getTextPageColor,
   getTintedBoxPageColor,
   INK_COLOR,
+  PAPER_COLOR,
+  TITLE_AREA,
   WHITE_DESK_COLOR,
   WOOD_COLOR,
 } from "../../../../bench/edges/page-textures";
-import { getFullFrameCorners, scaleCorners } from "./corners";
+import { getFullFrameCorners, scaleCorners, shiftCorners } from "./corners";
 import { detectPageEdges } from "./detect-page-edges";
 import { LIVE_LONG_EDGE } from "./detection-image";
 
@@ -118,6 +122,41 @@ describe("a page that fills the frame", () => {
     const image = renderPhoto({ layers: [{ corners: getFullFrameCorners(SIZE), texture }] });
     expect(detectPageEdges(image)).toEqual(UNSURE_RESULT);
   });
+});
+
+describe("a short title", () => {
+  const size = { width: 150, height: 200 };
+  const onDesk = [20, 20, 130, 20, 130, 180, 20, 180];
+  const offFrame = [20, 0, 150, 0, 150, 185, 20, 185];
+  const fullFrame = getFullFrameCorners(size);
+
+  it.each([
+    ["in white on a dark band", onDesk, createBandTexture([30, 50, 110], PAPER_COLOR)],
+    ["on a band of the desk's color", onDesk, createBandTexture(WOOD_COLOR, INK_COLOR)],
+    ["on a gray band at the frame", offFrame, createBandTexture([150, 150, 150], INK_COLOR)],
+    ["above a box on a page that fills the frame", fullFrame, getFramedPageColor],
+  ])("is kept %s", (_description, corners, texture) => {
+    const [, top, , , , bottom] = corners;
+    const titleTop = top + TITLE_AREA.y * (bottom - top);
+    const detected = detectPageEdges(renderPhoto({ size, layers: [{ corners, texture }] }));
+    expect(Math.max(detected.corners[1], detected.corners[3])).toBeLessThan(titleTop);
+  });
+
+  it("is kept on a side bar, and the page is still found", () => {
+    const texture = createBandTexture([30, 110, 70], PAPER_COLOR);
+    const layer = { corners: shiftCorners(onDesk, 1), texture };
+    expectPageAt(renderPhoto({ size, layers: [layer] }), onDesk);
+  });
+});
+
+it("keeps a photo whole when signs run across the sides of a rectangle behind them", () => {
+  const size = { width: 150, height: 200 };
+  const wall = { corners: [30, 15, 120, 15, 120, 185, 30, 185], texture: () => PAPER_COLOR };
+  const signs = {
+    corners: [0, 30, 150, 30, 150, 170, 0, 170],
+    texture: ({ y }) => ((y * 9) % 1 < 0.3 ? INK_COLOR : null),
+  };
+  expect(detectPageEdges(renderPhoto({ size, layers: [wall, signs] })).isConfident).toBe(false);
 });
 
 describe("the input image", () => {

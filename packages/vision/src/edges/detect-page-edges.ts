@@ -6,6 +6,7 @@ import { getFullFrameCorners, toCorners } from "./corners";
 import { LIVE_LONG_EDGE } from "./detection-image";
 import { trimFacingPage } from "./facing-page";
 import { computeFeaturePlanes, type FeaturePlanes } from "./feature-planes";
+import { includeOuterText } from "./outer-text";
 import { findOutlines, type Outline } from "./outline-search";
 import { estimateSkew } from "./page-size";
 import { createTextGuard } from "./text-guard";
@@ -51,12 +52,15 @@ function scoreOutline(outline: Outline, contentMap: ContentMap, size: Size): Sco
   return { ...outline, corners, score, contentRatio, isPlausible: isClear || score >= MIN_SCORE };
 }
 
-function findPageCorners(planes: FeaturePlanes): Corners | undefined {
+function isLiveFrame({ width, height }: Size): boolean {
+  return Math.max(width, height) <= LIVE_LONG_EDGE;
+}
+
+function findBestOutline(planes: FeaturePlanes): Corners | undefined {
   if (Math.min(planes.width, planes.height) < MIN_SHORT_EDGE) return undefined;
   const contentMap = computeContentMap(planes);
   const keepsAllText = createTextGuard(planes);
-  const isLiveFrame = Math.max(planes.width, planes.height) <= LIVE_LONG_EDGE;
-  const { linesPerPlane, maxOutlineCount } = isLiveFrame ? LIVE_LIMITS : STILL_LIMITS;
+  const { linesPerPlane, maxOutlineCount } = isLiveFrame(planes) ? LIVE_LIMITS : STILL_LIMITS;
   const outlines = findOutlines(findCandidateLines(planes, linesPerPlane), planes, maxOutlineCount)
     .map((outline) => scoreOutline(outline, contentMap, planes))
     .filter(({ isPlausible }) => isPlausible)
@@ -67,13 +71,19 @@ function findPageCorners(planes: FeaturePlanes): Corners | undefined {
   )?.corners;
 }
 
+function findPageCorners(
+  planes: FeaturePlanes,
+  { isSpread }: PageEdgeOptions,
+): Corners | undefined {
+  const outline = findBestOutline(planes);
+  if (!outline) return undefined;
+  const corners = isSpread ? outline : trimFacingPage(planes.lightness, outline);
+  // A live frame is too small to show a title, and is never cropped.
+  return isLiveFrame(planes) ? corners : includeOuterText(planes, corners);
+}
+
 /** Finds the page in an upright photo, shrunk to `STILL_LONG_EDGE` or `LIVE_LONG_EDGE`. */
 export function detectPageEdges(image: PixelImage, options: PageEdgeOptions = {}): PageEdges {
-  const planes = computeFeaturePlanes(image);
-  const corners = findPageCorners(planes);
-  if (!corners) return { corners: getFullFrameCorners(image), isConfident: false };
-  return {
-    corners: options.isSpread ? corners : trimFacingPage(planes.lightness, corners),
-    isConfident: true,
-  };
+  const corners = findPageCorners(computeFeaturePlanes(image), options);
+  return { corners: corners ?? getFullFrameCorners(image), isConfident: corners !== undefined };
 }

@@ -1,3 +1,4 @@
+import { getMean } from "../statistics";
 import { NEAR_DISTANCE, sampleStrip, SEGMENT_LENGTH, type StripMeans } from "./edge-evidence";
 import { MIN_INK_CONTRAST, type FeaturePlanes } from "./feature-planes";
 import type { Side } from "./outline-search";
@@ -33,6 +34,13 @@ const CONTINUING_OVERSHOOT = 0.5;
 const CLEAR_SIDE_SCORE = 0.5;
 const MIN_STEP_RATIO = 0.8;
 const MIN_CROSSING_RATIO = 0.1;
+/** Shapes are sampled this far from a side, which is clear of a binding's wire. */
+const SHAPE_DISTANCE = 5;
+/** The width of a shape's edge, as a fraction of the image's long edge. */
+const SHAPE_EDGE_RATIO = 0.02;
+const MIN_SHAPE_CONTRAST = 100;
+/** Pens and cables on a page cross less of its outline than this. */
+const MAX_SHAPE_CROSSING_RATIO = 0.14;
 const MIN_TEXT_RATIO = 0.2;
 /** The threshold for the weaker signs of text: single strokes, or strokes on another color. */
 const MIN_WEAK_TEXT_RATIO = 0.35;
@@ -63,6 +71,21 @@ function measureSideProfile(planes: FeaturePlanes, side: Side): SideProfile {
     ),
     crossingRatio: getMatchingRatio(strips, ({ inner, outer }) => hasInk(inner) && hasInk(outer)),
   };
+}
+
+/** Returns the fraction of `side` at which the edge of a shape, such as a sign, runs across it. */
+function measureShapeCrossing(planes: FeaturePlanes, side: Side): number {
+  if (side.candidate.isFrame) return 0;
+  const edgeWidth = SHAPE_EDGE_RATIO * Math.max(planes.width, planes.height);
+  const hasEdge = (position: number, distance: number) => {
+    const previous = sampleStrip(planes, side.candidate.line, position - edgeWidth, distance);
+    const current = sampleStrip(planes, side.candidate.line, position, distance);
+    return Math.abs(current.surface - previous.surface) > MIN_SHAPE_CONTRAST;
+  };
+  return getMatchingRatio(
+    getSamplePositions(side).slice(1),
+    (position) => hasEdge(position, SHAPE_DISTANCE) && hasEdge(position, -SHAPE_DISTANCE),
+  );
 }
 
 function castRays(planes: FeaturePlanes, side: Side, origin: RayOrigin): RaySummary {
@@ -117,6 +140,8 @@ export function createTextGuard(planes: FeaturePlanes): (sides: Side[]) => boole
   };
   return (sides) => {
     if (sides.some((side) => getExterior(side) === "page")) return false;
+    const crossingRatio = getMean(sides.map((side) => measureShapeCrossing(planes, side)));
+    if (crossingRatio > MAX_SHAPE_CROSSING_RATIO) return false;
     const clearSides = sides.filter(
       (side) => side.score >= CLEAR_SIDE_SCORE && getExterior(side) === "background",
     );
