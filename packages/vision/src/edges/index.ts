@@ -1,5 +1,6 @@
 export type { Point, Size } from "@dogear/contract";
-export { clampValue } from "../statistics";
+export { findConnectedComponents } from "../ocr/connected-components";
+export { clampValue, getMedian } from "../statistics";
 export {
   areCornersConvex,
   getFullFrameCorners,

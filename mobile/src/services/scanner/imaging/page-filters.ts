@@ -1,7 +1,8 @@
 import type { PageFilter } from "@dogear/contract";
 import type { BlendMode, SkCanvas, SkImage, SkSurface } from "@shopify/react-native-skia";
 import { yieldToEventLoop } from "../../timers";
-import { estimatePaperBackground } from "./paper-background";
+import { estimatePaperBackground, limitFillDarkness } from "./paper-background";
+import { removePrintedFills } from "./printed-fills";
 import { getImageSize, type SkiaWorkspace } from "./skia-workspace";
 
 const BACKGROUND_LONG_EDGE_PX = 256;
@@ -10,18 +11,20 @@ const TEXT_RADIUS_PX = 2;
 
 /** The fractions of the paper's brightness that become pure black and pure white. */
 const FILTER_LEVELS = {
-  clean: { blackPoint: 0.25, whitePoint: 0.95 },
+  clean: { blackPoint: 0.05, whitePoint: 0.95 },
   black_and_white: { blackPoint: 0.6, whitePoint: 0.9 },
 };
+
+/** The fraction of the paper's brightness that `black_and_white` turns into a middle gray. */
+const BLACK_AND_WHITE_FILL_LEVEL = 0.72;
 
 function blendGray(canvas: SkCanvas, level: number, blendMode: BlendMode): void {
   canvas.drawColor(Float32Array.of(level, level, level, 1), blendMode);
 }
 
-/** Shrinks `page` and erases its strokes with a morphological closing. */
-function removeText(workspace: SkiaWorkspace, page: SkImage): SkImage {
+/** Erases the strokes of `image` with a morphological closing. */
+function removeText(workspace: SkiaWorkspace, image: SkImage): SkImage {
   const { Skia, TileMode, FilterMode, MipmapMode } = workspace.skia;
-  const image = workspace.shrinkImage(page, BACKGROUND_LONG_EDGE_PX);
   const dilation = Skia.ImageFilter.MakeDilate(TEXT_RADIUS_PX, TEXT_RADIUS_PX);
   const closing = Skia.ImageFilter.MakeErode(TEXT_RADIUS_PX, TEXT_RADIUS_PX, dilation);
   // Clamping extends the image, so that the erosion does not darken its border.
@@ -42,13 +45,20 @@ export async function applyPageFilter(
   filter: PageFilter,
 ): Promise<void> {
   if (filter === "original") return;
-  const { ColorBurn, ColorDodge, Difference, Multiply, Saturation } = workspace.skia.BlendMode;
+  const { ColorBurn, ColorDodge, Difference, Multiply, Saturation, SoftLight } =
+    workspace.skia.BlendMode;
   const { blackPoint, whitePoint } = FILTER_LEVELS[filter];
   if (filter === "black_and_white") blendGray(page.getCanvas(), 0, Saturation);
 
   const image = workspace.takeSnapshot(page);
-  const background = estimatePaperBackground(workspace.readPixels(removeText(workspace, image)));
-  if (!background) return;
+  const shrunkImage = workspace.shrinkImage(image, BACKGROUND_LONG_EDGE_PX);
+  const surface = workspace.readPixels(removeText(workspace, shrunkImage));
+  const blankSurface = removePrintedFills({ image: workspace.readPixels(shrunkImage), surface });
+  await yieldToEventLoop();
+  const paper = estimatePaperBackground(blankSurface);
+  if (!paper) return;
+  const background =
+    filter === "clean" ? paper : limitFillDarkness(paper, surface, BLACK_AND_WHITE_FILL_LEVEL);
   await yieldToEventLoop();
 
   // ColorDodge computes destination / (1 - source), so the source is the inverted background.
@@ -64,4 +74,6 @@ export async function applyPageFilter(
 
   // ColorBurn computes 1 - (1 - destination) / source, which maps blackPoint to 0.
   blendGray(page.getCanvas(), 1 - blackPoint, ColorBurn);
+  // SoftLight with black squares each level, which doubles the contrast of faint pencil.
+  if (filter === "clean") blendGray(page.getCanvas(), 0, SoftLight);
 }

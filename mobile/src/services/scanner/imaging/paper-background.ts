@@ -1,4 +1,5 @@
 import type { PixelImage } from "@dogear/vision";
+import { isInBorder } from "./shrunk-page";
 
 type Color = [red: number, green: number, blue: number];
 
@@ -15,8 +16,8 @@ const MIN_SHADOW_NEUTRALITY = 0.7;
 /** The color cast that is removed in full light, and the extra per unit of light lost. */
 const BASE_CAST_TOLERANCE = 0.03;
 const SHADOW_CAST_TOLERANCE = 0.35;
-/** Shadows enter through this border, which is wide enough to reach past a strip of desk. */
-const BORDER_FRACTION = 0.02;
+/** A fill below this fraction of the paper's brightness is too dark to carry dark text. */
+const MAX_SOLID_INK_LEVEL = 0.4;
 const RECONSTRUCTION_PASS_COUNT = 2;
 
 function measurePaperColor({ data }: PixelImage): Color {
@@ -45,14 +46,11 @@ function measureIllumination({ data }: PixelImage, paper: Color): Float32Array {
  * Raises each dark region that does not reach the border to the level of its surroundings
  * (morphological reconstruction). Shadows fall in from outside the page, and figures do not.
  */
-function fillEnclosedRegions(levels: Float32Array, { width, height }: PixelImage): Float32Array {
-  const borderWidth = BORDER_FRACTION * Math.min(width, height);
-  const filled = levels.map((level, index) => {
-    const x = index % width;
-    const y = (index - x) / width;
-    const isInBorder = Math.min(x, y, width - 1 - x, height - 1 - y) <= borderWidth;
-    return isInBorder && level > 0 ? level : Math.max(level, 1);
-  });
+function fillEnclosedRegions(levels: Float32Array, page: PixelImage): Float32Array {
+  const { width } = page;
+  const filled = levels.map((level, index) =>
+    level > 0 && isInBorder(page, index) ? level : Math.max(level, 1),
+  );
   const propagateLevel = (index: number, neighborIndex: number) => {
     if (filled[neighborIndex] < filled[index])
       filled[index] = Math.max(levels[index], filled[neighborIndex]);
@@ -88,4 +86,21 @@ export function estimatePaperBackground(page: PixelImage): PixelImage | null {
     }
   });
   return { ...page, data };
+}
+
+/**
+ * Darkens `background` under the gray fills of `surface`, so that each keeps `minFillLevel` of the
+ * paper's brightness. Dark text would vanish on a fill that turned black.
+ */
+export function limitFillDarkness(
+  background: PixelImage,
+  surface: PixelImage,
+  minFillLevel: number,
+): PixelImage {
+  const data = background.data.map((paperLevel, offset) => {
+    const fillLevel = surface.data[offset];
+    const isSolidInk = fillLevel < MAX_SOLID_INK_LEVEL * paperLevel;
+    return isSolidInk ? paperLevel : Math.min(paperLevel, fillLevel / minFillLevel);
+  });
+  return { ...background, data };
 }

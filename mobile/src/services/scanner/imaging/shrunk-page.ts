@@ -1,0 +1,27 @@
+import type { PixelImage } from "@dogear/vision";
+
+/** Two small RGBA copies of a page. */
+export interface ShrunkPage {
+  image: PixelImage;
+  /** `image` without its text and other thin dark strokes. */
+  surface: PixelImage;
+}
+
+/** Shadows enter through this border, which is wide enough to reach past a strip of desk. */
+const BORDER_FRACTION = 0.02;
+export const MIN_STROKE_CONTRAST = 0.1;
+
+/** Returns the sum of the color channels of the pixel at `index`. */
+export function getBrightness({ data }: PixelImage, index: number): number {
+  return data[4 * index] + data[4 * index + 1] + data[4 * index + 2];
+}
+
+export function isInk({ image, surface }: ShrunkPage, index: number): boolean {
+  return getBrightness(image, index) < (1 - MIN_STROKE_CONTRAST) * getBrightness(surface, index);
+}
+
+export function isInBorder({ width, height }: PixelImage, index: number): boolean {
+  const x = index % width;
+  const y = (index - x) / width;
+  return Math.min(x, y, width - 1 - x, height - 1 - y) <= BORDER_FRACTION * Math.min(width, height);
+}
