@@ -1,3 +1,5 @@
+import type { Point } from "@dogear/contract";
+import type { Box } from "../math-layout/box";
 import type { LineBox } from "../ocr/layout/line-boxes";
 import {
   type Certainty,
@@ -22,6 +24,8 @@ const MAX_MARGIN_DRIFT = 0.04;
 export interface NumberedLine extends QuestionNumber {
   box: LineBox;
   row: Row;
+  /** The ink of a number that recognition skipped. */
+  mark?: Box;
 }
 
 export interface NumberSequence {
@@ -41,9 +45,9 @@ function listCandidates(rows: Row[], style: NumberStyle): NumberedLine[] {
   );
 }
 
-function areAligned(first: LineBox, second: LineBox, lineHeight: number): boolean {
-  const drift = MAX_MARGIN_DRIFT * Math.abs(second.start.y - first.start.y);
-  return Math.abs(second.start.x - first.start.x) < MAX_MISALIGNMENT * lineHeight + drift;
+export function areAligned(first: Point, second: Point, lineHeight: number): boolean {
+  const drift = MAX_MARGIN_DRIFT * Math.abs(second.y - first.y);
+  return Math.abs(second.x - first.x) < MAX_MISALIGNMENT * lineHeight + drift;
 }
 
 function isAtMargin({ box, row }: NumberedLine, lineHeight: number): boolean {
@@ -68,9 +72,10 @@ function getStepPenalty(
   const sharesMargin = previous.row.column === next.row.column && isAtMargin(previous, lineHeight);
   if (step === 1 && !sharesMargin) return 0;
   const valuePenalty = step === 1 ? 0 : step === 2 ? PENALTIES.skip : PENALTIES.jump;
-  return (
-    valuePenalty + (areAligned(previous.box, next.box, lineHeight) ? 0 : PENALTIES.misalignment)
-  );
+  const isMisaligned =
+    previous.row.column === next.row.column &&
+    !areAligned(previous.box.start, next.box.start, lineHeight);
+  return valuePenalty + (isMisaligned ? PENALTIES.misalignment : 0);
 }
 
 /**

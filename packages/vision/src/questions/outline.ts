@@ -4,7 +4,7 @@ import { findNumberSequence, type NumberedLine } from "./number-sequence";
 import type { PageGeometry } from "./page-geometry";
 import { NUMBER_STYLES, parseNumbers } from "./parse-number";
 import { listRows, type Row } from "./rows";
-import { findUnreadNumbers } from "./unread-numbers";
+import { findUnreadList, findUnreadNumbers } from "./unread-numbers";
 
 const NOTICE_HEADING = /^(?:注意事项|考生须知|答题须知|Instructions)/i;
 const BRACKETED_TEXT = /[(（][^)）]*[)）]?/g;
@@ -72,6 +72,10 @@ function findNumbers(rows: Row[], lineHeight: number): NumberedLine[] {
   const arabic = findNumberSequence(rows, "arabic", sections, lineHeight);
   const outerNumbers = [...sections, ...arabic.numbers];
   const parts = findNumberSequence(rows, "parenthesized", outerNumbers, lineHeight).numbers;
+  const circled = findNumberSequence(rows, "circled", [], lineHeight).numbers;
+  // Under any other number, circled ones list options or statements.
+  if (outerNumbers.length === 0 && sortNumbers([...parts, ...circled]).at(0)?.style === "circled")
+    return circled;
   // A spurious `12.` between `(3)` and `(4)` would make every later question its sub-question.
   const isSpurious =
     !arabic.isReliable && arabic.numbers.some((number) => interruptsSequence(number, parts));
@@ -130,6 +134,13 @@ export function findOutline(geometry: PageGeometry): OutlineItem[] {
   const numbers = removeExamRules(findNumbers(rows, geometry.lineHeight), rows);
   const questions = removeSubQuestions(numbers, rows).filter((item) => !item.isHeading);
   const style = (questions.find((item) => item.style === "arabic") ?? questions.at(-1))?.style;
-  const unreadNumbers = style ? findUnreadNumbers(numbers, style, rows, geometry) : [];
-  return removeSubQuestions(sortNumbers([...numbers, ...unreadNumbers]), rows);
+  const unreadNumbers = style
+    ? findUnreadNumbers(numbers, style, rows, geometry)
+    : findUnreadList(numbers, rows, geometry);
+  // No question starts between the `(1)` and `(2)` of another.
+  const parts = numbers.filter(
+    (number) => number.style === "parenthesized" && number.style !== style,
+  );
+  const inferredNumbers = unreadNumbers.filter((number) => !interruptsSequence(number, parts));
+  return removeSubQuestions(sortNumbers([...numbers, ...inferredNumbers]), rows);
 }

@@ -10,10 +10,14 @@ import { clampValue, getWidthWeightedMedian } from "../statistics";
 
 // These lengths are in line heights.
 const MIN_MARK_SIZE = 0.35;
+const MIN_SMALL_MARK_SIZE = 0.2;
 const MIN_FIGURE_SIZE = 1.8;
 const MAX_RULE_THICKNESS = 1;
 const MIN_PAGE_EDGE_DISTANCE = 0.3;
 const MIN_RULE_ASPECT_RATIO = 6;
+/** A page with this many rules, each of at least this fraction of its width, is ruled paper. */
+const MIN_RULING_COUNT = 8;
+const MIN_RULING_RATIO = 0.4;
 const MAX_CLIPPED_FIGURE_ASPECT_RATIO = 3.5;
 /** Of the page's size. A longer mark is a border or a fold. */
 const MAX_MARK_RATIO = 0.7;
@@ -25,6 +29,8 @@ export interface PageGeometry {
   lines: LineBox[];
   /** The ink outside every recognized line: figures, and writing that was not read. */
   marks: Box[];
+  /** Ink that is too small for `marks`, but may be a handwritten digit. */
+  smallMarks: Box[];
 }
 
 export function containsPoint({ left, top, right, bottom }: Box, { x, y }: Point): boolean {
@@ -85,6 +91,16 @@ function isVerticalRule({ width, height }: Box, page: RecognizedPage, lineHeight
   return (isThin && height > lineHeight) || height > MAX_MARK_RATIO * page.height;
 }
 
+/** The lines of an exercise book would stretch every box across the page, and the last to its end. */
+function removeRuling(marks: Box[], page: RecognizedPage, lineHeight: number): Box[] {
+  const isRule = (mark: Box) =>
+    mark.width > MIN_RULE_ASPECT_RATIO * mark.height && !isFigure(mark, lineHeight);
+  const longRules = marks.filter(
+    (mark) => isRule(mark) && mark.width > MIN_RULING_RATIO * page.width,
+  );
+  return longRules.length >= MIN_RULING_COUNT ? marks.filter((mark) => !isRule(mark)) : marks;
+}
+
 /** Ink at the photo's border is the desk or a shadow, unless it is shaped like a figure. */
 function isPageEdge(mark: Box, page: RecognizedPage, skewAngle: number, lineHeight: number) {
   if (isFigure(mark, lineHeight) && mark.width < MAX_MARK_RATIO * page.width) {
@@ -101,12 +117,16 @@ export function measurePage(image: PixelImage, page: RecognizedPage): PageGeomet
   const skewAngle = getSkewAngle(page.lines);
   const lines = measureLines(page.lines);
   const lineHeight = getWidthWeightedMedian(lines, ({ height }) => height);
-  if (lines.length === 0) return { skewAngle, lineHeight, lines, marks: [] };
+  if (lines.length === 0) return { skewAngle, lineHeight, lines, marks: [], smallMarks: [] };
 
-  const marks = findInkBoxes(image, page, skewAngle, lineHeight)
-    .filter(({ width, height }) => Math.max(width, height) >= MIN_MARK_SIZE * lineHeight)
+  const getSize = ({ width, height }: Box) => Math.max(width, height) / lineHeight;
+  const inkBoxes = findInkBoxes(image, page, skewAngle, lineHeight)
+    .filter((mark) => getSize(mark) >= MIN_SMALL_MARK_SIZE)
     .filter((mark) => !lines.some((line) => isPartOfLine(mark, line)))
     .filter((mark) => !isVerticalRule(mark, page, lineHeight))
     .filter((mark) => !isPageEdge(mark, page, skewAngle, lineHeight));
-  return { skewAngle, lineHeight, lines, marks };
+  const ink = removeRuling(inkBoxes, page, lineHeight);
+  const marks = ink.filter((mark) => getSize(mark) >= MIN_MARK_SIZE);
+  const smallMarks = ink.filter((mark) => getSize(mark) < MIN_MARK_SIZE);
+  return { skewAngle, lineHeight, lines, marks, smallMarks };
 }

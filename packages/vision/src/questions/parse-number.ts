@@ -1,8 +1,8 @@
 import { getText } from "../ocr/text-line";
 import type { RecognizedLine } from "../recognized-page";
 
-/** From the outermost to the innermost: `三、`, `1.` and `(2)`. */
-export const NUMBER_STYLES = ["section", "arabic", "parenthesized"] as const;
+/** From the outermost to the innermost: `三、`, `1.`, `(2)` and `③`. */
+export const NUMBER_STYLES = ["section", "arabic", "parenthesized", "circled"] as const;
 export type NumberStyle = (typeof NUMBER_STYLES)[number];
 
 /** A `doubtful` reading could be the start of ordinary text, and an `unlikely` one usually is. */
@@ -18,6 +18,7 @@ export interface QuestionNumber {
 }
 
 const CHINESE_DIGITS = "一二三四五六七八九";
+const CIRCLED_NUMERALS = "①②③④⑤⑥⑦⑧⑨⑩⑪⑫⑬⑭⑮⑯⑰⑱⑲⑳";
 const ROMAN_NUMERALS = ["I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX", "X"];
 /** An answer bracket as in `( B )3.`, a star for difficulty, or a teacher's mark. */
 const LEADING_MARKS = /^(?:[(（]\s*[A-GT√×]?\s*[)）]|[\s)）*★☆√✓×.·'"/\\]|[Xx](?=\d+[.．、]))*/;
@@ -45,20 +46,31 @@ const NUMBER_PATTERNS: Record<NumberStyle, [RegExp, Certainty][]> = {
     [/^(\d{1,3})/, "unlikely"],
   ],
   parenthesized: [
-    [/^[(（]\s*(\d{1,2})\s*[)）][.．、]?/, "clear"],
+    // Handwritten brackets are often pointed.
+    [/^[(（<〈《]\s*(\d{1,2})\s*[)）>〉》][.．、]?/, "clear"],
     [/^[(（](\d{1,2})(?![\d.分+\-×÷,，])/, "unlikely"],
     [/^(\d{1,2})[)）]/, "doubtful"],
   ],
+  circled: [[/^([①-⑳])[.．、]?/, "clear"]],
 };
 
 function parseNumeral(numeral: string): number {
   if (/^\d/.test(numeral)) return Number(numeral);
+  if (CIRCLED_NUMERALS.includes(numeral)) return CIRCLED_NUMERALS.indexOf(numeral) + 1;
   if (/^[A-H]/.test(numeral)) return "ABCDEFGH".indexOf(numeral) + 1;
   if (/^[IVX]/.test(numeral)) return ROMAN_NUMERALS.indexOf(numeral) + 1;
   const parseDigit = (digit: string) => (digit ? CHINESE_DIGITS.indexOf(digit) + 1 : 0);
   if (!numeral.includes("十")) return parseDigit(numeral);
   const [tens, units] = numeral.split("十");
   return 10 * (parseDigit(tens) || 1) + parseDigit(units);
+}
+
+export function formatNumeral(style: NumberStyle, value: number): string {
+  if (style === "circled") return CIRCLED_NUMERALS.charAt(value - 1) || String(value);
+  if (style !== "section") return String(value);
+  const digits = ["", ...CHINESE_DIGITS];
+  const tens = value < 10 ? "" : `${value < 20 ? "" : digits[Math.floor(value / 10)]}十`;
+  return tens + digits[value % 10];
 }
 
 export function formatLabel(style: NumberStyle, numeral: string): string {

@@ -34,6 +34,14 @@ describe("numbering", () => {
       ["十: 求面积", "十一: 求周长"],
     ],
     [
+      ["①求面积", "②求周长"],
+      ["①: 求面积", "②: 求周长"],
+    ],
+    [
+      ["<1> 求面积", "<2)求周长"],
+      ["(1): 求面积", "(2): 求周长"],
+    ],
+    [
       ["Question 4 Add", "Q5. Subtract"],
       ["4: Add", "5: Subtract"],
     ],
@@ -89,6 +97,34 @@ describe("numbering", () => {
   });
 });
 
+describe("a handwritten page", () => {
+  const STEM: RowContent = [["求这个圆的周长。", 3]];
+  const ANSWER: RowContent = [["答：6米", 3]];
+  const ROWS = [STEM, ANSWER, STEM, ANSWER, STEM, ANSWER];
+  const drawDigit = (rowIndex) => ({ x: 32, y: getRowTop(rowIndex) + 6, width: 4, height: 5 });
+  const listLabels = (rows, drawings) =>
+    splitPage(...createPage(rows, drawings)).map(({ label }) => label);
+
+  test("is split at small numbers of which none was read", () => {
+    expect(listLabels(ROWS, [0, 2, 4].map(drawDigit))).toEqual(["1", "2", "3"]);
+  });
+
+  test("counts on from the only number that was read", () => {
+    const rows = ["7. 求面积。", ...ROWS.slice(1)];
+    expect(listLabels(rows, [2, 4].map(drawDigit))).toEqual(["7", "8", "9"]);
+  });
+
+  test("is not split at two specks in its margin", () => {
+    expect(listLabels(ROWS, [0, 4].map(drawDigit))).toEqual([]);
+  });
+
+  test("has boxes that the paper's ruling does not stretch", () => {
+    const drawRule = (_, index) => ({ x: 20, y: getRowTop(index) + 18, width: 450, height: 2 });
+    const [{ box }] = splitPage(...createPage(["1. 求面积"], Array.from({ length: 12 }, drawRule)));
+    expect((box.y + box.height) * PAGE_SIZE).toBeLessThan(getRowTop(1));
+  });
+});
+
 describe("hierarchy", () => {
   test("section headings belong to no question, and numbering may restart after them", () => {
     const rows = ["一、选择题", "1. 求面积", "2. 求周长", "二、解答题", "1. 求体积"];
@@ -107,6 +143,15 @@ describe("hierarchy", () => {
       "1: 解方程：|(1) x+1=2|(2) x-1=2",
       "2: 求周长",
     ]);
+  });
+
+  test("circled statements stay with their question", () => {
+    expect(listQuestions(["(1) 哪句对？", "①0是偶数", "②1是质数"])).toHaveLength(1);
+  });
+
+  test("unread ink between two sub-questions starts no question", () => {
+    const rows = ["1. 半径是3米。", "(1) 求面积。", "X再求这个圆的周长。", "(2) 求体积。"];
+    expect(listQuestions(rows)).toHaveLength(1);
   });
 
   test("parenthesized items under a section heading are questions", () => {

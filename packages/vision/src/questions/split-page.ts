@@ -65,6 +65,7 @@ export function splitPage(image: PixelImage, page: RecognizedPage): QuestionRegi
         selectBoxedInk(ownedMarks, question),
         lineHeight,
       );
+      if (question.mark) marks.push(question.mark);
       const inkBox = getPhotoBox(page, [
         ...boxedLines.map(({ line }) => line),
         ...marks.map((mark) => ({ corners: getPageCorners(mark, skewAngle) })),

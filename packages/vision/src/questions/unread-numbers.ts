@@ -1,56 +1,54 @@
+import type { Point } from "@dogear/contract";
 import { getMeanConfidence } from "../ocr/text-line";
-import type { NumberedLine } from "./number-sequence";
+import { getMedian } from "../statistics";
+import { areAligned, type NumberedLine } from "./number-sequence";
 import type { PageGeometry } from "./page-geometry";
-import { formatLabel, type NumberStyle } from "./parse-number";
+import { formatLabel, formatNumeral, type NumberStyle } from "./parse-number";
 import { OPTION_LABEL, type Row } from "./rows";
+import { listDistinctLabels, listUnreadLabels, type UnreadLabel } from "./unread-labels";
 
-/** What recognition makes of a number under a tick or a cross. */
-const GARBLED_NUMBER =
-  /^(?:[Xx×√区](?=\s?[A-Z\p{Script=Han}])|[^A-H\p{Script=Han}]{0,3}?[、)）]|[Xx×√]?[.．])\s*/u;
 const WORDS = /\p{Script=Han}{2}|[a-z]{3}/u;
 const ANSWER_LABEL = /^(?:解|答|证明)[:：]/;
-const MAX_NUMBER_LENGTH = 2;
 const MIN_STEM_LENGTH = 7;
 /** Handwriting is usually read with less. */
 const MIN_PRINT_CONFIDENCE = 0.88;
-/** In line heights. */
-const MAX_OFFSET = 1;
+const HANDWRITING_CONFIDENCE_SPREAD = 0.1;
+const MIN_LIST_LENGTH = 3;
 
-function formatChineseNumeral(value: number): string {
-  const digits = ["", ..."一二三四五六七八九"];
-  const tens = value < 10 ? "" : `${value < 20 ? "" : digits[Math.floor(value / 10)]}十`;
-  return tens + digits[value % 10];
+function getRowConfidence({ lines }: Row): number {
+  return getMeanConfidence(lines.flatMap(({ line }) => line.characters));
 }
 
-function mayStartQuestion({ text, lines }: Row): boolean {
-  const confidence = getMeanConfidence(lines.flatMap(({ line }) => line.characters));
-  const isPrintedProse =
-    confidence >= MIN_PRINT_CONFIDENCE && text.length >= MIN_STEM_LENGTH && WORDS.test(text);
-  return isPrintedProse && !OPTION_LABEL.test(text) && !ANSWER_LABEL.test(text);
+/** Handwriting under a printed question is working, but in a mistake book it is a question. */
+function isWorking(row: Row, questionRow: Row): boolean {
+  const minHandwritingConfidence = getRowConfidence(questionRow) - HANDWRITING_CONFIDENCE_SPREAD;
+  return getRowConfidence(row) < Math.min(MIN_PRINT_CONFIDENCE, minHandwritingConfidence);
 }
 
-/** Returns the length of the text that an unread number left at `numberX`, or null if none is there. */
-function findUnreadPrefix(row: Row, numberX: number, { marks, lineHeight }: PageGeometry) {
-  const [{ line, start, width }] = row.lines;
-  const maxOffset = MAX_OFFSET * lineHeight;
-  if (Math.abs(start.x - numberX) < maxOffset) {
-    if (line.text.length <= MAX_NUMBER_LENGTH && row.lines.length > 1) return line.text.length;
-    const garbledNumber = GARBLED_NUMBER.exec(line.text);
-    if (garbledNumber && !row.isContinuation) return garbledNumber[0].length;
-    if (line.characters[0].position * width > maxOffset) return 0;
-  }
-  const hasMark = marks.some(
-    ({ left, centerX, centerY }) =>
-      Math.abs(left - numberX) < maxOffset &&
-      centerX < start.x &&
-      Math.abs(centerY - start.y) < lineHeight / 2,
-  );
-  return hasMark && start.x < numberX + 3 * maxOffset ? 0 : null;
+/** Selects the rows without a number that could be a question's first. */
+function selectStemRows(rows: Row[], numbers: NumberedLine[]): Row[] {
+  return rows
+    .filter(({ text }) => text.length >= MIN_STEM_LENGTH && WORDS.test(text))
+    .filter(({ text }) => !OPTION_LABEL.test(text) && !ANSWER_LABEL.test(text))
+    .filter((row) => !numbers.some((number) => number.row === row));
 }
 
-/** Returns how many numbers may be absent between two that were read. One may end any sequence. */
+function findAlignedLabel(labels: UnreadLabel[], margin: Point, lineHeight: number): UnreadLabel[] {
+  return labels.filter((label) => areAligned(margin, label, lineHeight)).slice(0, 1);
+}
+
+function createNumber(
+  { row, prefixLength, mark }: UnreadLabel,
+  style: NumberStyle,
+  value: number,
+): NumberedLine {
+  const label = formatLabel(style, formatNumeral(style, value));
+  return { row, box: row.lines[0], prefixLength, mark, style, value, label, certainty: "unlikely" };
+}
+
+/** Returns how many numbers may be absent between two that were read. */
 function countMissingNumbers(previous?: NumberedLine, next?: NumberedLine): number {
-  if (!next) return 1;
+  if (!next) return Infinity;
   if (!previous) return next.value - 1;
   return next.value > previous.value ? next.value - previous.value - 1 : next.value;
 }
@@ -66,7 +64,7 @@ export function findUnreadNumbers(
   geometry: PageGeometry,
 ): NumberedLine[] {
   const sequence = numbers.filter((number) => number.style === style);
-  const starts = rows.filter(mayStartQuestion).flatMap((row) => {
+  const starts = selectStemRows(rows, numbers).flatMap((row) => {
     const neighbor = sequence
       .filter((number) => number.row.column === row.column && number.box === number.row.lines[0])
       .sort(
@@ -74,9 +72,9 @@ export function findUnreadNumbers(
           Math.abs(first.row.index - row.index) - Math.abs(second.row.index - row.index),
       )
       .at(0);
-    if (!neighbor || numbers.some((number) => number.row === row)) return [];
-    const prefixLength = findUnreadPrefix(row, neighbor.box.start.x, geometry);
-    return prefixLength === null ? [] : { row, box: row.lines[0], prefixLength };
+    if (!neighbor || isWorking(row, neighbor.row)) return [];
+    const labels = listUnreadLabels(row, geometry);
+    return findAlignedLabel(labels, neighbor.box.start, geometry.lineHeight);
   });
 
   return [undefined, ...sequence].flatMap((previous, index) => {
@@ -89,10 +87,32 @@ export function findUnreadNumbers(
       .slice(0, countMissingNumbers(previous, next));
     const countsBack = next && next.value > gapStarts.length;
     const firstValue = countsBack ? next.value - gapStarts.length : (previous?.value ?? 0) + 1;
-    return gapStarts.map((start, offset): NumberedLine => {
-      const value = firstValue + offset;
-      const numeral = style === "section" ? formatChineseNumeral(value) : String(value);
-      return { ...start, style, value, label: formatLabel(style, numeral), certainty: "unlikely" };
-    });
+    return gapStarts.map((start, offset) => createNumber(start, style, firstValue + offset));
   });
+}
+
+/**
+ * Finds a list none of whose numbers was read, from the unread ink along one margin, and numbers
+ * it from 1. Recognition often skips a small handwritten number that stands apart from its line.
+ */
+export function findUnreadList(
+  headings: NumberedLine[],
+  rows: Row[],
+  geometry: PageGeometry,
+): NumberedLine[] {
+  const rowLabels = selectStemRows(rows, headings).map((row) => listDistinctLabels(row, geometry));
+  const [starts = []] = rowLabels
+    .flat()
+    .map((margin) =>
+      rowLabels.flatMap((labels) => findAlignedLabel(labels, margin, geometry.lineHeight)),
+    )
+    .sort((first, second) => second.length - first.length);
+  if (starts.length < MIN_LIST_LENGTH) return [];
+
+  // Where other rows start at the same margin, the ink is a first word that was not read.
+  const marginX = (getMedian(starts.map(({ x }) => x)) ?? 0) + geometry.lineHeight / 2;
+  const unlabeledRows = rows.filter((row) => !starts.some((start) => start.row === row));
+  const marginRows = unlabeledRows.filter(({ lines }) => lines[0].start.x < marginX);
+  if (marginRows.length >= starts.length) return [];
+  return starts.map((start, index) => createNumber(start, "arabic", index + 1));
 }
