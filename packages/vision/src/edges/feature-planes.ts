@@ -20,6 +20,10 @@ const BLACK_OFFSET = 32;
 const LOG_TABLE = Int16Array.from({ length: 256 }, (_, value) =>
   Math.round(1000 * Math.log(1 + value / BLACK_OFFSET)),
 );
+/** The inverse of the logarithm: a brightness, up to a constant factor, for each lightness. */
+export const LINEAR_TABLE = Float32Array.from({ length: LOG_TABLE[255] + 1 }, (_, lightness) =>
+  Math.exp(lightness / 1000),
+);
 /** Half the height of a text row, as a fraction of the image's long edge. */
 const TEXT_RADIUS_RATIO = 1 / 160;
 

@@ -1,9 +1,8 @@
 import type { Corners } from "@dogear/contract";
-import { clampValue } from "../statistics";
 import { getSideLengths, toCorners, toPoints } from "./corners";
-import type { FeaturePlanes } from "./feature-planes";
+import { type FeaturePlanes, LINEAR_TABLE } from "./feature-planes";
 import { applyHomography, getOutputToPhotoHomography } from "./homography";
-import { getPixelIndex, type Plane } from "./plane";
+import type { Plane } from "./plane";
 
 /** The pixels along a line that is parallel to a side of the page. */
 export interface StripRow {
@@ -33,15 +32,15 @@ export function moveTopSide(corners: Corners, distance: number): Corners {
 function estimatePaperLightness({ values }: Plane): number {
   const samples = Int16Array.from(
     { length: PAPER_SAMPLE_COUNT },
-    (_, index) => values[Math.floor((index * values.length) / PAPER_SAMPLE_COUNT)],
+    (_, index) => values[((index * values.length) / PAPER_SAMPLE_COUNT) | 0],
   );
   return samples.sort()[Math.floor(PAPER_PERCENTILE * PAPER_SAMPLE_COUNT)];
 }
 
 /** Bilinear, because the stair steps of a slanted edge would otherwise look like strokes. */
 function interpolatePixel({ width, height, values }: Plane, x: number, y: number): number {
-  const column = clampValue(x - 0.5, 0, width - 2);
-  const row = clampValue(y - 0.5, 0, height - 2);
+  const column = x < 0.5 ? 0 : x > width - 1.5 ? width - 2 : x - 0.5;
+  const row = y < 0.5 ? 0 : y > height - 1.5 ? height - 2 : y - 0.5;
   const upperIndex = (row | 0) * width + (column | 0);
   const lowerIndex = upperIndex + width;
   const xWeight = column - (column | 0);
@@ -53,19 +52,20 @@ function interpolatePixel({ width, height, values }: Plane, x: number, y: number
 /** Flattens the surroundings of the top side of `corners`. */
 export function sampleTopStrip(planes: FeaturePlanes, corners: Corners): StripRow[] {
   const length = Math.round(getSideLengths(corners)[0]);
-  const paperLightness = estimatePaperLightness(planes.lightness);
+  const { width, height, lightness } = planes;
+  const gain = 1000 / LINEAR_TABLE[estimatePaperLightness(lightness)];
   return Array.from({ length: SIDE_ROW_INDEX + OUTER_ROW_COUNT }, (_, rowIndex) => {
     const [start, end] = toPoints(moveTopSide(corners, rowIndex - SIDE_ROW_INDEX));
+    const stepX = (end.x - start.x) / length;
+    const stepY = (end.y - start.y) / length;
     const levels = new Int16Array(length);
     const chroma = new Int16Array(length);
     const isVisible = new Uint8Array(length);
-    for (let column = 0; column < length; column++) {
-      const x = start.x + ((end.x - start.x) * column) / length;
-      const y = start.y + ((end.y - start.y) * column) / length;
-      const lightness = interpolatePixel(planes.lightness, x, y);
-      levels[column] = 1000 * Math.exp((lightness - paperLightness) / 1000);
-      chroma[column] = planes.chroma.values[getPixelIndex(planes, x, y)];
-      isVisible[column] = x >= 0 && y >= 0 && x < planes.width && y < planes.height ? 1 : 0;
+    for (let column = 0, { x, y } = start; column < length; column++, x += stepX, y += stepY) {
+      levels[column] = gain * LINEAR_TABLE[interpolatePixel(lightness, x, y) | 0];
+      if (x < 0 || y < 0 || x >= width || y >= height) continue;
+      isVisible[column] = 1;
+      chroma[column] = planes.chroma.values[(y | 0) * width + (x | 0)];
     }
     return { levels, chroma, isVisible };
   });

@@ -98,9 +98,9 @@ export function limitFillDarkness(
   minFillLevel: number,
 ): PixelImage {
   const data = background.data.map((paperLevel, offset) => {
-    const fillLevel = surface.data[offset];
-    const isSolidInk = fillLevel < MAX_SOLID_INK_LEVEL * paperLevel;
-    return isSolidInk ? paperLevel : Math.min(paperLevel, fillLevel / minFillLevel);
+    const relativeLevel = surface.data[offset] / paperLevel;
+    const isDarkFill = relativeLevel >= MAX_SOLID_INK_LEVEL && relativeLevel < minFillLevel;
+    return isDarkFill ? surface.data[offset] / minFillLevel : paperLevel;
   });
   return { ...background, data };
 }

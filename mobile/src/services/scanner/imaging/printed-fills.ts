@@ -57,7 +57,7 @@ function brightenRegion(
   { pixelIndexes, crossings }: SmoothRegion,
   paperCrossings: EdgeCrossing[],
 ): void {
-  const getLevel = (index: number) => Math.max(1, data[4 * index + channel]);
+  const getLevel = (index: number) => data[4 * index + channel] || 1;
   const gain = getMedian(
     paperCrossings.map(({ innerIndex, outerIndex }) => getLevel(outerIndex) / getLevel(innerIndex)),
   );
@@ -66,7 +66,7 @@ function brightenRegion(
   for (const { innerIndex, edgeIndexes, outerIndex } of crossings) {
     const paperLevel = Math.min(getLevel(innerIndex), getLevel(outerIndex));
     for (const index of edgeIndexes)
-      data[4 * index + channel] = Math.max(getLevel(index), paperLevel);
+      if (getLevel(index) < paperLevel) data[4 * index + channel] = paperLevel;
   }
 }
 
@@ -77,7 +77,7 @@ function brightenRegion(
 export function removePrintedFills(page: ShrunkPage): PixelImage {
   const { surface } = page;
   const { regions, labels } = findSmoothRegions(page);
-  const data = Uint8ClampedArray.from(surface.data);
+  const data = new Uint8ClampedArray(surface.data);
   const finishedLabels = new Set<number>();
   // The largest region is taken for paper, and each later one is matched to those before it.
   regions.sort((first, second) => second.pixelIndexes.length - first.pixelIndexes.length);

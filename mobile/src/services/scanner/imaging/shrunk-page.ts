@@ -23,5 +23,6 @@ export function isInk({ image, surface }: ShrunkPage, index: number): boolean {
 export function isInBorder({ width, height }: PixelImage, index: number): boolean {
   const x = index % width;
   const y = (index - x) / width;
-  return Math.min(x, y, width - 1 - x, height - 1 - y) <= BORDER_FRACTION * Math.min(width, height);
+  const border = BORDER_FRACTION * (width < height ? width : height);
+  return x <= border || y <= border || x >= width - 1 - border || y >= height - 1 - border;
 }

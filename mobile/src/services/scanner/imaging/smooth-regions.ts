@@ -36,13 +36,14 @@ function createSmoothMask(image: PixelImage): Float32Array {
   const mask = new Float32Array(image.width * image.height).fill(1);
   const levels = new Int16Array(mask.length).map((_, index) => getBrightness(image, index));
   forEachLine(image, (firstIndex, lastIndex, stride) => {
-    for (let index = firstIndex + stride; index < lastIndex; index += stride) {
+    const reach = 3 * stride;
+    for (let index = firstIndex + reach; index <= lastIndex - reach; index += stride) {
       const previous = levels[index - stride];
       const next = levels[index + stride];
       const step = next - previous;
       const minExcess = MIN_EDGE_CONTRAST * levels[index];
-      const slopeBefore = previous - levels[Math.max(firstIndex, index - 3 * stride)];
-      const slopeAfter = levels[Math.min(lastIndex, index + 3 * stride)] - next;
+      const slopeBefore = previous - levels[index - reach];
+      const slopeAfter = levels[index + reach] - next;
       const isRising = step - slopeBefore > minExcess && step - slopeAfter > minExcess;
       const isFalling = slopeBefore - step > minExcess && slopeAfter - step > minExcess;
       if (isRising || isFalling) mask[index - stride] = mask[index] = mask[index + stride] = 0;
