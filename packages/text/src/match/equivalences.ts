@@ -11,6 +11,8 @@ const SAME_SHAPE_IN_BOTH_CASES = /[cijkopsuvwxyz]/i;
 const VECTOR_ARROW = "\u20d7";
 const FOLLOWING_DIGIT_GROUP = /^[, ]\d{3}(?![\d/]|,\d{1,2}\b)/;
 const PRECEDING_DIGIT_GROUPS = /(?<!\d|\d[.,])[1-9]\d{0,2}(?:[, ]\d{3})*$/;
+const PRECEDING_UNIT = /\d ?([a-z]+|°)[ ,;]*$/i;
+const FOLLOWING_UNIT = /^[\d.]+ ?([a-z]*°?)/i;
 
 /** Chinese text does not group digits with a comma, so there `135,140` is two numbers. */
 export function isThousandsSeparator(foldedText: string, offset: number): boolean {
@@ -60,8 +62,22 @@ function isEquivalentVariant(edit: Edit, comparison: Comparison): boolean {
   return comparison.query.isPhoto || (isBetweenNumbers && !hasSubscript);
 }
 
+/** True when one measure, such as `2 m 50 cm`, may continue at `offset`. */
+function mayContinueMeasure(foldedText: string, offset: number): boolean {
+  const precedingUnit = PRECEDING_UNIT.exec(foldedText.slice(0, offset))?.[1];
+  const followingUnit = FOLLOWING_UNIT.exec(foldedText.slice(offset))?.[1];
+  return (
+    precedingUnit !== undefined && followingUnit !== undefined && precedingUnit !== followingUnit
+  );
+}
+
 /** A space separates as well as a comma does in `A B`, `5 cm 6 cm` and `x=2 y=3`, but not in `2 x`. */
-function canSpaceSeparate({ tokensBefore, tokensAfter, queryText }: Edit): boolean {
+function canSpaceSeparate(
+  { tokensBefore, tokensAfter, queryText }: Edit,
+  query: TokenizedText,
+): boolean {
+  if (tokensAfter.length > 0 && mayContinueMeasure(query.foldedText, tokensAfter[0].offset))
+    return false;
   const [textBefore, textAfter] = [joinTokens(tokensBefore), joinTokens(tokensAfter)];
   const isBetweenEquations = textBefore.includes("=") && /^[a-zα-ω|][^+)-]*=/.test(textAfter);
   // No line ends inside a product.
@@ -84,7 +100,7 @@ export function isEquivalentNotation(edit: Edit, comparison: Comparison): boolea
   );
   if (stemGap === queryGap && /^[,;:'!()-]+$/.test(stemGap)) return true;
   if (DEGREES.test(stemText) && DEGREES.test(queryText)) return true;
-  if (stemText + queryText === " " && canSpaceSeparate(edit)) {
+  if (stemText + queryText === " " && canSpaceSeparate(edit, query)) {
     return edit.stemText !== "" && edit.queryText !== "";
   }
   // `48÷6` asks what `48÷6=` does.

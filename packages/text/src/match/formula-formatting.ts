@@ -33,6 +33,8 @@ function isBetweenOperands(side: BoundarySide, isPhoto: boolean): boolean {
 /** True when one text has a single operand, such as `2A`, where the other has two: `2, A`. */
 function splitsOperand({ stem, query }: Boundary, isPhoto: boolean): boolean {
   if (isPhoto && stem.text === ROW_SEPARATOR && /^[a-z]/.test(stem.textAfter)) return false;
+  // In `a-bcde`, the product passes for a word and the minus for its hyphen.
+  if (stem.text + query.text === "-") return true;
   const isSplit = (side: BoundarySide, otherSide: BoundarySide) =>
     JOINING_TEXT.test(otherSide.text) &&
     SEPARATING_MARK.test(side.text) &&
@@ -74,12 +76,20 @@ function changesDigitGrouping(
   return isThousandsSeparator(foldedText, start);
 }
 
+/** True for the number `12 500` against the list `12, 500`. */
+function splitsSpacedNumber({ stem, query }: Boundary): boolean {
+  const isSplit = ({ foldedText, start, text }: BoundarySide, otherSide: BoundarySide) =>
+    text === " " && otherSide.text === ", " && isThousandsSeparator(foldedText, start);
+  return isSplit(stem, query) || isSplit(query, stem);
+}
+
 /** True when the formatting at `boundary` may give equal tokens another value. */
 export function changesFormula(boundary: Boundary, comparison: Comparison): boolean {
   return (
     splitsOperand(boundary, comparison.query.isPhoto) ||
     changesSubscript(boundary) ||
     changesDecimalPoint(boundary) ||
+    splitsSpacedNumber(boundary) ||
     changesDigitGrouping(boundary, comparison)
   );
 }

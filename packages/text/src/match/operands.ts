@@ -3,9 +3,9 @@ export const FUNCTION_NAME = "(?:(?:arc)?(?:sin|cos|tan|cot|sec|csc)|log|ln|lg)"
 const LONG_WORD = /^[A-Za-z][a-z]{2,}$/;
 const SHORT_WORD =
   /^(?:[Aa][mnst]|[Bb][ey]|[DdGgNnSsTt]o|[HhMmWw]e|[Ii][fnst]|[Oo][fnr]|[Mm]y|[Uu][ps]|Mr?s|[DM]r)$/;
-/** Products, units and functions that have the form of a long word: `mgh`, `abc`, `cal`, `sinx`. */
+/** Products, units and functions that have the form of a long word: `mgh`, `abc`, `cal`, `bsinx`. */
 const SYMBOL_SEQUENCE = new RegExp(
-  `^(?:[^aeiouy]+|.?(?:abc|xy|yz).?|cal|m(?:mol|bar|rad)|(?:${FUNCTION_NAME}[a-cx-z]?)+)$`,
+  `^(?:[^aeiouy]+|.?(?:abc|xy|yz).?|cal|m(?:mol|bar|rad)|(?!using$)[a-z]?(?:${FUNCTION_NAME}[a-cx-z]?)+)$`,
   "i",
 );
 
