@@ -103,6 +103,13 @@ describe("a second phone that is offline", () => {
     expect((await sharp(await phoneB.scope.media.readBytes(mediaKey)).metadata()).width).toBe(8);
   });
 
+  test("gets an evicted figure of a mistake back", async () => {
+    const [{ mediaKey }] = await phoneB.scope.db.select().from(storedFigures);
+    await trimMediaCache(phoneB.scope, 0);
+    await syncInOrder(phoneB);
+    expect(await phoneB.scope.media.findLocalFile(mediaKey)).toBeDefined();
+  });
+
   test("has a similar question to try", async () => {
     expect((await loadQuestion(phoneB.scope, detail.similar[0].id)).question.id).toBe("circle");
   });

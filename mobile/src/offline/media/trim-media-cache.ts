@@ -72,15 +72,19 @@ function matchCachedFiles(db: Database): SQL | undefined {
   return and(isDownloadable, not(hasReference(db, mediaFiles.key, isRetained)), isUnusedByJobs);
 }
 
-/** Evicts the least recently used files, thumbnails last, until `maxCacheBytes` remain. */
+/** Evicts the least recently used files, thumbnails and figures last, until `maxCacheBytes` remain. */
 async function evictExcessFiles({ db, media }: Scope, maxCacheBytes: number): Promise<void> {
   const isCached = matchCachedFiles(db);
-  const isThumbnail = hasReference(db, mediaFiles.key, eq(mediaReferences.role, "thumbnail"));
+  const isEvictedLast = hasReference(
+    db,
+    mediaFiles.key,
+    inArray(mediaReferences.role, ["thumbnail", "cached"]),
+  );
   const files = await db
     .select({ key: mediaFiles.key, byteCount: mediaFiles.byteCount })
     .from(mediaFiles)
     .where(isCached)
-    .orderBy(desc(isThumbnail), desc(mediaFiles.lastUsedAt));
+    .orderBy(desc(isEvictedLast), desc(mediaFiles.lastUsedAt));
   let totalBytes = 0;
   for (const { key, byteCount } of files) {
     totalBytes += byteCount;

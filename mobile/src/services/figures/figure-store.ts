@@ -1,8 +1,9 @@
-import { eq } from "drizzle-orm";
+import { eq, notInArray } from "drizzle-orm";
 import { z } from "zod";
 import { fetchFigure } from "../../api/bank";
 import { replaceRows } from "../../offline/database/bulk-sql";
 import { createJobHandler, defineJob } from "../../offline/jobs/job-type";
+import { mediaFiles } from "../../offline/media/media.schema";
 import type { Scope } from "../../offline/scope";
 import { storedFigures } from "./figures.schema";
 
@@ -19,6 +20,11 @@ export async function loadFigureKey(scope: Scope, imageUrl: string): Promise<str
   await scope.media.markAsCached(`figure:${imageUrl}`, mediaKey);
   await replaceRows(scope.db, storedFigures, [{ imageUrl, mediaKey }]);
   return mediaKey;
+}
+
+export async function deleteEvictedFigureRows({ db }: Scope): Promise<void> {
+  const localKeys = db.select({ key: mediaFiles.key }).from(mediaFiles);
+  await db.delete(storedFigures).where(notInArray(storedFigures.mediaKey, localKeys));
 }
 
 const downloadFigureJob = defineJob({

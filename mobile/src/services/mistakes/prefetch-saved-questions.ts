@@ -6,7 +6,7 @@ import { favoriteRecords } from "../../offline/records/tables/favorite.schema";
 import { mistakeMatchRecords, mistakeRecords } from "../../offline/records/tables/mistake.schema";
 import { DETAIL_PATH, NEEDS_DOWNLOAD } from "../../offline/records/tables/question-columns";
 import type { Scope } from "../../offline/scope";
-import { prefetchFigures } from "../figures/figure-store";
+import { deleteEvictedFigureRows, prefetchFigures } from "../figures/figure-store";
 import { storedFigures } from "../figures/figures.schema";
 import { downloadQuestionJob } from "./question-store";
 import { storedQuestions } from "./stored-questions.schema";
@@ -53,6 +53,7 @@ async function selectAbsentKeys({ db }: Scope, keys: string[]): Promise<string[]
 
 /** Queues the downloads that mistakes and favorites need in order to work offline. */
 export async function prefetchSavedQuestions(scope: Scope): Promise<void> {
+  await deleteEvictedFigureRows(scope);
   for (const table of SAVED_QUESTION_TABLES) {
     const rows = await listIncompleteRows(scope, table);
     const imageUrls = rows.flatMap((row) => row.imageUrls ?? []);
