@@ -1,7 +1,7 @@
 import type { SQLiteDatabase, SQLiteStatement } from "expo-sqlite";
 import type { SqlValue } from "./storage-services";
 
-const MAX_IDLE_STATEMENT_COUNT = 100;
+export const MAX_IDLE_STATEMENT_COUNT = 100;
 
 /** Reuses prepared statements, because preparing and finalizing are each a call to native code. */
 export class StatementCache {
