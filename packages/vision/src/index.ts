@@ -1,2 +1,4 @@
 export * from "./image";
+export { findConnectedComponents } from "./ocr/connected-components";
 export * from "./recognized-page";
+export { clampValue, getMedian } from "./statistics";

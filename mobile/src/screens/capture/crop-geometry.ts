@@ -1,5 +1,5 @@
 import { fitSize, type Rectangle, type Size } from "@dogear/contract";
-import { clampValue } from "@dogear/vision/edges";
+import { clampValue } from "@dogear/vision";
 
 /** Rectangles are in fractions of their frame's size. */
 export const MIN_CROP_FRACTION = 0.08;

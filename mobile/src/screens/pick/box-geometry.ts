@@ -1,5 +1,6 @@
 import { fitSize, type Rectangle, type Size } from "@dogear/contract";
-import { clampValue, type Point } from "@dogear/vision/edges";
+import { clampValue } from "@dogear/vision";
+import type { Point } from "@dogear/vision/edges";
 import { WHOLE_PHOTO } from "../../services/photos/photo";
 
 // Boxes, points and these lengths are in fractions of the page.

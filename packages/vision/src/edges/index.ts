@@ -1,6 +1,4 @@
 export type { Point, Size } from "@dogear/contract";
-export { findConnectedComponents } from "../ocr/connected-components";
-export { clampValue, getMedian } from "../statistics";
 export {
   areCornersConvex,
   getFullFrameCorners,

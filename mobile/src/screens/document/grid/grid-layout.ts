@@ -1,4 +1,5 @@
-import { clampValue, type Point, type Size } from "@dogear/vision/edges";
+import { clampValue } from "@dogear/vision";
+import type { Point, Size } from "@dogear/vision/edges";
 
 /** With a tile's own padding, this gives the screen's gutter. */
 export const GRID_PADDING = 20;

@@ -1,4 +1,5 @@
-import { clampValue, type Point } from "@dogear/vision/edges";
+import { clampValue } from "@dogear/vision";
+import type { Point } from "@dogear/vision/edges";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";

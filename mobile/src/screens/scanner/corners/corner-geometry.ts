@@ -1,12 +1,6 @@
 import type { Corners } from "@dogear/contract";
-import {
-  areCornersConvex,
-  clampValue,
-  type Point,
-  type Size,
-  toCorners,
-  toPoints,
-} from "@dogear/vision/edges";
+import { clampValue } from "@dogear/vision";
+import { areCornersConvex, type Point, type Size, toCorners, toPoints } from "@dogear/vision/edges";
 
 /** Keeps a handle's touch target inside the frame and clear of the system's edge swipes. */
 export const FRAME_MARGIN = 28;

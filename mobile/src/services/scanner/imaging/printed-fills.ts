@@ -1,5 +1,4 @@
-import type { PixelImage } from "@dogear/vision";
-import { getMedian } from "@dogear/vision/edges";
+import { getMedian, type PixelImage } from "@dogear/vision";
 import {
   getBrightness,
   isInBorder,

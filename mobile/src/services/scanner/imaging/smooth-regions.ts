@@ -1,5 +1,4 @@
-import type { PixelImage } from "@dogear/vision";
-import { findConnectedComponents } from "@dogear/vision/edges";
+import { findConnectedComponents, type PixelImage } from "@dogear/vision";
 import { getBrightness, isInk, type ShrunkPage } from "./shrunk-page";
 
 /** A run of edge pixels along a row or column. The values are pixel indexes. */
@@ -36,14 +35,14 @@ function createSmoothMask(image: PixelImage): Float32Array {
   const mask = new Float32Array(image.width * image.height).fill(1);
   const levels = new Int16Array(mask.length).map((_, index) => getBrightness(image, index));
   forEachLine(image, (firstIndex, lastIndex, stride) => {
-    const reach = 3 * stride;
-    for (let index = firstIndex + reach; index <= lastIndex - reach; index += stride) {
+    const slopeOffset = 3 * stride;
+    for (let index = firstIndex + slopeOffset; index <= lastIndex - slopeOffset; index += stride) {
       const previous = levels[index - stride];
       const next = levels[index + stride];
       const step = next - previous;
       const minExcess = MIN_EDGE_CONTRAST * levels[index];
-      const slopeBefore = previous - levels[index - reach];
-      const slopeAfter = levels[index + reach] - next;
+      const slopeBefore = previous - levels[index - slopeOffset];
+      const slopeAfter = levels[index + slopeOffset] - next;
       const isRising = step - slopeBefore > minExcess && step - slopeAfter > minExcess;
       const isFalling = slopeBefore - step > minExcess && slopeAfter - step > minExcess;
       if (isRising || isFalling) mask[index - stride] = mask[index] = mask[index + stride] = 0;
