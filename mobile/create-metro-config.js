@@ -13,5 +13,7 @@ exports.createMetroConfig = function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // On two cores the default is one worker.
+  config.maxWorkers = Math.max(2, config.maxWorkers);
   return config;
 };

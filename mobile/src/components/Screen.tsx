@@ -46,7 +46,7 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const isInNavigator = useContext(NavigationContext) !== undefined;
-  const bottomBarHeight = (tabBarHeight ?? 0) + (footer ? footerHeight : 0);
+  const bottomBarHeight = (tabBarHeight ?? insets.bottom) + (footer ? footerHeight : 0);
 
   const footerView = footer ? (
     <View

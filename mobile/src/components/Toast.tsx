@@ -2,7 +2,6 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { describeError } from "../i18n/describe-error";
 import { createUseStyles, MAX_CONTENT_WIDTH, radii, spacing } from "../theme";
@@ -45,7 +44,6 @@ export function ToastOffset({ bottomBarHeight }: { bottomBarHeight: number }) {
 
 export function ToastHost() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { toast, bottomBarHeight } = useToastStore();
 
   useEffect(() => {
@@ -65,7 +63,7 @@ export function ToastHost() {
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
-      style={[styles.container, { bottom: insets.bottom + bottomBarHeight + spacing.lg }]}
+      style={[styles.container, { bottom: bottomBarHeight + spacing.lg }]}
     >
       <View role="status" style={styles.toast}>
         <View style={styles.text}>

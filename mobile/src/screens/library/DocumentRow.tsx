@@ -3,15 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
+import { RowCard } from "../../components/RowCard";
 import { Column, Row } from "../../components/Stack";
-import { Touchable } from "../../components/Touchable";
 import { formatDate } from "../../i18n/format";
 import { useRootNavigation } from "../../navigation/useRootNavigation";
 import type { LibraryItem } from "../../services/documents/list-documents";
 import { createExcerpt } from "../../services/documents/search-excerpt";
-import { createUseStyles, radii, spacing } from "../../theme";
+import { createUseStyles, radii } from "../../theme";
 import { PageImage } from "../document/PageImage";
 import { KIND_ICONS } from "./kind-icons";
 
@@ -38,35 +37,35 @@ export function DocumentRow({ item, searchText, onOpenMenu }: DocumentRowProps) 
     else navigation.navigate("Reader", { documentId, pageId: match?.pageId });
   };
 
+  const menuButton = (
+    <IconButton
+      icon={Ellipsis}
+      color="muted"
+      label={t("menu", { title })}
+      onPress={() => onOpenMenu(documentId)}
+    />
+  );
   return (
-    <Card variant="flat" style={styles.card}>
-      <Touchable testID="document-row" onPress={openDocument} style={styles.target}>
-        {cover ? (
-          <PageImage page={cover} size="thumbnail" style={styles.cover} />
-        ) : (
-          <View style={styles.cover} />
-        )}
-        <Column fill gap="xs">
-          <Row wrap gap="xs">
-            <Badge icon={KIND_ICONS[kind]} label={t(`kinds.${kind}`)} />
-            {recoveryReason && <Badge tone="info" label={t("recovery.badge")} />}
-          </Row>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {t("pageCount", { count: pageCount })} · {formatDate(modifiedAt)}
-          </AppText>
-          {match && <SearchExcerpt pageText={match.text} searchText={searchText} />}
-        </Column>
-      </Touchable>
-      <IconButton
-        icon={Ellipsis}
-        color="muted"
-        label={t("menu", { title })}
-        onPress={() => onOpenMenu(documentId)}
-      />
-    </Card>
+    <RowCard testID="document-row" onPress={openDocument} trailing={menuButton}>
+      {cover ? (
+        <PageImage page={cover} size="thumbnail" style={styles.cover} />
+      ) : (
+        <View style={styles.cover} />
+      )}
+      <Column fill gap="xs">
+        <Row wrap gap="xs">
+          <Badge icon={KIND_ICONS[kind]} label={t(`kinds.${kind}`)} />
+          {recoveryReason && <Badge tone="info" label={t("recovery.badge")} />}
+        </Row>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t("pageCount", { count: pageCount })} · {formatDate(modifiedAt)}
+        </AppText>
+        {match && <SearchExcerpt pageText={match.text} searchText={searchText} />}
+      </Column>
+    </RowCard>
   );
 }
 
@@ -85,20 +84,6 @@ function SearchExcerpt({ pageText, searchText }: { pageText: string; searchText:
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 0,
-    padding: spacing.xs,
-    marginBottom: spacing.sm,
-  },
-  target: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    padding: spacing.sm,
-  },
   cover: {
     ...COVER_SIZE,
     borderRadius: radii.small,

@@ -53,12 +53,18 @@ export function CornerEditor({
   const points = viewport ? projectCorners(corners, viewport) : [];
 
   // On iOS, dragging a left handle would also start the swipe that goes back.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   const confirmation = useMutation({
     mutationFn: () => onConfirm(corners),
     onError: showErrorToast,
   });
+  const goBack = () => {
+    if (!confirmation.isPending) (onBack ?? navigation.goBack)();
+  };
   const replaceCorners = (nextCorners: Corners) => {
     setCorners(nextCorners);
     setFittedCorners(nextCorners);
@@ -98,7 +104,7 @@ export function CornerEditor({
   );
 
   return (
-    <Screen layout="full" title={t("corners.title")} onBack={onBack} footer={footer}>
+    <Screen layout="full" title={t("corners.title")} onBack={goBack} footer={footer}>
       <Column fill onLayout={handleLayout}>
         {viewport && (
           <>
