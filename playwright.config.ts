@@ -6,6 +6,7 @@ export default defineConfig({
   testMatch: "**/*.e2e.ts",
   globalSetup: "./test/support/playwright-global-setup.ts",
   workers: 2,
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
   reporter: "list",
@@ -13,7 +14,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     ...BROWSER_CONTEXT_OPTIONS,
-    contextOptions: { reducedMotion: "reduce" },
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
   },

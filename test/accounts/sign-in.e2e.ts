@@ -67,12 +67,7 @@ test("going back from the code keeps the number and the code that was sent", asy
   await expect(app.getText("Tell us about you")).toBeVisible();
 });
 
-test("a pasted code is kept for a retry while the API is unreachable", async ({
-  app,
-  page,
-  context,
-}) => {
-  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+test("a pasted code is kept for a retry while the API is unreachable", async ({ app, page }) => {
   await openSignIn(app);
   const code = await requestCode(app);
   await page.evaluate((text) => navigator.clipboard.writeText(text), `Your code is ${code}.`);

@@ -115,8 +115,7 @@ test("a similar question is added and swapped, and prints with its answer", asyn
   expect(answers).toContain("2. Answer");
 });
 
-test("a result is shared as an image card and as text", async ({ app, context }) => {
-  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+test("a result is shared as an image card and as text", async ({ app }) => {
   await openSearchResult(app);
   await app.getButton("Share").click();
   await toggleSwitch(app, "Include the answer");

@@ -19,8 +19,6 @@ const PAGES = [
 
 const isLime = (red, green, blue) => red < 235 && green > 240 && blue < 190;
 
-test.use({ hasTouch: true });
-
 async function launchWithNotes(app) {
   const { client } = await launchSignedIn(app);
   const imageFields = await uploadPageImage(client, await createBlankPhoto());
@@ -32,17 +30,27 @@ async function launchWithNotes(app) {
   await openNotes(app, TITLE);
 }
 
-async function swipeAcrossWords({ page }, firstWord, lastWord) {
-  const [start, end] = await Promise.all(
-    [firstWord, lastWord].map((name) => getCenter(page.getByRole("checkbox", { name }))),
-  );
+/** Puts a finger on `firstPoint`, moves it through `laterPoints`, and lifts it. */
+async function touchPoints({ page }, [firstPoint, ...laterPoints]) {
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, ...touchPoints) =>
     session.send("Input.dispatchTouchEvent", { type, touchPoints });
-  await sendTouch("touchStart", start);
-  await sendTouch("touchMove", { ...start, x: start.x + 24 });
-  await sendTouch("touchMove", end);
+  await sendTouch("touchStart", firstPoint);
+  for (const point of laterPoints) await sendTouch("touchMove", point);
   await sendTouch("touchEnd");
+}
+
+function getWordCenter({ page }, name) {
+  return getCenter(page.getByRole("checkbox", { name }));
+}
+
+async function swipeAcrossWords(app, firstWord, lastWord) {
+  const start = await getWordCenter(app, firstWord);
+  await touchPoints(app, [
+    start,
+    { ...start, x: start.x + 24 },
+    await getWordCenter(app, lastWord),
+  ]);
 }
 
 async function shareAs(app, format) {
@@ -56,7 +64,7 @@ test("a highlight made with a finger stays on its words through typing and a res
   await launchWithNotes(app);
   await app.getButton("Highlight").click();
   await swipeAcrossWords(app, "make", "food");
-  await app.page.getByRole("checkbox", { name: "water" }).tap();
+  await touchPoints(app, [await getWordCenter(app, "water")]);
   await expect(app.page.getByRole("checkbox", { checked: true })).toHaveCount(3);
 
   await app.getButton("Edit text").click();

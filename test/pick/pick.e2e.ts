@@ -1,7 +1,7 @@
 import { renderPhoto } from "@dogear/dev-server/sample-photos/render-photo";
 import sharp from "sharp";
 import { listServerRecords } from "../mistakes/book-data";
-import { getCenter, importPhotos } from "../scanner/scanner-driver";
+import { getCenter, importPhotos, stallRecognizer } from "../scanner/scanner-driver";
 import type { AppDriver } from "../support/app-driver";
 import { SAMPLE_QUESTION } from "../support/app-search";
 import { launchSignedIn } from "../support/app-sign-in";
@@ -12,6 +12,7 @@ const FIRST_PAGE = `1. ${SAMPLE_QUESTION.stem}\n\n2. Name the largest planet.\n\
 const SECOND_PAGE = "4. Name the highest mountain.\n\n5. Name the deepest ocean.";
 
 test.use({ settings: { isEdgeOverlayOn: false, pageFilter: "original" } });
+test.beforeEach(({ app }) => stallRecognizer(app));
 
 /** Goes from the Mistake Book, through the scanner, to Pick questions. */
 async function scanPaper(app: AppDriver, pages: string[]) {

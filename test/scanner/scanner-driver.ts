@@ -2,6 +2,13 @@ import type { Locator } from "@playwright/test";
 import type { AppDriver } from "../support/app-driver";
 import { inspectImage } from "./page-photos";
 
+/** Saves the time of background text recognition, which the notes tests cover. */
+export async function stallRecognizer({ page }: AppDriver) {
+  // `page.route` would also disable the cache of the app's bundles.
+  const session = await page.context().newCDPSession(page);
+  await session.send("Fetch.enable", { patterns: [{ urlPattern: "*/generated/*.bin*" }] });
+}
+
 export function getTiles({ page }: AppDriver) {
   return page.getByTestId("page-tile").filter({ visible: true });
 }

@@ -13,6 +13,7 @@ import {
   importPhotos,
   inspectCurrentPage,
   readTileOrder,
+  stallRecognizer,
 } from "./scanner-driver";
 
 const DAY_MS = 86_400_000;
@@ -42,10 +43,7 @@ async function addUsedBytes(app: AppDriver, userId: string, byteCount: number) {
   await database.end();
 }
 
-// Background text recognition is tested with notes. Here its model never arrives, which saves time.
-test.beforeEach(async ({ page }) => {
-  await page.route("**/generated/*.bin*", () => {});
-});
+test.beforeEach(({ app }) => stallRecognizer(app));
 
 test("acceptance 5: three captured pages make one corrected e-book, whose new order survives a restart", async ({
   app,

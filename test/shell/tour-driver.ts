@@ -78,6 +78,8 @@ export class TourDriver {
 
   async openTab(name: string, content?: Locator) {
     await this.app.openTab(t(`tabs.${name}`));
+    const selectedTab = this.app.page.getByRole("tab", { selected: true });
+    await expect(selectedTab).toHaveAccessibleName(t(`tabs.${name}`));
     await this.inspectScreen(name.toLowerCase(), content);
   }
 

@@ -1,8 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
-import sharp from "sharp";
+import { writeFile } from "node:fs/promises";
+import { encodeCameraVideo } from "./camera-video";
 import type { WebStackAddresses } from "./web-stack";
-
-const CAMERA_FRAME_SIZE = { width: 1200, height: 1600 };
 
 export interface GalleryFile {
   name: string;
@@ -31,6 +30,12 @@ export class AppDriver {
     }, settings);
   }
 
+  async presetSystemLocale(locale: string) {
+    await this.page.addInitScript((value) => {
+      Object.defineProperties(navigator, { language: { value }, languages: { value: [value] } });
+    }, locale);
+  }
+
   getButton(name: string | RegExp) {
     return this.page.getByRole("button", { name, exact: true });
   }
@@ -44,12 +49,9 @@ export class AppDriver {
     await this.page.getByRole("tab", { name }).click();
   }
 
-  /** Sets what the camera shows when it next opens, fitted into a portrait 3:4 frame. */
+  /** Sets what the camera shows when it next opens. */
   async setCameraPhoto(photo: Buffer) {
-    await sharp(photo)
-      .resize({ ...CAMERA_FRAME_SIZE, fit: "contain", background: "#ECE9E2" })
-      .jpeg({ quality: 92 })
-      .toFile(this.cameraFilePath);
+    await writeFile(this.cameraFilePath, await encodeCameraVideo(photo));
   }
 
   /** A browser reports the camera as ready before it delivers the first frame. */

@@ -1,10 +1,10 @@
-import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
+import { type BrowserContext, type BrowserContextOptions, chromium } from "@playwright/test";
 import which from "which";
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 const DISABLED_FEATURES = [
-  // These start an extra renderer for every test.
+  // These start extra renderers.
   "WebUIOmniboxPopup",
   "WebUIOmniboxAimPopup",
   "WebUIOmniboxFullPopup",
@@ -32,14 +32,24 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** The camera of the launched browser shows the JPEG that `cameraFilePath` holds when it opens. */
-export function createLaunchOptions(cameraFilePath: string): LaunchOptions {
-  return {
+/**
+ * Launches Chromium on a temporary profile. An incognito context would not do: it caches no compiled
+ * code, and it sends each of SQLite's file operations to another process.
+ * The camera plays the video that `cameraFilePath` holds when it opens.
+ */
+export function launchBrowser(
+  cameraFilePath: string,
+  options: BrowserContextOptions = {},
+): Promise<BrowserContext> {
+  return chromium.launchPersistentContext("", {
+    ...BROWSER_CONTEXT_OPTIONS,
+    ...options,
     executablePath: findChromium(),
     args: [
       `--disable-features=${DISABLED_FEATURES.join()}`,
+      "--process-per-site",
       "--use-fake-device-for-media-stream",
       `--use-file-for-fake-video-capture=${cameraFilePath}`,
     ],
-  };
+  });
 }

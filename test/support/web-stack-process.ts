@@ -8,7 +8,9 @@ import path from "node:path";
 
 async function serveUntilDisconnected() {
   const disconnected = once(process, "disconnect");
-  const fileServer = express().use(express.static(path.join(DEV_APP_DIRECTORY, "dist")));
+  const fileServer = express().use(
+    express.static(path.join(DEV_APP_DIRECTORY, "dist"), { maxAge: "1h" }),
+  );
   const appOrigin = `http://${await listenOnLoopback(fileServer)}`;
 
   const server = await startTemporaryServer({ CORS_ORIGINS: appOrigin });

@@ -11,6 +11,8 @@ const VIETNAMESE_NOTICE = "Đây không phải là bản dịch";
 /** The server's first photo also loads its models. */
 const RECOGNITION_TIMEOUT_MS = 60_000;
 
+test.use({ settings: { isEdgeOverlayOn: false } });
+
 test.beforeEach(async ({ app }) => {
   await launchSignedIn(app);
 });
