@@ -68,6 +68,12 @@ test("tour of search, translation and the account", async ({ app, page, tour }) 
   await tour.visitScreen("history", "home:seeAll");
 
   await tour.openScreen("translate-camera", "home:tools.translate");
+  await app.waitForCamera();
+  await tour.visitScreen(
+    "translate-corners",
+    "capture:shutter",
+    tour.getButton("scanner:corners.reset"),
+  );
   await tour.pressButtons("scanner:typeText");
   await tour.openScreen("translate", tour.getByTestId("translation-row"));
   await tour.visitSheet("translate-languages", tour.getRow("translate:target.label"));

@@ -21,7 +21,7 @@ import { useSinglePhoto } from "./useSinglePhoto";
 
 /** Takes one photo for Translate. The user confirms its corners, since any sign passes for a page. */
 export function TranslateCapture() {
-  const { t } = useTranslation(["scanner", "home"]);
+  const { t } = useTranslation(["scanner", "home", "translate"]);
   const scope = useScope();
   const navigation = useRootNavigation();
   const camera = useCamera();
@@ -40,7 +40,7 @@ export function TranslateCapture() {
         originalKey={selection.originalKey}
         initialCorners={selection.corners}
         hint={t("corners.translateHint")}
-        confirmLabel={t("home:tools.translate")}
+        confirmLabel={t("translate:title")}
         onConfirm={translateSelection}
         onBack={() => setSelection(null)}
       />
