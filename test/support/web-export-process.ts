@@ -3,7 +3,7 @@ import { prepareAppAssets } from "@dogear/dev-server/models/prepare-app-assets";
 import { build } from "esbuild";
 import path from "node:path";
 
-/** Halves what the browser parses at each launch. Metro's own minifier is much slower. */
+/** Removes a third of what the browser parses at each launch. Metro's own minifier is much slower. */
 async function minifyBundles() {
   const bundleDirectory = path.join(DEV_APP_DIRECTORY, "dist/_expo/static/js/web");
   await build({
